@@ -1,0 +1,21 @@
+import type { InferType } from 'yup';
+import { documentInputSchema, type TradeDocument } from './documents';
+import { choice, exactly, flag, instant } from './fields';
+import type { Settlement } from './vouchers';
+
+export const invoiceInputSchema = documentInputSchema.shape({
+  status: choice(['draft', 'issued']).required('required'),
+  overrideStock: flag,
+  soldAt: instant,
+  /** With a draft: keep its payments and time, and ask the owner to issue it. */
+  sendToOwner: flag,
+});
+export type InvoiceInput = InferType<typeof invoiceInputSchema>;
+
+export const draftIssueSchema = exactly({ overrideStock: flag });
+export type DraftIssue = InferType<typeof draftIssueSchema>;
+
+export interface Invoice extends TradeDocument {
+  issuedAt: string | null;
+  settlements: Settlement[];
+}

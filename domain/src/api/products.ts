@@ -1,0 +1,39 @@
+import type { InferType } from 'yup';
+import { limits } from '../limits';
+import { taxCategories, type TaxCategory } from '../totals';
+import { amount, choice, exactly, flag, id, integer, name, requiredText } from './fields';
+
+export const productInputSchema = exactly({
+  id,
+  sku: requiredText(limits.codeLength),
+  name,
+  unit: requiredText(limits.codeLength),
+  cost: amount.required('required'),
+  price: amount.required('required'),
+  reorderLevel: integer(0, limits.quantity),
+  taxCategory: choice(taxCategories),
+  isService: flag,
+});
+export type ProductInput = InferType<typeof productInputSchema>;
+
+export const productChangesSchema = productInputSchema.omit(['id']).partial();
+export type ProductChanges = InferType<typeof productChangesSchema>;
+
+export interface Product {
+  id: string;
+  sku: string;
+  barcode: string | null;
+  name: string;
+  unit: string;
+  /** Left out for staff. */
+  cost?: number;
+  price: number;
+  reorderLevel: number;
+  taxCategory: TaxCategory;
+  /** The tax authority's code for why a product is zero-rated or exempt. */
+  exemptionReason: string | null;
+  isService: boolean;
+  archived: boolean;
+  /** Only the reader's branches, and only those that ever held the product. */
+  stock: { branchId: string; qty: number }[];
+}

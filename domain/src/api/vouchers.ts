@@ -1,0 +1,67 @@
+import { array, type InferType } from 'yup';
+import type { PaymentMethod } from '../accounts';
+import type { Day } from '../days';
+import { limits } from '../limits';
+import { paymentSchema } from './documents';
+import { choice, day, exactly, id, instant, note, positiveAmount, requiredId } from './fields';
+import type { OpenItemKind } from './openItems';
+import { listQuerySchema } from './paging';
+
+const voucherTypes = ['receipt', 'payment'] as const;
+export type VoucherType = (typeof voucherTypes)[number];
+
+const allocationInputSchema = exactly({
+  documentId: requiredId,
+  amount: positiveAmount.required('required'),
+});
+export type AllocationInput = InferType<typeof allocationInputSchema>;
+
+export const voucherInputSchema = paymentSchema.shape({
+  id,
+  type: choice(voucherTypes).required('required'),
+  branchId: requiredId,
+  partyId: requiredId,
+  allocations: array(allocationInputSchema).max(limits.allocations, 'tooMany'),
+  note,
+  at: instant,
+});
+export type VoucherInput = InferType<typeof voucherInputSchema>;
+
+export const voucherQuerySchema = listQuerySchema.shape({
+  type: choice(voucherTypes),
+  branchId: id,
+  partyId: id,
+  from: day,
+  to: day,
+});
+export type VoucherQuery = InferType<typeof voucherQuerySchema>;
+
+/** The other side of an allocation: a voucher's invoice, or an invoice's voucher. */
+export interface Settlement {
+  documentId: string;
+  kind: OpenItemKind;
+  number: number | null;
+  date: Day;
+  amount: number;
+}
+
+export interface VoucherSummary {
+  id: string;
+  type: VoucherType;
+  number: number;
+  branchId: string;
+  partyId: string;
+  partyName: string;
+  amount: number;
+  method: PaymentMethod;
+  note: string;
+  date: Day;
+  at: string;
+  postedLate: boolean;
+  createdBy: string;
+}
+
+export interface Voucher extends VoucherSummary {
+  allocations: Settlement[];
+  unallocated: number;
+}

@@ -1,0 +1,42 @@
+import { accessRefusals } from './refusals/access';
+import { requestRefusals } from './refusals/requests';
+import { sellingRefusals } from './refusals/selling';
+
+interface Meaning {
+  status: number;
+  /** For whoever reads the API. */
+  message: string;
+  /** For whoever holds the phone. */
+  arabic: string;
+}
+
+export const refusals = {
+  ...requestRefusals,
+  ...accessRefusals,
+  ...sellingRefusals,
+} satisfies Record<string, Meaning>;
+
+export type RefusalCode = keyof typeof refusals;
+
+/** From a field's path, such as `lines[0].qty`, to the code of what is wrong with it. */
+export type FieldProblems = Record<string, string>;
+
+export interface RefusalBody {
+  error: { code: RefusalCode; message: string; fields?: FieldProblems };
+}
+
+export function isRefusalCode(code: unknown): code is RefusalCode {
+  return typeof code === 'string' && Object.hasOwn(refusals, code);
+}
+
+/** A request that the rules do not allow. A broken invariant is a plain Error instead. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly fields: FieldProblems | undefined;
+
+  constructor(code: RefusalCode, fields?: FieldProblems) {
+    super(refusals[code].message);
+    this.code = code;
+    this.fields = fields;
+  }
+}

@@ -1,0 +1,41 @@
+const transform = { '\\.m?[jt]sx?$': 'babel-jest' };
+
+// These ship only as ES modules, or as untranspiled React Native source.
+const needTransform = [
+  'jose',
+  'uuid',
+  'lucide-',
+  '@shopify',
+  '@?react-nat',
+  '@react-navigation',
+  '@?expo',
+  'gifted-charts',
+];
+
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${needTransform.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-worklets/plugin/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/cleanUp.ts'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+  testMatch: ['<rootDir>/{app,tests}/**/*.test.tsx'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/support/nativeLibraries.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...shared, displayName: 'node', transform, testMatch: ['<rootDir>/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};
