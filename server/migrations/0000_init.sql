@@ -1,0 +1,378 @@
+CREATE TABLE `audit_log` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`action` text NOT NULL,
+	`ref_id` text,
+	`details` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `audit_log_company` ON `audit_log` (`company_id`,`at`);--> statement-breakpoint
+CREATE TABLE `changes` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`entity` text NOT NULL,
+	`entity_id` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `changes_entity` ON `changes` (`entity_id`,`entity`,`company_id`);--> statement-breakpoint
+CREATE INDEX `changes_company` ON `changes` (`company_id`);--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`type` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`ref_type` text NOT NULL,
+	`ref_id` text NOT NULL,
+	`read` integer DEFAULT false NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_id_unique` ON `notifications` (`id`);--> statement-breakpoint
+CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`at`);--> statement-breakpoint
+CREATE INDEX `notifications_unread` ON `notifications` (`user_id`) WHERE read = 0;--> statement-breakpoint
+CREATE TABLE `stored_answers` (
+	`company_id` text NOT NULL,
+	`key` text NOT NULL,
+	`user_id` text NOT NULL,
+	`request_hash` text NOT NULL,
+	`answer` text NOT NULL,
+	PRIMARY KEY(`company_id`, `key`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `branches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`name` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `branches_company` ON `branches` (`company_id`);--> statement-breakpoint
+CREATE TABLE `companies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`currency` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`vat_registered` integer DEFAULT false NOT NULL,
+	`vat_rate` integer NOT NULL,
+	`prices_include_vat` integer DEFAULT false NOT NULL,
+	`legal_name` text,
+	`vat_number` text,
+	`registration_number` text,
+	`address` text,
+	`locked_through` text,
+	`created_at` text NOT NULL,
+	`replica_epoch` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`email` text NOT NULL,
+	`display_name` text NOT NULL,
+	`role` text NOT NULL,
+	`branch_ids` text NOT NULL,
+	`is_support_agent` integer DEFAULT false NOT NULL,
+	`active` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `users_company` ON `users` (`company_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `users_active_email` ON `users` (`email`) WHERE active = 1;--> statement-breakpoint
+CREATE TABLE `document_lines` (
+	`document_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`sku` text NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`tax_category` text NOT NULL,
+	`exemption_reason` text,
+	`is_service` integer DEFAULT false NOT NULL,
+	`qty` integer NOT NULL,
+	`unit_price` integer NOT NULL,
+	`discount` integer NOT NULL,
+	`net` integer NOT NULL,
+	`vat` integer NOT NULL,
+	`cost` integer DEFAULT 0 NOT NULL,
+	PRIMARY KEY(`document_id`, `position`),
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`number` integer,
+	`status` text NOT NULL,
+	`held_for_owner` integer DEFAULT false NOT NULL,
+	`party_id` text,
+	`original_id` text,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	`posted_late` integer DEFAULT false NOT NULL,
+	`due_date` text,
+	`vat_rate` integer NOT NULL,
+	`prices_include_vat` integer DEFAULT false NOT NULL,
+	`subtotal` integer NOT NULL,
+	`vat` integer NOT NULL,
+	`total` integer NOT NULL,
+	`paid` integer DEFAULT 0 NOT NULL,
+	`payments` text NOT NULL,
+	`company` text NOT NULL,
+	`party` text,
+	`note` text NOT NULL,
+	`created_by` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`number`);--> statement-breakpoint
+CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
+CREATE TABLE `account_totals` (
+	`company_id` text NOT NULL,
+	`account` text NOT NULL,
+	`date` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`source` text NOT NULL,
+	`debit` integer NOT NULL,
+	`credit` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `account`, `date`, `branch_id`, `source`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `counters` (
+	`company_id` text NOT NULL,
+	`series` text NOT NULL,
+	`last` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `series`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `journal_entries` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`date` text NOT NULL,
+	`source` text NOT NULL,
+	`ref_id` text NOT NULL,
+	`number` integer,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `journal_entries_date` ON `journal_entries` (`company_id`,`date`);--> statement-breakpoint
+CREATE TABLE `journal_lines` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`entry_seq` integer NOT NULL,
+	`account` text NOT NULL,
+	`amount` integer NOT NULL,
+	FOREIGN KEY (`entry_seq`) REFERENCES `journal_entries`(`seq`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `journal_lines_entry` ON `journal_lines` (`entry_seq`);--> statement-breakpoint
+CREATE TABLE `product_sales` (
+	`company_id` text NOT NULL,
+	`month` text NOT NULL,
+	`product_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`net` integer NOT NULL,
+	`cost` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `month`, `product_id`, `branch_id`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `allocations` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`debt_id` text NOT NULL,
+	`credit_id` text NOT NULL,
+	`amount` integer NOT NULL,
+	`date` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`debt_id`) REFERENCES `open_items`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`credit_id`) REFERENCES `open_items`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `allocations_debt` ON `allocations` (`debt_id`);--> statement-breakpoint
+CREATE INDEX `allocations_credit` ON `allocations` (`credit_id`);--> statement-breakpoint
+CREATE TABLE `open_items` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`party_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`number` integer,
+	`date` text NOT NULL,
+	`due_date` text,
+	`amount` integer NOT NULL,
+	`remaining` integer NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `open_items_id_unique` ON `open_items` (`id`);--> statement-breakpoint
+CREATE INDEX `open_items_party` ON `open_items` (`party_id`,`date`);--> statement-breakpoint
+CREATE INDEX `open_items_unsettled` ON `open_items` (`company_id`,`party_id`) WHERE remaining <> 0;--> statement-breakpoint
+CREATE TABLE `parties` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`search_text` text NOT NULL,
+	`phone` text,
+	`email` text,
+	`tax_no` text,
+	`address` text,
+	`balance` integer DEFAULT 0 NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `parties_id_unique` ON `parties` (`id`);--> statement-breakpoint
+CREATE INDEX `parties_name` ON `parties` (`company_id`,`name`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`sku` text NOT NULL,
+	`sku_key` text NOT NULL,
+	`barcode` text,
+	`name` text NOT NULL,
+	`search_text` text NOT NULL,
+	`unit` text NOT NULL,
+	`cost` integer NOT NULL,
+	`price` integer NOT NULL,
+	`reorder_level` integer DEFAULT 0 NOT NULL,
+	`tax_category` text DEFAULT 'standard' NOT NULL,
+	`exemption_reason` text,
+	`is_service` integer DEFAULT false NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`stock_qty` integer DEFAULT 0 NOT NULL,
+	`stock_value` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `products_id_unique` ON `products` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `products_sku` ON `products` (`company_id`,`sku_key`);--> statement-breakpoint
+CREATE UNIQUE INDEX `products_barcode` ON `products` (`company_id`,`barcode`);--> statement-breakpoint
+CREATE INDEX `products_name` ON `products` (`company_id`,`name`);--> statement-breakpoint
+CREATE TABLE `stock_adjustments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`reason` text NOT NULL,
+	`is_opening` integer DEFAULT false NOT NULL,
+	`date` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stock_levels` (
+	`product_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	PRIMARY KEY(`product_id`, `branch_id`),
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stock_moves` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`value` integer NOT NULL,
+	`reason` text NOT NULL,
+	`source` text NOT NULL,
+	`ref_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`);--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`user_id` text,
+	`device_name` text,
+	`created_at` text NOT NULL,
+	`last_sync_at` text,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`email` text PRIMARY KEY NOT NULL,
+	`hash` text NOT NULL,
+	`expires_at` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `wrong_guesses` (
+	`email` text NOT NULL,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `wrong_guesses_email` ON `wrong_guesses` (`email`,`at`);--> statement-breakpoint
+CREATE TABLE `vouchers` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`type` text NOT NULL,
+	`number` integer NOT NULL,
+	`party_id` text NOT NULL,
+	`party_name` text NOT NULL,
+	`amount` integer NOT NULL,
+	`method` text NOT NULL,
+	`note` text NOT NULL,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	`posted_late` integer DEFAULT false NOT NULL,
+	`created_by` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `vouchers_number` ON `vouchers` (`company_id`,`type`,`number`);--> statement-breakpoint
+CREATE INDEX `vouchers_date` ON `vouchers` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`date`);

@@ -1,0 +1,26 @@
+import type { Database } from '../db/database';
+import { journalChecks } from './checks/journal';
+import { numberingChecks } from './checks/numbering';
+import { partyChecks } from './checks/parties';
+import { stockChecks } from './checks/stock';
+
+// Each check is a promise about the books, and a query for the rows that break it. They are plain
+// SQL so that they share no code with what they check.
+const checks: Record<string, string> = {
+  ...journalChecks,
+  ...partyChecks,
+  ...stockChecks,
+  ...numberingChecks,
+};
+
+export interface BrokenPromise {
+  promise: string;
+  example: unknown;
+}
+
+/** Proves, for every company, that entries, balances, stock and numbering agree. */
+export function checkBooks(db: Database): BrokenPromise[] {
+  return Object.entries(checks)
+    .map(([promise, query]) => ({ promise, example: db.$client.prepare(query).get() }))
+    .filter(({ example }) => example !== undefined);
+}

@@ -1,0 +1,60 @@
+import type { Account, EntrySource } from '@mizan/domain/accounts';
+import type { Day } from '@mizan/domain/days';
+import { negate, sumOf } from '@mizan/domain/money';
+import type { Context } from '../context';
+import { preparedInsert } from '../db/prepared';
+import { journalEntries, journalLines } from '../db/schema/journal';
+import { addToAccountTotal } from './accountTotals';
+
+export interface EntryLine {
+  account: Account;
+  amount: number;
+}
+
+/** What the books need to know of the record being posted. */
+export interface PostedRecord {
+  id: string;
+  branchId: string;
+  date: Day;
+  number?: number | null;
+}
+
+export function debit(account: Account, amount: number): EntryLine {
+  return { account, amount };
+}
+
+export function credit(account: Account, amount: number): EntryLine {
+  return { account, amount: negate(amount) };
+}
+
+const insertEntry = preparedInsert(journalEntries);
+const insertLine = preparedInsert(journalLines);
+
+/** The only door into the journal. */
+export function postEntry(
+  context: Context,
+  source: EntrySource,
+  record: PostedRecord,
+  allLines: EntryLine[],
+): void {
+  const { db, company } = context;
+  const { id: refId, branchId, date, number } = record;
+  const lines = allLines.filter((line) => line.amount !== 0);
+  if (lines.length === 0) return;
+  if (sumOf(lines, (line) => line.amount) !== 0) {
+    throw new Error(`The entry for ${source} ${refId} does not balance`);
+  }
+
+  const entrySeq = insertEntry(db, {
+    companyId: company.id,
+    branchId,
+    date,
+    source,
+    refId,
+    number,
+  });
+  for (const line of lines) {
+    insertLine(db, { entrySeq, ...line });
+    addToAccountTotal(context, { ...line, branchId, date, source });
+  }
+}

@@ -1,0 +1,77 @@
+import type { OpenItem } from '@mizan/domain/api/openItems';
+import { statusFromPaid } from '@mizan/domain/documentStatus';
+import { eq, sql } from 'drizzle-orm';
+import { recordChange } from '../changes/recordChange';
+import type { Context } from '../context';
+import { param, prepared, preparedInsert } from '../db/prepared';
+import { documents } from '../db/schema/documents';
+import { openItems, parties, type OpenItemRow } from '../db/schema/parties';
+import { requireInScope } from '../db/scope';
+
+const insertItem = preparedInsert(openItems);
+const itemById = prepared((db) =>
+  db
+    .select()
+    .from(openItems)
+    .where(eq(openItems.id, param('id'))),
+);
+
+const addToBalance = prepared((db) =>
+  db
+    .update(parties)
+    .set({ balance: sql`${parties.balance} + ${param('amount')}` })
+    .where(eq(parties.id, param('partyId'))),
+);
+
+const updateRemaining = prepared((db) =>
+  db
+    .update(openItems)
+    .set({ remaining: sql`${param('remaining')}` })
+    .where(eq(openItems.id, param('id'))),
+);
+
+const updatePaid = prepared((db) =>
+  db
+    .update(documents)
+    .set({ paid: sql`${param('paid')}`, status: sql`${param('status')}` })
+    .where(eq(documents.id, param('id'))),
+);
+
+/** The only way in which a party's balance changes. */
+export function addOpenItem(context: Context, item: Omit<OpenItem, 'remaining'>): void {
+  const { id, kind, number, partyId, branchId, date, dueDate, amount } = item;
+  insertItem(context.db, {
+    companyId: context.company.id,
+    id,
+    kind,
+    number,
+    partyId,
+    branchId,
+    date,
+    dueDate,
+    amount,
+    remaining: amount,
+  });
+  addToBalance(context.db).run({ partyId, amount });
+  recordChange(context, 'party', partyId);
+  recordChange(context, 'openItem', id);
+}
+
+export function findOpenItem(context: Context, id: string): OpenItemRow {
+  return requireInScope(context, itemById(context.db).get({ id }));
+}
+
+/** A document's `paid` and status follow from here, and from nowhere else. */
+export function setRemaining(
+  context: Context,
+  { id, kind, amount }: OpenItem,
+  remaining: number,
+): void {
+  updateRemaining(context.db).run({ id, remaining });
+  recordChange(context, 'openItem', id);
+
+  if (kind === 'invoice' || kind === 'bill' || kind === 'creditNote' || kind === 'supplierReturn') {
+    const paid = Math.abs(amount - remaining);
+    updatePaid(context.db).run({ id, paid, status: statusFromPaid(kind, Math.abs(amount), paid) });
+  }
+}

@@ -1,0 +1,24 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createStreams } from './changes/streams';
+import { answerError, answerNotFound } from './http/errors';
+import { mountRoutes } from './http/mountRoutes';
+import { routers, routes } from './routes';
+import type { ServerParts, Services } from './services';
+
+export function createServer(parts: ServerParts): { app: Express; services: Services } {
+  const services = { ...parts, streams: createStreams() };
+  const app = express();
+  app.disable('etag');
+  app.use(helmet());
+
+  app.get('/health', (_request, response) => {
+    response.json({ status: 'ok' });
+  });
+  for (const createRouter of routers) app.use(createRouter(services));
+  mountRoutes(app, services, routes);
+
+  app.use(answerNotFound);
+  app.use(answerError(parts.log));
+  return { app, services };
+}

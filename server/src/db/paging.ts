@@ -1,0 +1,57 @@
+import type { ListQuery, Page } from '@mizan/domain/api/paging';
+import { Refusal } from '@mizan/domain/refusals';
+import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Condition } from './sql';
+
+const DEFAULT_PAGE_SIZE = 50;
+
+interface Paging<Key extends string> {
+  afterCursor: Condition;
+  order: SQL[];
+  limit: number;
+  toPage<Row extends Record<Key, string> & { seq: number }, Item>(
+    rows: Row[],
+    toItem: (row: Row) => Item,
+  ): Page<Item>;
+}
+
+/** Pages by the last row seen, never by offset, so the last page is as quick as the first. */
+export function pageBy<Key extends string>(
+  table: Record<NoInfer<Key> | 'seq', SQLiteColumn>,
+  key: Key,
+  direction: 'asc' | 'desc',
+  query: ListQuery,
+): Paging<Key> {
+  const size = Number(query.limit ?? DEFAULT_PAGE_SIZE);
+  const sort = direction === 'asc' ? asc : desc;
+  const comesAfter = direction === 'asc' ? sql`>` : sql`<`;
+  const last = query.cursor ? readCursor(query.cursor) : undefined;
+
+  return {
+    afterCursor:
+      last && sql`(${table[key]}, ${table.seq}) ${comesAfter} (${last.value}, ${last.seq})`,
+    order: [sort(table[key]), sort(table.seq)],
+    // The extra row only tells whether there is another page.
+    limit: size + 1,
+    toPage(rows, toItem) {
+      const end = rows.length > size ? rows[size - 1] : undefined;
+      return {
+        items: rows.slice(0, size).map((row) => toItem(row)),
+        nextCursor: end ? Buffer.from(`${end.seq}:${end[key]}`).toString('base64url') : null,
+      };
+    },
+  };
+}
+
+function readCursor(cursor: string): { seq: number; value: string } {
+  const [, seq, value] =
+    /^(\d{1,15}):(.*)$/s.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
+  if (value === undefined) throw new Refusal('invalidInput', { cursor: 'invalid' });
+  return { seq: Number(seq), value };
+}
+
+/** For lists that stay short, such as a company's branches. */
+export function singlePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

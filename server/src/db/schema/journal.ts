@@ -1,0 +1,75 @@
+import type { Account, EntrySource } from '@mizan/domain/accounts';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sequence } from './columns';
+import { branchId, companyId } from './companies';
+import { productId } from './products';
+
+export const journalEntries = sqliteTable(
+  'journal_entries',
+  {
+    seq: sequence(),
+    companyId: companyId(),
+    branchId: branchId(),
+    date: text().notNull(),
+    source: text().$type<EntrySource>().notNull(),
+    refId: text().notNull(),
+    number: integer(),
+  },
+  (table) => [index('journal_entries_date').on(table.companyId, table.date)],
+);
+
+export const journalLines = sqliteTable(
+  'journal_lines',
+  {
+    seq: sequence(),
+    entrySeq: integer()
+      .notNull()
+      .references(() => journalEntries.seq),
+    account: text().$type<Account>().notNull(),
+    /** A debit when positive, a credit when negative. */
+    amount: integer().notNull(),
+  },
+  (table) => [index('journal_lines_entry').on(table.entrySeq)],
+);
+
+/** The journal summed as it is posted, so that no report has to read it whole. */
+export const accountTotals = sqliteTable(
+  'account_totals',
+  {
+    companyId: companyId(),
+    account: text().$type<Account>().notNull(),
+    date: text().notNull(),
+    branchId: branchId(),
+    source: text().$type<EntrySource>().notNull(),
+    debit: integer().notNull(),
+    credit: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      columns: [table.companyId, table.account, table.date, table.branchId, table.source],
+    }),
+  ],
+);
+
+/** Invoice lines less credit note lines, summed as they are posted. */
+export const productSales = sqliteTable(
+  'product_sales',
+  {
+    companyId: companyId(),
+    month: text().notNull(),
+    productId: productId(),
+    branchId: branchId(),
+    qty: integer().notNull(),
+    net: integer().notNull(),
+    cost: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.month, table.productId, table.branchId] }),
+  ],
+);
+
+export const counters = sqliteTable(
+  'counters',
+  { companyId: companyId(), series: text().notNull(), last: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.companyId, table.series] })],
+);

@@ -1,0 +1,77 @@
+import type { Address } from '@mizan/domain/api/address';
+import type { OpenItemKind } from '@mizan/domain/api/openItems';
+import type { PartyKind } from '@mizan/domain/api/parties';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { flag, sequence, total } from './columns';
+import { branchId, companyId } from './companies';
+
+export const parties = sqliteTable(
+  'parties',
+  {
+    seq: sequence(),
+    id: text().notNull().unique(),
+    companyId: companyId(),
+    kind: text().$type<PartyKind>().notNull(),
+    name: text().notNull(),
+    searchText: text().notNull(),
+    phone: text(),
+    email: text(),
+    taxNo: text(),
+    address: text({ mode: 'json' }).$type<Address>(),
+    balance: total(),
+    archived: flag(),
+  },
+  (table) => [index('parties_name').on(table.companyId, table.name)],
+);
+export type PartyRow = typeof parties.$inferSelect;
+export const partyId = () =>
+  text()
+    .notNull()
+    .references(() => parties.id);
+
+/** Every record that moves a party's balance. Read in order, they are its statement. */
+export const openItems = sqliteTable(
+  'open_items',
+  {
+    seq: sequence(),
+    id: text().notNull().unique(),
+    companyId: companyId(),
+    branchId: branchId(),
+    partyId: partyId(),
+    kind: text().$type<OpenItemKind>().notNull(),
+    number: integer(),
+    date: text().notNull(),
+    dueDate: text(),
+    amount: integer().notNull(),
+    remaining: integer().notNull(),
+  },
+  (table) => [
+    index('open_items_party').on(table.partyId, table.date),
+    index('open_items_unsettled')
+      .on(table.companyId, table.partyId)
+      .where(sql`remaining <> 0`),
+  ],
+);
+export type OpenItemRow = typeof openItems.$inferSelect;
+const openItemId = () =>
+  text()
+    .notNull()
+    .references(() => openItems.id);
+
+/** A credit set against a debt. A negative amount undoes an earlier row. */
+export const allocations = sqliteTable(
+  'allocations',
+  {
+    seq: sequence(),
+    companyId: companyId(),
+    debtId: openItemId(),
+    creditId: openItemId(),
+    amount: integer().notNull(),
+    date: text().notNull(),
+  },
+  (table) => [
+    index('allocations_debt').on(table.debtId),
+    index('allocations_credit').on(table.creditId),
+  ],
+);

@@ -1,0 +1,64 @@
+import { canSeeAllBranches, canUseBranch, type Member } from '@mizan/domain/permissions';
+import { Refusal } from '@mizan/domain/refusals';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Context } from '../context';
+import { param, prepared } from './prepared';
+import { branches } from './schema/companies';
+import type { Condition } from './sql';
+
+// Who sees which rows. Lists go through `inScope`, and single records through `requireInScope`.
+
+interface ScopedTable {
+  companyId: SQLiteColumn;
+  branchId?: SQLiteColumn;
+}
+
+interface ScopedRow {
+  companyId: string;
+  branchId?: string | null;
+}
+
+/** The actor's company and, where the table has branches, the chosen one or all of the actor's. */
+export function inScope(context: Context, table: ScopedTable, chosenBranchId?: string): Condition {
+  const inCompany = eq(table.companyId, context.company.id);
+  if (!table.branchId) return inCompany;
+  if (chosenBranchId)
+    return and(inCompany, eq(table.branchId, requireBranch(context, chosenBranchId).id));
+  if (canSeeAllBranches(context.actor)) return inCompany;
+  return and(inCompany, inArray(table.branchId, context.actor.branchIds));
+}
+
+export function requireInScope<Row extends ScopedRow>(context: Context, row: Row | undefined): Row {
+  if (row?.companyId !== context.company.id) throw new Refusal('notFound');
+  if (row.branchId && !canUseBranch(context.actor, row.branchId))
+    throw new Refusal('notYourBranch');
+  return row;
+}
+
+export function requirePermission(context: Context, can: (member: Member) => boolean): void {
+  if (!can(context.actor)) throw new Refusal('notAllowed');
+}
+
+type BranchRow = typeof branches.$inferSelect;
+const branchById = prepared((db) =>
+  db
+    .select()
+    .from(branches)
+    .where(eq(branches.id, param('id'))),
+);
+
+/** Any branch of the company, whether or not the actor works there. */
+export function requireCompanyBranch(context: Context, id: string): BranchRow {
+  return requireInScope(context, branchById(context.db).get({ id }));
+}
+
+export function requireBranch(context: Context, id: string): BranchRow {
+  const branch = requireCompanyBranch(context, id);
+  if (!canUseBranch(context.actor, id)) throw new Refusal('notYourBranch');
+  return branch;
+}
+
+export function requireOpenBranch(context: Context, id: string): void {
+  if (requireBranch(context, id).archived) throw new Refusal('branchArchived');
+}

@@ -1,0 +1,95 @@
+import type { DocumentInput, DocumentLine, LineInput, Trader } from '@mizan/domain/api/documents';
+import type { PartyKind } from '@mizan/domain/api/parties';
+import { limits } from '@mizan/domain/limits';
+import { Refusal } from '@mizan/domain/refusals';
+import { calculateTotals } from '@mizan/domain/totals';
+import { dateRecord } from '../../books/dating';
+import type { Context } from '../../context';
+import { newId } from '../../db/ids';
+import type { DocumentRow } from '../../db/schema/documents';
+import { requireOpenBranch } from '../../db/scope';
+import { getParty } from '../parties/queries';
+import { findProduct } from '../products/queries';
+
+/** A document that is worked out but not stored yet. */
+export interface NewDocument extends DocumentRow {
+  lines: (DocumentLine & { cost?: number })[];
+}
+
+const partyKindOf = { invoice: 'customer', bill: 'supplier' } satisfies Record<string, PartyKind>;
+
+/** Totals the input as a draft, and copies in the names that later edits must not change. */
+export function composeDocument(
+  context: Context,
+  kind: 'invoice' | 'bill',
+  input: DocumentInput,
+  madeAt?: string,
+): NewDocument {
+  const { company, actor } = context;
+  const {
+    vatRate = company.vatRate,
+    pricesIncludeVat = company.pricesIncludeVat,
+    partyId = null,
+  } = input;
+  requireOpenBranch(context, input.branchId);
+
+  const lines = input.lines.map((line, position) => describeLine(context, line, position));
+  const totals = calculateTotals(lines, vatRate, pricesIncludeVat);
+  if (totals.total > limits.amount) throw new Refusal('totalTooLarge');
+
+  return {
+    ...totals,
+    ...dateRecord(context, madeAt),
+    id: input.id ?? newId(),
+    companyId: company.id,
+    branchId: input.branchId,
+    kind,
+    number: null,
+    status: 'draft',
+    heldForOwner: false,
+    originalId: null,
+    partyId,
+    party: partyId ? describeParty(context, partyId, partyKindOf[kind]) : null,
+    company: describeCompany(context),
+    dueDate: input.dueDate ?? null,
+    vatRate,
+    pricesIncludeVat,
+    paid: 0,
+    payments: input.payments ?? [],
+    note: input.note ?? '',
+    createdBy: actor.id,
+  };
+}
+
+function describeLine(
+  context: Context,
+  line: LineInput,
+  position: number,
+): Omit<DocumentLine, 'net' | 'vat'> {
+  const { sku, name, unit, taxCategory, exemptionReason, isService } = findProduct(
+    context,
+    line.productId,
+  );
+  return {
+    ...line,
+    discount: line.discount ?? 0,
+    position,
+    sku,
+    name,
+    unit,
+    taxCategory,
+    exemptionReason,
+    isService,
+  };
+}
+
+function describeParty(context: Context, id: string, expectedKind: PartyKind): Trader {
+  const { kind, name, taxNo, address } = getParty(context, id);
+  if (kind !== expectedKind) throw new Refusal('wrongPartyKind');
+  return { name, taxNo, registrationNumber: null, address };
+}
+
+function describeCompany({ company }: Context): Trader {
+  const { name, legalName, vatNumber, registrationNumber, address } = company;
+  return { name: legalName ?? name, taxNo: vatNumber, registrationNumber, address };
+}

@@ -1,0 +1,49 @@
+import { statusFromPaid } from '@mizan/domain/documentStatus';
+import { canChangeHeldSale } from '@mizan/domain/permissions';
+import { Refusal } from '@mizan/domain/refusals';
+import { eq } from 'drizzle-orm';
+import { takeNextNumber } from '../../books/numbering';
+import type { Context } from '../../context';
+import { preparedInsert } from '../../db/prepared';
+import { documentLines, documents, type DocumentRow } from '../../db/schema/documents';
+import type { NewDocument } from './composeDocument';
+import { documentExists, findDocument } from './queries';
+
+const insertRow = preparedInsert(documents);
+const insertLine = preparedInsert(documentLines);
+
+/** With no party there is nobody to owe anything, so the document starts out paid. */
+export function numberDocument(context: Context, draft: NewDocument): NewDocument {
+  const paid = draft.partyId ? 0 : draft.total;
+  return {
+    ...draft,
+    number: takeNextNumber(context, draft.kind),
+    paid,
+    status: statusFromPaid(draft.kind, draft.total, paid),
+    heldForOwner: false,
+  };
+}
+
+export function insertDocument({ db }: Context, document: NewDocument): void {
+  insertRow(db, document);
+  for (const line of document.lines) insertLine(db, { ...line, documentId: document.id });
+}
+
+/** Answers with the draft as it was. */
+export function deleteDraft(context: Context, kind: DocumentRow['kind'], id: string): DocumentRow {
+  const draft = findDocument(context, kind, id);
+  if (draft.status !== 'draft') throw new Refusal('notADraft');
+  if (draft.heldForOwner && !canChangeHeldSale(context.actor)) throw new Refusal('heldForOwner');
+
+  context.db.delete(documents).where(eq(documents.id, id)).run();
+  return draft;
+}
+
+/** Saving under a draft's id replaces that draft. */
+export function deleteEarlierDraft(
+  context: Context,
+  kind: DocumentRow['kind'],
+  id: string | undefined,
+): DocumentRow | undefined {
+  return id && documentExists(context, id) ? deleteDraft(context, kind, id) : undefined;
+}

@@ -1,0 +1,40 @@
+import type { Party, PartyChanges, PartyInput } from '@mizan/domain/api/parties';
+import { toLatinDigits, toSearchText } from '@mizan/domain/arabicText';
+import { eq } from 'drizzle-orm';
+import { recordChange } from '../../changes/recordChange';
+import type { Context } from '../../context';
+import { newId } from '../../db/ids';
+import { parties, type PartyRow } from '../../db/schema/parties';
+import { getParty } from './queries';
+
+export function addParty(context: Context, { id = newId(), ...input }: PartyInput): Party {
+  context.db
+    .insert(parties)
+    .values({ ...input, ...lookupColumns(input), id, companyId: context.company.id })
+    .run();
+  recordChange(context, 'party', id);
+  return getParty(context, id);
+}
+
+export function changeParty(context: Context, changes: PartyChanges, id: string): Party {
+  const party = { ...getParty(context, id), ...changes };
+  context.db
+    .update(parties)
+    .set({ ...changes, ...lookupColumns(party) })
+    .where(eq(parties.id, id))
+    .run();
+  recordChange(context, 'party', id);
+  return getParty(context, id);
+}
+
+function lookupColumns({
+  name,
+  phone,
+  taxNo,
+}: PartyChanges): Pick<PartyRow, 'phone' | 'taxNo' | 'searchText'> {
+  return {
+    phone: phone ? toLatinDigits(phone) : null,
+    taxNo: taxNo ? toLatinDigits(taxNo) : null,
+    searchText: toSearchText(name, phone, taxNo),
+  };
+}

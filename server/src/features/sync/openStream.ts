@@ -1,0 +1,31 @@
+import type { Response } from 'express';
+import type { Stream, Streams } from '../../changes/streams';
+
+// A phone cannot see a dead connection, so it reconnects when these stop coming.
+const HEARTBEAT_MS = 20_000;
+
+export function openStream(
+  streams: Streams,
+  listener: Omit<Stream, 'send' | 'close'>,
+  response: Response,
+): void {
+  const heartbeat = setInterval(() => stream.send('heartbeat', {}), HEARTBEAT_MS);
+  const stream: Stream = {
+    ...listener,
+    send: (event, data) => response.write(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+    close() {
+      clearInterval(heartbeat);
+      streams.remove(stream);
+      response.end();
+    },
+  };
+
+  response.writeHead(200, {
+    'Content-Type': 'text/event-stream',
+    'Cache-Control': 'no-store, no-transform',
+    'X-Accel-Buffering': 'no',
+  });
+  response.on('close', stream.close);
+  streams.add(stream);
+  stream.send('heartbeat', {});
+}

@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+import type { Changes, ChangesQuery } from '@mizan/domain/api/changes';
+import { and, gt, inArray, ne } from 'drizzle-orm';
+import type { Entity } from '../../changes/recordChange';
+import type { Context } from '../../context';
+import { changes } from '../../db/schema/activity';
+import { openItems, parties } from '../../db/schema/parties';
+import { products } from '../../db/schema/products';
+import { inScope } from '../../db/scope';
+import { toParty } from '../parties/queries';
+import { toProduct } from '../products/queries';
+import { getProfile } from '../users/queries';
+
+const PAGE_SIZE = 1000;
+
+type ChangeRow = typeof changes.$inferSelect;
+
+export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Changes {
+  const view = fingerprintView(context);
+  const [, cursorView, cursorSeq] = /^(\w+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const reset = cursorView !== view;
+  const after = reset ? 0 : Number(cursorSeq);
+
+  const rows = context.db
+    .select()
+    .from(changes)
+    .where(and(inScope(context, changes), gt(changes.seq, after)))
+    .orderBy(changes.seq)
+    .limit(PAGE_SIZE)
+    .all();
+  const records = loadRecords(context, rows);
+  const presentIds = new Set(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
+
+  return {
+    ...records,
+    reset,
+    profile: getProfile(context),
+    removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
+    cursor: `${view}.${rows.at(-1)?.seq ?? after}`,
+    hasMore: rows.length === PAGE_SIZE,
+  };
+}
+
+/** Everything that decides what this user's replica holds. */
+function fingerprintView({ company, actor }: Context): string {
+  const view = JSON.stringify([company.replicaEpoch, actor.id, actor.role, actor.branchIds]);
+  return createHash('sha256').update(view).digest('hex').slice(0, 16);
+}
+
+function loadRecords(
+  context: Context,
+  rows: ChangeRow[],
+): Pick<Changes, 'products' | 'parties' | 'openItems'> {
+  const { db } = context;
+  const idsOf = (entity: Entity): string[] =>
+    rows.filter((row) => row.entity === entity).map((row) => row.entityId);
+
+  return {
+    products: db
+      .select()
+      .from(products)
+      .where(and(inScope(context, products), inArray(products.id, idsOf('product'))))
+      .all()
+      .map((row) => toProduct(context, row)),
+    parties: db
+      .select()
+      .from(parties)
+      .where(and(inScope(context, parties), inArray(parties.id, idsOf('party'))))
+      .all()
+      .map(toParty),
+    openItems: db
+      .select()
+      .from(openItems)
+      .where(
+        and(
+          inScope(context, openItems),
+          inArray(openItems.id, idsOf('openItem')),
+          ne(openItems.remaining, 0),
+        ),
+      )
+      .all()
+      .map(({ seq, companyId, ...item }) => item),
+  };
+}

@@ -1,0 +1,72 @@
+import { accountOfMethod, type Account } from '@mizan/domain/accounts';
+import type { PartyKind } from '@mizan/domain/api/parties';
+import type { VoucherInput, VoucherSummary, VoucherType } from '@mizan/domain/api/vouchers';
+import { allocate } from '../../books/allocations';
+import { dateRecord } from '../../books/dating';
+import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
+import { takeNextNumber } from '../../books/numbering';
+import { addOpenItem } from '../../books/openItems';
+import { notify } from '../../changes/notify';
+import type { Context } from '../../context';
+import { newId } from '../../db/ids';
+import { preparedInsert } from '../../db/prepared';
+import { vouchers } from '../../db/schema/vouchers';
+import { requireBranch } from '../../db/scope';
+import { getParty } from '../parties/queries';
+import { voucherRecorded } from './notices';
+
+const insertVoucher = preparedInsert(vouchers);
+
+const accountOfParty: Record<PartyKind, Account> = {
+  customer: 'receivables',
+  supplier: 'payables',
+};
+
+/** The voucher that lowers a party's balance. The other type is a refund, which raises it. */
+const settlingType: Record<PartyKind, VoucherType> = { customer: 'receipt', supplier: 'payment' };
+
+export function recordVoucher(context: Context, input: VoucherInput): VoucherSummary {
+  const {
+    id = newId(),
+    type,
+    branchId,
+    partyId,
+    amount,
+    method,
+    note = '',
+    allocations = [],
+  } = input;
+  requireBranch(context, branchId);
+  const party = getParty(context, partyId);
+
+  const voucher: VoucherSummary = {
+    ...dateRecord(context, input.at),
+    id,
+    type,
+    number: takeNextNumber(context, type),
+    branchId,
+    partyId,
+    partyName: party.name,
+    amount,
+    method,
+    note,
+    createdBy: context.actor.id,
+  };
+  insertVoucher(context.db, { ...voucher, companyId: context.company.id });
+  postEntry(context, type, voucher, entryLinesOf(voucher, party.kind));
+
+  const balanceChange = type === settlingType[party.kind] ? -amount : amount;
+  addOpenItem(context, { ...voucher, kind: type, dueDate: null, amount: balanceChange });
+  for (const allocation of allocations) allocate(context, id, allocation, voucher.date);
+
+  notify(context, voucherRecorded(context, voucher));
+  return voucher;
+}
+
+function entryLinesOf({ type, method, amount }: VoucherSummary, partyKind: PartyKind): EntryLine[] {
+  const money = accountOfMethod[method];
+  const party = accountOfParty[partyKind];
+  return type === 'receipt'
+    ? [debit(money, amount), credit(party, amount)]
+    : [debit(party, amount), credit(money, amount)];
+}

@@ -1,0 +1,35 @@
+import type { Express, Request } from 'express';
+import { recordAudit } from '../changes/audit';
+import { commit, type Context } from '../context';
+import type { Services } from '../services';
+import { contextOf, requireSession } from './authenticate';
+import { answerOnce } from './idempotency';
+import { readJson } from './input';
+import type { Route } from './route';
+
+export function mountRoutes(app: Express, services: Services, routes: Route[]): void {
+  for (const route of routes) {
+    app[route.method](route.path, readJson, async (request, response) => {
+      const context = contextOf(services, await requireSession(services, request));
+      const answer =
+        route.method === 'get'
+          ? route.run(context, { ...request.query }, idOf(request))
+          : commit(services, context, () => write(context, route, request));
+      response.status(route.status).json(answer);
+    });
+  }
+}
+
+function write(context: Context, route: Route, request: Request): object {
+  return answerOnce(context, request, () => {
+    const input: object = request.body ?? {};
+    const answer = route.run(context, input, idOf(request));
+    const refId = 'id' in answer ? String(answer.id) : idOf(request);
+    recordAudit(context, `${request.method} ${route.path}`, refId, input);
+    return answer;
+  });
+}
+
+function idOf(request: Request): string {
+  return String(request.params.id ?? '');
+}

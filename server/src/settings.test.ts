@@ -1,0 +1,23 @@
+import { readSettings } from './settings';
+
+const environment = {
+  PORT: '3000',
+  DATA_DIR: 'data',
+  SESSION_SECRET: '0123456789abcdef0123456789abcdef',
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'Mizan <mizan@example.com>',
+};
+
+test('a full environment is read', () => {
+  expect(readSettings(environment)).toMatchObject({ ...environment, PORT: 3000 });
+});
+
+test.each(Object.keys(environment))('a missing %s is named', (name) => {
+  expect(() => readSettings({ ...environment, [name]: undefined })).toThrow(
+    expect.objectContaining({ errors: expect.arrayContaining([expect.stringContaining(name)]) }),
+  );
+});
+
+test.each(['short', 'a'.repeat(40)])('the weak secret "%s" is refused', (secret) => {
+  expect(() => readSettings({ ...environment, SESSION_SECRET: secret })).toThrow('SESSION_SECRET');
+});

@@ -1,0 +1,24 @@
+import { number, object, string, type InferType } from 'yup';
+
+const schema = object({
+  PORT: number().typeError('PORT must be a number').integer().min(0).max(65535).required(),
+  DATA_DIR: string().required(),
+  SESSION_SECRET: string()
+    .required()
+    .test(
+      'strength',
+      'SESSION_SECRET must be at least 32 random characters; `openssl rand -hex 32` makes one',
+      (secret = '') => secret.length >= 32 && new Set(secret).size >= 8,
+    ),
+  SMTP_URL: string()
+    .required()
+    .matches(/^smtps?:\/\/./, 'SMTP_URL must start with smtp:// or smtps://'),
+  MAIL_FROM: string().required().matches(/.@./, 'MAIL_FROM must hold an email address'),
+});
+
+export type Settings = InferType<typeof schema>;
+
+/** Throws yup's ValidationError, with a message for each setting that is missing or weak. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return schema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+}

@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { createInterface } from 'node:readline';
+
+/** Opens a member's event stream. `next` answers with undefined once the server has closed it. */
+export async function openStream(member) {
+  const request = get(`${member.server.url}/stream`, {
+    headers: { Authorization: `Bearer ${member.token}` },
+  });
+  const [response] = await once(request, 'response');
+  const lines = createInterface({ input: response })[Symbol.asyncIterator]();
+
+  return {
+    status: response.statusCode,
+    async next(event) {
+      for (let line = await lines.next(); !line.done; line = await lines.next()) {
+        if (line.value === `event: ${event}`)
+          return JSON.parse((await lines.next()).value.slice('data: '.length));
+      }
+    },
+  };
+}
