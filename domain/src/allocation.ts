@@ -15,6 +15,8 @@ export function allocateOldestFirst(amount: number, items: readonly Payable[]): 
   return allocations;
 }
 
+/** Within a day, a sale that has no number yet comes after those that have one. */
 export function oldestFirst(first: Payable, second: Payable): number {
-  return first.date.localeCompare(second.date) || (first.number ?? 0) - (second.number ?? 0);
+  const placeOf = (item: Payable): number => item.number ?? Number.MAX_SAFE_INTEGER;
+  return first.date.localeCompare(second.date) || placeOf(first) - placeOf(second);
 }

@@ -3,7 +3,7 @@ import { sumOf } from './money';
 import { Refusal } from './refusals';
 
 interface PaidInEditor {
-  partyId: string | null;
+  partyId?: string | null;
   total: number;
   payments: Payment[];
 }

@@ -1,4 +1,4 @@
-import { array, type InferType } from 'yup';
+import { array, type AnyObject, type ArraySchema, type InferType, type ISchema } from 'yup';
 import { paymentMethods } from '../accounts';
 import type { Day } from '../days';
 import { documentStatuses, type DocumentKind, type DocumentStatus } from '../documentStatus';
@@ -40,6 +40,10 @@ export const lineInputSchema = exactly({
 });
 export type LineInput = InferType<typeof lineInputSchema>;
 
+export function linesOf<Line>(line: ISchema<Line>): ArraySchema<Line[], AnyObject> {
+  return array(line).required('noLines').min(1, 'noLines').max(limits.lines, 'tooMany');
+}
+
 export const paymentSchema = exactly({
   method: choice(paymentMethods).required('required'),
   amount: positiveAmount.required('required'),
@@ -52,7 +56,7 @@ export const documentInputSchema = exactly({
   id,
   branchId: requiredId,
   partyId: id.nullable(),
-  lines: array(lineInputSchema).required('noLines').min(1, 'noLines').max(limits.lines, 'tooMany'),
+  lines: linesOf(lineInputSchema),
   payments: array(paymentSchema).max(limits.payments, 'tooMany'),
   vatRate: rate,
   pricesIncludeVat: flag,

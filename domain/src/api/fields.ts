@@ -19,7 +19,10 @@ export function exactly<Shape extends ObjectShape>(shape: Shape) {
 }
 
 export function text(maxLength: number): StringSchema {
-  return string().max(maxLength, 'tooLong');
+  // Forms trim here. The server checks strictly, which skips this, and trims as it parses.
+  return string()
+    .transform((value: string | null) => value?.trim() ?? value)
+    .max(maxLength, 'tooLong');
 }
 
 export function requiredText(maxLength: number): StringSchema<string> {

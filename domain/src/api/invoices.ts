@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { documentInputSchema, type TradeDocument } from './documents';
-import { choice, exactly, flag, instant } from './fields';
+import { choice, flag, instant } from './fields';
 import type { Settlement } from './vouchers';
 
 export const invoiceInputSchema = documentInputSchema.shape({
@@ -11,9 +11,6 @@ export const invoiceInputSchema = documentInputSchema.shape({
   sendToOwner: flag,
 });
 export type InvoiceInput = InferType<typeof invoiceInputSchema>;
-
-export const draftIssueSchema = exactly({ overrideStock: flag });
-export type DraftIssue = InferType<typeof draftIssueSchema>;
 
 export interface Invoice extends TradeDocument {
   issuedAt: string | null;

@@ -1,5 +1,5 @@
-/** The kinds of record that a notification can open. */
-export type RefType = 'invoice' | 'voucher';
+/** The kinds of record that have a screen for a link to open. */
+export type RefType = 'invoice' | 'party' | 'product' | 'voucher';
 
 export interface Notice {
   type: string;

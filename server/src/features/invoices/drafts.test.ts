@@ -30,7 +30,7 @@ test('a draft is dated on the day it is issued', async () => {
   const draft = await shop.sell({ status: 'draft' });
   shop.server.setTime('2027-03-12T09:00:00Z');
 
-  expect((await shop.post(`/invoices/${draft.id}/issue`)).date).toBe('2027-03-12');
+  expect((await shop.issueDraft(draft)).date).toBe('2027-03-12');
 });
 
 test('an issued invoice cannot be replaced', async () => {

@@ -8,7 +8,7 @@ export function saleHeld({ company, actor }: Context, draft: DocumentSummary): A
     to: [company.ownerId],
     type: 'saleHeld',
     title: 'فاتورة تنتظر موافقتك',
-    body: `الكمية لا تكفي لفاتورة بمبلغ ${moneyText(draft.total, company.currency)} · ${actor.displayName}`,
+    body: `الكمية لا تكفي لفاتورة بمبلغ ${moneyText(draft.total, company.currency)}، بواسطة ${actor.displayName}`,
     refType: 'invoice',
     refId: draft.id,
   };

@@ -1,11 +1,11 @@
 import { documentQuerySchema } from '@mizan/domain/api/documents';
 import { noInput } from '@mizan/domain/api/fields';
-import { draftIssueSchema, invoiceInputSchema } from '@mizan/domain/api/invoices';
+import { invoiceInputSchema } from '@mizan/domain/api/invoices';
 import { route } from '../../http/route';
 import { listDocuments } from '../documents/queries';
 import { deleteDraft } from '../documents/storeDocument';
 import { getInvoice } from './queries';
-import { issueDraft, saveInvoice } from './saveInvoice';
+import { saveInvoice } from './saveInvoice';
 
 export const invoiceRoutes = [
   route.get('/invoices', documentQuerySchema, (context, query) =>
@@ -13,7 +13,6 @@ export const invoiceRoutes = [
   ),
   route.get('/invoices/:id', noInput, (context, _input, id) => getInvoice(context, id)),
   route.create('/invoices', invoiceInputSchema, saveInvoice),
-  route.post('/invoices/:id/issue', draftIssueSchema, issueDraft),
   route.delete('/invoices/:id', noInput, (context, _input, id) => {
     deleteDraft(context, 'invoice', id);
     return { id };

@@ -1,4 +1,4 @@
-import type { DraftIssue, Invoice, InvoiceInput } from '@mizan/domain/api/invoices';
+import type { Invoice, InvoiceInput } from '@mizan/domain/api/invoices';
 import { requireFittingPayments } from '@mizan/domain/payments';
 import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
@@ -16,11 +16,6 @@ export function saveInvoice(context: Context, input: InvoiceInput): Invoice {
   else insertDocument(context, draft);
 
   return getInvoice(context, draft.id);
-}
-
-/** Issues a draft as it stands. */
-export function issueDraft(context: Context, { overrideStock }: DraftIssue, id: string): Invoice {
-  return saveInvoice(context, { ...getInvoice(context, id), status: 'issued', overrideStock });
 }
 
 function composeInvoice(context: Context, input: InvoiceInput): NewDocument {

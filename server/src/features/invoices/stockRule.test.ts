@@ -71,7 +71,7 @@ test('a held sale is issued with its payments, its day and its seller', async ()
   const { shop, cashier, draft } = await heldSale();
   shop.server.setTime('2027-03-12T09:00:00Z');
 
-  const invoice = await shop.post(`/invoices/${draft.id}/issue`, { overrideStock: true });
+  const invoice = await shop.issueDraft(draft, { overrideStock: true });
 
   expect(invoice).toMatchObject({ status: 'paid', date: '2027-03-10', createdBy: cashier.user.id });
 });

@@ -18,8 +18,7 @@ type ChangeRow = typeof changes.$inferSelect;
 export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Changes {
   const view = fingerprintView(context);
   const [, cursorView, cursorSeq] = /^(\w+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  const reset = cursorView !== view;
-  const after = reset ? 0 : Number(cursorSeq);
+  const after = cursorView === view ? Number(cursorSeq) : 0;
 
   const rows = context.db
     .select()
@@ -33,7 +32,7 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
 
   return {
     ...records,
-    reset,
+    reset: cursor !== '' && cursorView !== view,
     profile: getProfile(context),
     removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
     cursor: `${view}.${rows.at(-1)?.seq ?? after}`,

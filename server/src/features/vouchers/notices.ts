@@ -18,7 +18,7 @@ export function voucherRecorded(
     to: [company.ownerId],
     type: 'voucherRecorded',
     title: `${name} بمبلغ ${moneyText(voucher.amount, company.currency)}`,
-    body: `${direction} ${voucher.partyName} · بواسطة ${actor.displayName}`,
+    body: `${direction} ${voucher.partyName}، بواسطة ${actor.displayName}`,
     refType: 'voucher',
     refId: voucher.id,
   };

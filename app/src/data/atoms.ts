@@ -1,0 +1,19 @@
+import type { Profile } from '@mizan/domain/api/auth';
+import { atom } from 'jotai';
+import type { Digits } from '../device/Device';
+
+/** What belongs to this phone, whoever is signed in on it. */
+export interface Preferences {
+  theme: 'system' | 'light' | 'dark';
+  digits: Digits | 'device';
+  /** Where this phone last made a record, which is where it most likely stands. */
+  lastBranchId?: string;
+}
+
+export const preferencesAtom = atom<Preferences>({ theme: 'system', digits: 'device' });
+export const tokenAtom = atom<string | null>(null);
+export const profileAtom = atom<Profile | null>(null);
+export const isOfflineAtom = atom(false);
+
+/** Undefined shows all of the user's branches. */
+export const branchFilterAtom = atom<string | undefined>(undefined);

@@ -1,0 +1,170 @@
+import type { User } from '@mizan/domain/api/users';
+import type { RefusalCode } from '@mizan/domain/refusals';
+import type { SqlDriver } from '../device/Device';
+import { newId } from './ids';
+import { readRecords, type LocalDatabase } from './localDatabase';
+import { dependenciesOf, type QueuedKind, type QueuedRecord } from './queuedRecords';
+
+/**
+ * `sent` may or may not have been posted, so it is frozen. `posted` has been, and stays only
+ * until the next pull brings its effect on stock.
+ */
+export type OutboxState = 'waiting' | 'sent' | 'refused' | 'posted';
+
+export type OutboxEntry = QueuedRecord & {
+  /** The idempotency key. Editing keeps it, so no two versions of an entry are both posted. */
+  key: string;
+  state: OutboxState;
+  refusal: RefusalCode | null;
+  madeAt: string;
+};
+
+export type EntryOf<Kind extends QueuedKind> = Extract<OutboxEntry, { kind: Kind }>;
+
+export interface OthersQueue {
+  userId: string;
+  userName: string;
+  count: number;
+}
+
+export class EntryFrozen extends Error {}
+
+/** One user's queue on this phone. */
+export interface Outbox {
+  /** Adds a record, or replaces its unsent entry. Answers with the entry's key. */
+  put(record: QueuedRecord): Promise<string>;
+  /** Marks the oldest entry that waits on nothing as sent, and answers with it. */
+  takeNext(): Promise<OutboxEntry | undefined>;
+  mark(key: string, state: OutboxState, refusal?: RefusalCode): Promise<void>;
+  /** Puts an entry that the server has just refused back in line, with another body. */
+  requeue(key: string, body: QueuedRecord['body']): Promise<void>;
+  discard(recordId: string): Promise<void>;
+  list(states: OutboxState[]): Promise<OutboxEntry[]>;
+  /** In every state. */
+  listKind<Kind extends QueuedKind>(kind: Kind): Promise<EntryOf<Kind>[]>;
+  find(recordId: string): Promise<OutboxEntry | undefined>;
+  listOthers(): Promise<OthersQueue[]>;
+  adopt(userId: string): Promise<void>;
+}
+
+const ENTRY = `json_object('key', key, 'state', state, 'refusal', refusal, 'kind', kind,
+  'body', json(body), 'title', title, 'amount', amount, 'madeAt', made_at) as json`;
+
+const NEXT_READY = `
+  select seq from outbox as entry
+  where user_id = ? and state = 'waiting' and not exists (
+    select 1 from json_each(entry.depends_on) join outbox on record_id = value
+    where state <> 'posted')
+  order by seq limit 1`;
+
+const UNPOSTED_RECORD = `user_id = ? and record_id = ? and state <> 'posted'`;
+
+const PUT = `
+  insert into outbox (key, company_id, user_id, user_name, state, kind, record_id, depends_on,
+    body, title, amount, made_at)
+  values (?, ?, ?, ?, 'waiting', ?, ?, ?, ?, ?, ?, ?)
+  on conflict (key) do update set state = 'waiting', refusal = null, body = excluded.body,
+    depends_on = excluded.depends_on, title = excluded.title, amount = excluded.amount`;
+
+export function createOutbox(database: LocalDatabase, user: User, now: () => Date): Outbox {
+  const entries = (sql: string, params: string[]): Promise<OutboxEntry[]> =>
+    readRecords(database, sql, params);
+
+  async function keyOfEditable(driver: SqlDriver, recordId: string): Promise<string | undefined> {
+    const [entry] = await driver.getAllAsync<Pick<OutboxEntry, 'key' | 'state'>>(
+      `select key, state from outbox where ${UNPOSTED_RECORD}`,
+      [user.id, recordId],
+    );
+    if (entry?.state === 'sent') throw new EntryFrozen();
+    return entry?.key;
+  }
+
+  return {
+    put: (record) =>
+      database.transaction(async (driver) => {
+        const { kind, body, title, amount } = record;
+        const key = (await keyOfEditable(driver, body.id)) ?? newId();
+        const author = [user.companyId, user.id, user.displayName];
+        const content = [
+          JSON.stringify(dependenciesOf(record)),
+          JSON.stringify(body),
+          title,
+          amount,
+        ];
+        await driver.runAsync(PUT, [
+          key,
+          ...author,
+          kind,
+          body.id,
+          ...content,
+          now().toISOString(),
+        ]);
+        return key;
+      }),
+
+    async takeNext() {
+      const [entry] = await entries(
+        `update outbox set state = 'sent' where seq = (${NEXT_READY}) returning ${ENTRY}`,
+        [user.id],
+      );
+      return entry;
+    },
+
+    async mark(key, state, refusal) {
+      await database.run('update outbox set state = ?, refusal = ? where key = ?', [
+        state,
+        refusal ?? null,
+        key,
+      ]);
+    },
+
+    async requeue(key, body) {
+      await database.run(`update outbox set state = 'waiting', body = ? where key = ?`, [
+        JSON.stringify(body),
+        key,
+      ]);
+    },
+
+    discard: (recordId) =>
+      database.transaction(async (driver) => {
+        const key = await keyOfEditable(driver, recordId);
+        if (key) await driver.runAsync('delete from outbox where key = ?', [key]);
+      }),
+
+    list: (states) =>
+      entries(
+        `select ${ENTRY} from outbox
+         where user_id = ? and state in (select value from json_each(?)) order by seq`,
+        [user.id, JSON.stringify(states)],
+      ),
+
+    listKind: (kind) =>
+      readRecords(
+        database,
+        `select ${ENTRY} from outbox where user_id = ? and kind = ? order by seq`,
+        [user.id, kind],
+      ),
+
+    async find(recordId) {
+      const [entry] = await entries(`select ${ENTRY} from outbox where ${UNPOSTED_RECORD}`, [
+        user.id,
+        recordId,
+      ]);
+      return entry;
+    },
+
+    listOthers: () =>
+      database.all(
+        `select user_id as userId, user_name as userName, count(*) as count from outbox
+         where company_id = ? and user_id <> ? and state <> 'posted' group by user_id`,
+        [user.companyId, user.id],
+      ),
+
+    async adopt(userId) {
+      await database.run(
+        'update outbox set user_id = ?, user_name = ? where user_id = ? and company_id = ?',
+        [user.id, user.displayName, userId, user.companyId],
+      );
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { InvoiceInput } from '@mizan/domain/api/invoices';
+import type { PartyInput } from '@mizan/domain/api/parties';
+import type { VoucherInput } from '@mizan/domain/api/vouchers';
+
+interface Queued<Kind, Body> {
+  kind: Kind;
+  body: Body & { id: string };
+  /** What a list shows for it until the server has it. */
+  title: string;
+  amount: number | null;
+}
+
+/** The records that can be made with no connection. */
+export type QueuedRecord =
+  Queued<'invoice', InvoiceInput> | Queued<'voucher', VoucherInput> | Queued<'party', PartyInput>;
+
+export type QueuedKind = QueuedRecord['kind'];
+
+export const pathOfKind: Record<QueuedKind, string> = {
+  invoice: '/invoices',
+  voucher: '/vouchers',
+  party: '/parties',
+};
+
+/** The records that must reach the server first, if they are queued too. */
+export function dependenciesOf(record: QueuedRecord): string[] {
+  switch (record.kind) {
+    case 'invoice':
+      return record.body.partyId ? [record.body.partyId] : [];
+    case 'voucher':
+      return [
+        record.body.partyId,
+        ...(record.body.allocations ?? []).map(({ documentId }) => documentId),
+      ];
+    case 'party':
+      return [];
+  }
+}

@@ -1,0 +1,65 @@
+import type { Product } from '@mizan/domain/api/products';
+import { sumOf } from '@mizan/domain/money';
+import { readRecords, type LocalDatabase } from '../localDatabase';
+import { searchTable, type Search } from './search';
+
+interface QueuedSale {
+  productId: string;
+  branchId: string;
+  qty: number;
+}
+
+export async function searchProducts(database: LocalDatabase, search: Search): Promise<Product[]> {
+  return lessQueuedSales(
+    database,
+    await searchTable(database, 'products', search, [`not json ->> 'archived'`]),
+  );
+}
+
+/** `editedId` is a queued invoice that is being edited, and so should not count against itself. */
+export async function findProducts(
+  database: LocalDatabase,
+  ids: string[],
+  editedId?: string,
+): Promise<Map<string, Product>> {
+  const stored = await readRecords<Product>(
+    database,
+    'select json from products where id in (select value from json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  const products = await lessQueuedSales(database, stored, editedId);
+  return new Map(products.map((product) => [product.id, product]));
+}
+
+/** In one branch, or in all that the user sees. */
+export function stockOf(product: Product, branchId?: string): number {
+  return sumOf(product.stock, (level) =>
+    !branchId || level.branchId === branchId ? level.qty : 0,
+  );
+}
+
+async function lessQueuedSales(
+  database: LocalDatabase,
+  products: Product[],
+  editedId = '',
+): Promise<Product[]> {
+  const sales = await database.all<QueuedSale>(
+    `select value ->> 'productId' as productId, body ->> 'branchId' as branchId,
+       sum(value ->> 'qty') as qty
+     from outbox, json_each(body, '$.lines')
+     where kind = 'invoice' and body ->> 'status' = 'issued' and state <> 'refused'
+       and record_id <> ?
+     group by productId, branchId`,
+    [editedId],
+  );
+  return products.map((product) =>
+    product.isService
+      ? product
+      : sales.filter((sale) => sale.productId === product.id).reduce(subtractSale, product),
+  );
+}
+
+function subtractSale(product: Product, { branchId, qty }: QueuedSale): Product {
+  const elsewhere = product.stock.filter((level) => level.branchId !== branchId);
+  return { ...product, stock: [...elsewhere, { branchId, qty: stockOf(product, branchId) - qty }] };
+}

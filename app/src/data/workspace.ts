@@ -1,0 +1,96 @@
+import type { Changes } from '@mizan/domain/api/changes';
+import type { User } from '@mizan/domain/api/users';
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { atom, useAtomValue } from 'jotai';
+import { createApiClient, type ApiClient } from './apiClient';
+import { branchFilterAtom, isOfflineAtom, profileAtom } from './atoms';
+import type { LocalDatabase } from './localDatabase';
+import { createOutbox, type Outbox } from './outbox';
+import type { Phone } from './phone';
+import { LOCAL, openQueryCache, SERVER } from './queryCache';
+import { pathOfKind } from './queuedRecords';
+import { syncOnce, type SyncParts } from './sync';
+import { createSyncLoop } from './syncLoop';
+
+export interface LocalData {
+  database: LocalDatabase;
+  outbox: Outbox;
+}
+
+/** What the app holds while a member of a company is signed in. */
+export interface Workspace extends LocalData {
+  token: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  watchers: SyncParts['watchers'];
+  /** Sends the outbox and pulls the replica. Answers whether it got through. */
+  sync(): Promise<boolean>;
+  /** Syncs, and reloads what is on screen. */
+  refresh(): Promise<void>;
+  close(): void;
+}
+
+export const workspaceAtom = atom<Workspace | null>(null);
+
+export function useWorkspace(): Workspace {
+  const workspace = useAtomValue(workspaceAtom);
+  if (!workspace) throw new Error('useWorkspace was called with nobody signed in');
+  return workspace;
+}
+
+interface Member {
+  token: string;
+  user: User;
+  onTokenRefused(): void;
+}
+
+export async function openWorkspace(
+  phone: Phone,
+  { token, user, onTokenRefused }: Member,
+): Promise<Workspace> {
+  const { device, database, store } = phone;
+  const lifetime = new AbortController();
+  const queryClient = await openQueryCache(database, lifetime.signal);
+  const reload = (source: string): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: [source] });
+
+  function onReachable(isReachable: boolean): void {
+    const isBack = isReachable && store.get(isOfflineAtom);
+    store.set(isOfflineAtom, !isReachable);
+    if (isBack)
+      void queryClient.invalidateQueries({ queryKey: [SERVER] }, { cancelRefetch: false });
+  }
+
+  const parts: SyncParts = {
+    api: createApiClient(device, { token, signal: lifetime.signal, onReachable, onTokenRefused }),
+    database,
+    outbox: createOutbox(database, user, device.now),
+    watchers: new Map(),
+    onPosted: ({ kind, body }, answer) =>
+      queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer),
+    onPulled: (changes) => takeProfile(phone, queryClient, changes),
+  };
+  const sync = createSyncLoop(() => syncOnce(parts).finally(() => reload(LOCAL)), lifetime.signal);
+
+  return {
+    ...parts,
+    token,
+    queryClient,
+    sync,
+    async refresh() {
+      await Promise.all([sync(), reload(SERVER)]);
+    },
+    close: () => lifetime.abort(),
+  };
+}
+
+function takeProfile(
+  { store }: Phone,
+  queryClient: QueryClient,
+  { profile, reset }: Changes,
+): void {
+  store.set(profileAtom, (current) => replaceEqualDeep(current, profile));
+  if (!reset) return;
+  store.set(branchFilterAtom, undefined);
+  void queryClient.resetQueries({ queryKey: [SERVER] });
+}

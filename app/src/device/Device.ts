@@ -1,0 +1,52 @@
+import type { ComponentType } from 'react';
+
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface SqlDriver {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+export interface SecureStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  onChange(value: Date): void;
+  onClose(): void;
+}
+
+export type Digits = 'arabic' | 'latin';
+
+/** Everything that the app needs from the phone it runs on. */
+export interface Device {
+  name: string;
+  serverUrl: string;
+  digits: Digits;
+  fetch: typeof fetch;
+  now(): Date;
+  openDatabase(): Promise<SqlDriver>;
+  secureStorage: SecureStorage;
+  /** Answers with a function that stops listening. */
+  onNetworkChange(listener: () => void): () => void;
+  confirm(question: Question): Promise<boolean>;
+  signalSuccess(): void;
+  /** Makes native parts, such as dialogs and the keyboard, follow the app's theme. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
+  /** Called once there is something to show. */
+  hideSplash(): void;
+  DatePicker: ComponentType<DatePickerProps>;
+}

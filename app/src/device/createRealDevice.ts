@@ -1,0 +1,48 @@
+import { modelName } from 'expo-device';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import * as SplashScreen from 'expo-splash-screen';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
+import type { Device, Digits } from './Device';
+import { nativeConfirm } from './nativeConfirm';
+import { NativeDatePicker } from './NativeDatePicker';
+
+// Readable while the phone is locked, for syncing, and never copied to another phone.
+const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function createRealDevice(serverUrl: string): Device {
+  return {
+    name: modelName ?? '',
+    serverUrl,
+    digits: readDigits(),
+    fetch: (input, init) => fetch(input, init),
+    now: () => new Date(),
+    openDatabase: () => openDatabaseAsync('mizan.db'),
+    secureStorage: {
+      get: (key) => SecureStore.getItemAsync(key, keychain),
+      set: (key, value) => SecureStore.setItemAsync(key, value, keychain),
+      remove: (key) => SecureStore.deleteItemAsync(key, keychain),
+    },
+    onNetworkChange(listener) {
+      const subscription = addNetworkStateListener(listener);
+      return () => subscription.remove();
+    },
+    confirm: nativeConfirm,
+    signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    hideSplash: SplashScreen.hide,
+    DatePicker: NativeDatePicker,
+  };
+}
+
+// Neither platform says which digits it uses, so this goes by what the locale gives away.
+function readDigits(): Digits {
+  const [{ languageTag, decimalSeparator }] = getLocales();
+  const named = /-nu-(\w+)/.exec(languageTag)?.[1];
+  const isArabic = named ? named.startsWith('arab') : decimalSeparator === '٫';
+  return isArabic ? 'arabic' : 'latin';
+}
