@@ -1,0 +1,37 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Column, Row } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { radius, space, type Tone } from './tokens';
+
+interface Props {
+  tone: Tone;
+  text: string;
+  glyph?: Glyph;
+  onPress?: () => void;
+}
+
+export function Banner({ tone, text, glyph = CircleAlert, onPress }: Props): ReactNode {
+  const colors = useColors();
+  const content = (
+    <Row gap="sm" style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
+      <Icon glyph={glyph} color={tone} />
+      <Column fills>
+        <Text variant="label" color={tone} aria-live="polite">
+          {text}
+        </Text>
+      </Column>
+      {onPress && <Icon glyph={ChevronLeft} color={tone} />}
+    </Row>
+  );
+  return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: space.md, borderRadius: radius.md },
+});

@@ -1,0 +1,39 @@
+import { isRefusalCode, Refusal, refusals } from '@mizan/domain/refusals';
+import { Unreachable } from '../data/apiClient';
+import { EntryFrozen } from '../data/outbox';
+
+const fieldProblems: Record<string, string> = {
+  required: 'هذا الحقل مطلوب.',
+  tooLong: 'النص أطول من المسموح به.',
+  tooMany: 'العدد أكبر من المسموح به.',
+  tooLarge: 'الرقم أكبر من المسموح به.',
+  tooSmall: 'الرقم أصغر من المسموح به.',
+  mustBePositive: 'أدخل رقمًا أكبر من صفر.',
+  notANumber: 'أدخل رقمًا.',
+  ambiguousNumber: 'الرقم يحتمل قراءتين. اكتبه بلا فاصل آلاف.',
+  tooManyDecimals: 'الخانات بعد الفاصلة أكثر من المسموح به.',
+  invalidEmail: 'أدخل بريدًا إلكترونيًا صحيحًا.',
+  invalidPhone: 'أدخل رقم هاتف صحيحًا.',
+  invalidDate: 'اختر تاريخًا صحيحًا.',
+  invalidCode: 'الرمز ستة أرقام.',
+  pickABranch: 'اختر فرعًا واحدًا على الأقل.',
+  noLines: 'أضف صنفًا واحدًا على الأقل.',
+  discountTooLarge: 'الخصم أكبر من قيمة البند.',
+};
+
+export function fieldProblemText(code: string): string {
+  if (isRefusalCode(code)) return refusals[code].arabic;
+  return fieldProblems[code] ?? 'القيمة غير صحيحة.';
+}
+
+/** A failure whose message is already worded for the user. */
+export class UserError extends Error {}
+
+export function errorText(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  if (error instanceof Refusal) return refusals[error.code].arabic;
+  if (error instanceof Unreachable)
+    return 'تعذّر الوصول إلى الخادم. تحقق من الاتصال ثم أعد المحاولة.';
+  if (error instanceof EntryFrozen) return 'أُرسل هذا السجل وينتظر رد الخادم، فلا يمكن تغييره الآن.';
+  return 'حدث خطأ غير متوقع. أعد المحاولة.';
+}

@@ -1,0 +1,99 @@
+import type { Company } from '@mizan/domain/api/companies';
+import { toArabicDigits } from '@mizan/domain/arabicText';
+import { currencies } from '@mizan/domain/currencies';
+import { localTimeOf, type Day } from '@mizan/domain/days';
+import {
+  groupThousands,
+  QUANTITY_DECIMALS,
+  RATE_DECIMALS,
+  toDecimalText,
+  toShortDecimalText,
+} from '@mizan/domain/money';
+import { format as formatDate } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { parseISO } from 'date-fns/parseISO';
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { preferencesAtom } from '../data/atoms';
+import { useDevice } from '../data/phone';
+import { useProfile } from '../data/profile';
+import type { Digits } from '../device/Device';
+
+/** For example فاتورة واحدة، فاتورتان، فواتير، فاتورة. `hundred` differs in masculine nouns: صنفًا، صنف. */
+export interface PluralForms {
+  one: string;
+  two: string;
+  few: string;
+  many: string;
+  hundred?: string;
+}
+
+export interface Format {
+  currencySymbol: string;
+  moneyDecimals: number;
+  /** Writes the digits in a text the way that this user reads them. */
+  digits(text: string | number): string;
+  amount(amount: number): string;
+  /** An amount with its currency. */
+  money(amount: number): string;
+  quantity(qty: number): string;
+  rate(rate: number): string;
+  count(count: number, forms: PluralForms): string;
+  /** `pattern` is date-fns's. */
+  day(day: Day, pattern?: string): string;
+  /** An instant, on the company's clock. */
+  moment(instant: string, pattern?: string): string;
+}
+
+/** Keeps a phone number, email, SKU or signed amount in its own order inside Arabic text. */
+export function leftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+export function createFormat(
+  company: Pick<Company, 'currency' | 'timeZone'>,
+  digitKind: Digits,
+): Format {
+  const { decimals, symbol } = currencies[company.currency];
+  const digits = (text: string | number): string =>
+    digitKind === 'arabic' ? toArabicDigits(String(text)) : String(text);
+  const date = (local: string, pattern: string): string =>
+    digits(formatDate(parseISO(local), pattern, { locale: ar }));
+
+  function number(decimalText: string): string {
+    const text = digits(groupThousands(decimalText));
+    return text.startsWith('-') ? leftToRight(text) : text;
+  }
+
+  return {
+    currencySymbol: symbol,
+    moneyDecimals: decimals,
+    digits,
+    amount: (amount) => number(toDecimalText(amount, decimals)),
+    money: (amount) => `${number(toDecimalText(amount, decimals))}\u00A0${symbol}`,
+    quantity: (qty) => number(toShortDecimalText(qty, QUANTITY_DECIMALS)),
+    rate: (rate) => `${number(toShortDecimalText(rate, RATE_DECIMALS))}٪`,
+    count: (count, forms) => countInWords(count, number(String(count)), forms),
+    day: (day, pattern = 'd MMMM yyyy') => date(day, pattern),
+    moment: (instant, pattern = 'd MMMM yyyy، h:mm a') =>
+      date(localTimeOf(new Date(instant), company.timeZone), pattern),
+  };
+}
+
+// Hermes has no Intl.PluralRules.
+function countInWords(count: number, numeral: string, forms: PluralForms): string {
+  if (count === 1) return forms.one;
+  if (count === 2) return forms.two;
+  const lastTwoDigits = count % 100;
+  if (lastTwoDigits >= 11) return `${numeral} ${forms.many}`;
+  if (lastTwoDigits >= 3) return `${numeral} ${forms.few}`;
+  return `${numeral} ${forms.hundred ?? forms.many}`;
+}
+
+export function useFormat(): Format {
+  const { company } = useProfile();
+  const deviceDigits = useDevice().digits;
+  const chosenDigits = useAtomValue(preferencesAtom).digits;
+  const digits = chosenDigits === 'device' ? deviceDigits : chosenDigits;
+  return useMemo(() => createFormat(company, digits), [company, digits]);
+}

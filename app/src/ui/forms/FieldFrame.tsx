@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { fieldProblemText } from '../errorText';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+import { useColors } from '../theme';
+import { radius, space } from '../tokens';
+
+/** What every `…Field` takes. Each `…Input` is the same control with no form behind it. */
+export interface FieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label: string;
+}
+
+interface Props {
+  label: string;
+  hint?: string;
+  /** The code of what is wrong. */
+  problem?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, hint, problem, children }: Props): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      {children}
+      {hint && !problem && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+      <Problem code={problem} />
+    </Column>
+  );
+}
+
+export function Problem({ code }: { code: string | undefined }): ReactNode {
+  if (!code) return null;
+  return (
+    <Text variant="caption" color="danger" aria-live="polite">
+      {fieldProblemText(code)}
+    </Text>
+  );
+}
+
+export function FieldBox({
+  hasProblem,
+  children,
+}: {
+  hasProblem: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const colors = useColors();
+  const borderColor = hasProblem ? colors.danger : colors.outline;
+  return (
+    <Row gap="sm" style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 48, paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.md },
+});

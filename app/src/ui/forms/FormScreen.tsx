@@ -1,0 +1,106 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../../data/phone';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Column } from '../layout';
+import { OfflineBar } from '../OfflineBar';
+import { common } from '../strings';
+import { useColors } from '../theme';
+import { space } from '../tokens';
+import type { Editor } from './useEditor';
+
+interface Props<Values extends FieldValues> {
+  editor: Editor<Values>;
+  onSave(): void;
+  saveLabel?: string;
+  /** Stays in sight above the main button, as an invoice's total does. */
+  summary?: ReactNode;
+  /** False where what is typed is not worth a question, as in signing in. */
+  asksBeforeLeaving?: boolean;
+  children: ReactNode;
+}
+
+/** Keeps the focused field and the main button above the keyboard. */
+export function FormScreen<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  const {
+    editor,
+    onSave,
+    saveLabel = common.save,
+    summary,
+    asksBeforeLeaving = true,
+    children,
+  } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <FormProvider {...editor.form}>
+      {asksBeforeLeaving && <DiscardGuard editor={editor} />}
+      <OfflineBar />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - insets.bottom + space.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Column
+          gap="sm"
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.divider,
+              paddingBottom: insets.bottom + space.md,
+            },
+          ]}
+        >
+          {editor.saving.failure && <Banner tone="danger" text={editor.saving.failure} />}
+          {summary}
+          <Button label={saveLabel} onPress={onSave} isBusy={editor.saving.isBusy} />
+        </Column>
+      </KeyboardStickyView>
+    </FormProvider>
+  );
+}
+
+// A component of its own, so that the first keystroke does not render the whole form again.
+function DiscardGuard<Values extends FieldValues>({
+  editor,
+}: {
+  editor: Editor<Values>;
+}): ReactNode {
+  const device = useDevice();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: editor.control });
+  const question = {
+    title: common.discardTitle,
+    message: common.discardMessage,
+    confirmLabel: common.discard,
+    isDestructive: true,
+  };
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    // Leaving as part of saving discards nothing.
+    if (editor.saving.isRunning() || (await device.confirm(question)))
+      navigation.dispatch(data.action);
+  });
+  return null;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg, gap: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

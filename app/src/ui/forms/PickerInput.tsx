@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { IconButton } from '../Button';
+import { Icon, type Glyph } from '../Icon';
+import { common } from '../strings';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { FieldBox, FieldFrame } from './FieldFrame';
+
+interface Props {
+  label: string;
+  /** What is picked, in words. */
+  text: string | undefined;
+  placeholder?: string;
+  problem?: string;
+  glyph?: Glyph;
+  onPress(): void;
+  onClear?: () => void;
+}
+
+/** A field whose value is picked, never typed. */
+export function PickerInput({
+  label,
+  text,
+  placeholder = common.choose,
+  problem,
+  glyph = ChevronDown,
+  onPress,
+  onClear,
+}: Props): ReactNode {
+  const canClear = onClear !== undefined && text !== undefined;
+
+  function open(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <FieldFrame label={label} problem={problem}>
+      <FieldBox hasProblem={problem !== undefined}>
+        <Tappable
+          aria-label={label}
+          aria-valuetext={text ?? placeholder}
+          onPress={open}
+          style={styles.value}
+        >
+          <Text color={text ? 'text' : 'muted'} numberOfLines={2}>
+            {text ?? placeholder}
+          </Text>
+          {!canClear && <Icon glyph={glyph} />}
+        </Tappable>
+        {canClear && (
+          <IconButton
+            label={`${common.clear} ${label}`}
+            glyph={X}
+            color="muted"
+            onPress={onClear}
+          />
+        )}
+      </FieldBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

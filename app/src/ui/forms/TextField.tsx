@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { Text } from '../Text';
+import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
+import { Input, type InputProps } from './Input';
+
+export interface LabelledInputProps extends InputProps {
+  label: string;
+  hint?: string;
+  problem?: string;
+  suffix?: string;
+}
+
+const movesToNextField: InputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+export function LabelledInput({
+  label,
+  hint,
+  problem,
+  suffix,
+  ...input
+}: LabelledInputProps): ReactNode {
+  return (
+    <FieldFrame label={label} hint={hint} problem={problem}>
+      <FieldBox hasProblem={problem !== undefined}>
+        <Input aria-label={label} {...(!input.multiline && movesToNextField)} {...input} />
+        {suffix && (
+          <Text variant="caption" color="muted">
+            {suffix}
+          </Text>
+        )}
+      </FieldBox>
+    </FieldFrame>
+  );
+}
+
+const kinds = {
+  text: {},
+  note: { multiline: true },
+  code: { isLeftToRight: true, autoCapitalize: 'characters', autoCorrect: false },
+  digits: { isLeftToRight: true, keyboardType: 'number-pad' },
+  phone: { isLeftToRight: true, keyboardType: 'phone-pad' },
+  email: {
+    isLeftToRight: true,
+    keyboardType: 'email-address',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
+} satisfies Record<string, InputProps>;
+
+interface Props<Values extends FieldValues> extends FieldProps<Values>, LabelledInputProps {
+  kind?: keyof typeof kinds;
+  /** Makes an empty field null, for values that may be missing but not blank. */
+  isNullable?: boolean;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  kind = 'text',
+  isNullable,
+  ...input
+}: Props<Values>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <LabelledInput
+      {...kinds[kind]}
+      {...input}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={(text) => onChange(isNullable && text === '' ? null : text)}
+      onBlur={onBlur}
+      problem={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { PaymentMethod } from '@mizan/domain/accounts';
+
+/** Words that every feature uses. */
+export const common = {
+  save: 'حفظ',
+  edit: 'تعديل',
+  delete: 'حذف',
+  close: 'إغلاق',
+  clear: 'مسح',
+  choose: 'اختر',
+  all: 'الكل',
+  retry: 'أعد المحاولة',
+  loading: 'جارٍ التحميل',
+  name: 'الاسم',
+  email: 'البريد الإلكتروني',
+  amount: 'المبلغ',
+  note: 'ملاحظة',
+  date: 'التاريخ',
+  branch: 'الفرع',
+  allBranches: 'كل الفروع',
+  method: 'طريقة الدفع',
+  status: 'الحالة',
+  offline: 'لا يوجد اتصال. تُعرض آخر بيانات محفوظة.',
+  couldNotLoad: 'تعذّر التحميل',
+  noResults: 'لا نتائج',
+  noResultsHint: 'جرّب كلمة أخرى أو وسّع التصفية.',
+  checkFields: 'راجع الحقول المشار إليها.',
+  discardTitle: 'تجاهل التعديلات؟',
+  discardMessage: 'لم تُحفظ البيانات التي أدخلتها.',
+  discard: 'تجاهل',
+};
+
+export const methodNames: Record<PaymentMethod, string> = {
+  cash: 'نقدًا',
+  card: 'بطاقة',
+  transfer: 'تحويل',
+};
+
+export const periodWords = {
+  period: 'الفترة',
+  anyTime: 'كل الفترات',
+  today: 'اليوم',
+  yesterday: 'أمس',
+  thisMonth: 'هذا الشهر',
+  lastMonth: 'الشهر الماضي',
+  thisYear: 'هذه السنة',
+  from: 'من',
+  to: 'إلى',
+  show: 'عرض',
+};
