@@ -92,6 +92,22 @@ function actAs(server, token, { user, company }) {
       });
     },
 
+    issueDraft: ({ id, partyId, payments, lines }, fields = {}) =>
+      client.post('/invoices', {
+        status: 'issued',
+        id,
+        branchId,
+        partyId,
+        payments,
+        lines: lines.map(({ productId, qty, unitPrice, discount }) => ({
+          productId,
+          qty,
+          unitPrice,
+          discount,
+        })),
+        ...fields,
+      }),
+
     /** Records a cash receipt, linked in full where an invoice is given. */
     collect: ({ invoice = undefined, customer = undefined, amount, ...fields }) =>
       client.post('/vouchers', {

@@ -1,0 +1,49 @@
+import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
+import { IBMPlexSansArabic_500Medium } from '@expo-google-fonts/ibm-plex-sans-arabic/500Medium';
+import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
+import { loadAsync } from 'expo-font';
+import { Provider } from 'jotai';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { openPhone, PhoneContext, type Phone } from './data/phone';
+import { resumeSession } from './data/session';
+import { workspaceAtom } from './data/workspace';
+import type { Device } from './device/Device';
+import { Root } from './navigation/Root';
+
+async function start(device: Device): Promise<Phone> {
+  const [phone] = await Promise.all([
+    openPhone(device),
+    loadAsync({
+      IBMPlexSansArabic_400Regular,
+      IBMPlexSansArabic_500Medium,
+      IBMPlexSansArabic_600SemiBold,
+    }),
+  ]);
+  await resumeSession(phone);
+  return phone;
+}
+
+export function App({ device }: { device: Device }): ReactNode {
+  const [phone, setPhone] = useState<Phone>();
+
+  useEffect(() => {
+    const starting = start(device);
+    void starting.then(setPhone);
+    return () => void starting.then(({ store }) => store.get(workspaceAtom)?.close());
+  }, [device]);
+
+  if (!phone) return null;
+  return (
+    <PhoneContext value={phone}>
+      <Provider store={phone.store}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <Root />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </Provider>
+    </PhoneContext>
+  );
+}

@@ -1,0 +1,15 @@
+export const strings = {
+  salesToday: 'مبيعات اليوم',
+  beforeVat: 'قبل الضريبة',
+  salesThisMonth: 'مبيعات الشهر',
+  receiptsToday: 'مقبوضات اليوم',
+  receiptsThisMonth: 'مقبوضات الشهر',
+  receivables: 'الذمم المدينة',
+  firstSteps: 'خطواتك الأولى',
+  addProduct: 'أضف أول صنف',
+  addProductHint: 'سعره وتكلفته، ثم كميته في الفرع.',
+  addCustomer: 'أضف أول عميل',
+  addCustomerHint: 'لتبيع له بالآجل وتتابع رصيده.',
+  issueInvoice: 'أصدر أول فاتورة',
+  issueInvoiceHint: 'ويتحدّث المخزون والحسابات تلقائيًا.',
+};

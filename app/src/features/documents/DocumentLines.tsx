@@ -1,0 +1,53 @@
+import type { DocumentLine } from '@mizan/domain/api/documents';
+import { lineAmount, type Totals } from '@mizan/domain/totals';
+import type { ReactNode } from 'react';
+import { Amount } from '../../ui/Amount';
+import { Card, RowGroup } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { useFormat } from '../../ui/format';
+import { Divider } from '../../ui/layout';
+import { ListRow } from '../../ui/lists/ListRow';
+import { strings } from './strings';
+
+interface Props {
+  lines: Pick<DocumentLine, 'name' | 'unit' | 'qty' | 'unitPrice' | 'discount'>[];
+  totals: Totals;
+  /** Left out for a draft, which nobody owes yet. */
+  paid?: number;
+}
+
+export function DocumentLines({ lines, totals, paid }: Props): ReactNode {
+  const format = useFormat();
+  return (
+    <>
+      <RowGroup title={strings.lines}>
+        {lines.map((line, position) => (
+          <ListRow
+            key={position}
+            title={line.name}
+            details={[
+              `${format.quantity(line.qty)} ${line.unit} × ${format.amount(line.unitPrice)}`,
+              line.discount > 0 && strings.discountOf(format.amount(line.discount)),
+            ]}
+            amount={lineAmount(line)}
+          />
+        ))}
+      </RowGroup>
+      <Card>
+        <Fact label={strings.subtotal} value={format.money(totals.subtotal)} />
+        <Fact label={strings.vat} value={format.money(totals.vat)} />
+        <Divider />
+        <Fact label={strings.total} value={<Amount value={totals.total} />} />
+        {paid !== undefined && paid < totals.total && (
+          <>
+            <Fact label={strings.paid} value={format.money(paid)} />
+            <Fact
+              label={strings.outstanding}
+              value={<Amount value={totals.total - paid} color="warning" />}
+            />
+          </>
+        )}
+      </Card>
+    </>
+  );
+}

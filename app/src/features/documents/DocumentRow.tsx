@@ -1,0 +1,26 @@
+import type { DocumentSummary } from '@mizan/domain/api/documents';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/lists/ListRow';
+import { statusChip } from './naming';
+import { strings } from './strings';
+
+export function DocumentRow({
+  document,
+  onPress,
+}: {
+  document: DocumentSummary;
+  onPress(): void;
+}): ReactNode {
+  const format = useFormat();
+  const { party, number, date, total } = document;
+  return (
+    <ListRow
+      title={party?.name ?? strings.cashSale}
+      details={[number !== null && strings.numbered(format.digits(number)), format.day(date)]}
+      amount={total}
+      chip={statusChip(document)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { OpenItemKind } from '@mizan/domain/api/openItems';
+import type { DocumentStatus } from '@mizan/domain/documentStatus';
+import type { ChipLook } from '../../ui/Chip';
+
+export const strings = {
+  lines: 'البنود',
+  addLine: 'أضف صنفًا',
+  quantityOf: (name: string) => `كمية ${name}`,
+  moreOf: (name: string) => `زيادة ${name}`,
+  lessOf: (name: string) => `إنقاص ${name}`,
+  removeLine: (name: string) => `حذف ${name}`,
+  changePriceOf: (name: string) => `سعر وخصم ${name}`,
+  unitPrice: 'سعر الوحدة',
+  discount: 'الخصم',
+  discountOf: (amount: string) => `خصم ${amount}`,
+  subtotal: 'المجموع قبل الضريبة',
+  vat: 'ضريبة القيمة المضافة',
+  vatWithin: (amount: string) => `منها ضريبة ${amount}`,
+  total: 'الإجمالي',
+  paid: 'المدفوع',
+  outstanding: 'المتبقي',
+  payment: 'الدفع',
+  onCredit: 'آجل',
+  split: 'دفعات',
+  handedOver: 'المبلغ المستلم',
+  change: 'الباقي للعميل',
+  dueDate: 'تاريخ الاستحقاق',
+  moreOptions: 'الضريبة والملاحظة',
+  vatRate: 'نسبة الضريبة',
+  pricesIncludeVat: 'الأسعار شاملة الضريبة',
+  cashSale: 'بيع نقدي',
+  numbered: (number: string) => `رقم ${number}`,
+  settlements: 'السداد',
+  postedLate: 'وصل بعد إقفال فترته، فسُجّل في أول يوم مفتوح.',
+};
+
+export const statusChips: Record<DocumentStatus | 'held', ChipLook> = {
+  draft: { label: 'مسودة', tone: 'muted' },
+  held: { label: 'بانتظار المالك', tone: 'warning' },
+  issued: { label: 'صادرة', tone: 'info' },
+  received: { label: 'مستلمة', tone: 'info' },
+  partPaid: { label: 'مدفوعة جزئيًا', tone: 'warning' },
+  paid: { label: 'مدفوعة', tone: 'accent' },
+  void: { label: 'ملغاة', tone: 'danger' },
+};
+
+export const recordKindNames: Record<OpenItemKind, string> = {
+  invoice: 'فاتورة',
+  creditNote: 'إشعار دائن',
+  bill: 'فاتورة مشتريات',
+  supplierReturn: 'مرتجع مشتريات',
+  receipt: 'سند قبض',
+  payment: 'سند صرف',
+  openingBalance: 'رصيد افتتاحي',
+  reversal: 'عكس سند',
+};

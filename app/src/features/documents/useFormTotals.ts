@@ -1,0 +1,12 @@
+import type { Totals } from '@mizan/domain/totals';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { totalsOf, type DocumentForm } from './documentForm';
+
+export function useFormTotals(): Totals {
+  const { control } = useFormContext<DocumentForm>();
+  const [lines, vatRate, pricesIncludeVat] = useWatch({
+    control,
+    name: ['lines', 'vatRate', 'pricesIncludeVat'],
+  });
+  return totalsOf({ lines, vatRate, pricesIncludeVat });
+}

@@ -1,0 +1,69 @@
+import { refusals } from '@mizan/domain/refusals';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import type { OutboxEntry } from '../../data/outbox';
+import { useSubmit } from '../../data/writes';
+import { useAppNavigation } from '../../navigation/routes';
+import { ActionButton } from '../../ui/ActionButton';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Column, Pair } from '../../ui/layout';
+import { common } from '../../ui/strings';
+import { useQueueActions } from './queries';
+import { strings } from './strings';
+
+const discardQuestion = {
+  title: strings.discardTitle,
+  message: strings.discardMessage,
+  confirmLabel: common.delete,
+  isDestructive: true,
+};
+
+/** Where a queued record stands, and what the user can do about it. */
+export function QueuedActions({
+  entry,
+  onEdit,
+}: {
+  entry: OutboxEntry;
+  onEdit(): void;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { discard } = useQueueActions();
+  if (entry.state === 'sent') return <Banner tone="warning" glyph={Clock} text={strings.frozen} />;
+
+  async function discardAndLeave(): Promise<void> {
+    await discard(entry.body.id);
+    navigation.goBack();
+  }
+
+  return (
+    <Column gap="md">
+      {entry.refusal ? (
+        <>
+          <Banner tone="danger" text={refusals[entry.refusal].arabic} />
+          <WayOut entry={entry} />
+        </>
+      ) : (
+        <Banner tone="warning" glyph={Clock} text={strings.provisional} />
+      )}
+      <Pair>
+        <Button look="secondary" label={common.edit} onPress={onEdit} />
+        <ActionButton
+          look="danger"
+          label={common.delete}
+          question={discardQuestion}
+          action={discardAndLeave}
+        />
+      </Pair>
+    </Column>
+  );
+}
+
+function WayOut({ entry }: { entry: OutboxEntry }): ReactNode {
+  const submit = useSubmit();
+  if (entry.kind === 'voucher' && entry.body.allocations?.length) {
+    const unlinked = { ...entry, body: { ...entry.body, allocations: [] } };
+    return <ActionButton label={strings.keepAsCredit} action={() => submit(unlinked)} />;
+  }
+  return <ActionButton label={strings.sendAgain} action={() => submit(entry)} />;
+}

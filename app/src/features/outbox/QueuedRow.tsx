@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { OutboxEntry } from '../../data/outbox';
+import { openRecord } from '../../navigation/openRecord';
+import { useAppNavigation } from '../../navigation/routes';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/lists/ListRow';
+import { kindNames, stateChips } from './strings';
+
+export function QueuedRow({ entry }: { entry: OutboxEntry }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  return (
+    <ListRow
+      title={entry.title}
+      details={[kindNames[entry.kind], format.moment(entry.madeAt, 'd MMMM، h:mm a')]}
+      amount={entry.amount ?? undefined}
+      chip={stateChips[entry.state]}
+      onPress={() => openRecord(navigation, entry.kind, entry.body.id)}
+    />
+  );
+}

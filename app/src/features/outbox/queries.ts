@@ -1,0 +1,64 @@
+import type { OthersQueue, OutboxEntry } from '../../data/outbox';
+import { LOCAL } from '../../data/queryCache';
+import type { QueuedKind } from '../../data/queuedRecords';
+import { useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
+import { useWorkspace } from '../../data/workspace';
+
+/** An entry as a row of a list. */
+export interface QueuedItem {
+  id: string;
+  entry: OutboxEntry;
+}
+
+export function useQueue(): Loading<QueuedItem[]> {
+  return useLocalRecord(['outbox'], async ({ outbox }) => {
+    const entries = await outbox.list(['waiting', 'sent', 'refused']);
+    return entries.reverse().map((entry) => ({ id: entry.body.id, entry }));
+  });
+}
+
+/** Null once the server has the record. */
+export function useQueuedEntry(recordId: string): Loading<OutboxEntry | null> {
+  return useLocalRecord(
+    ['outbox', recordId],
+    async ({ outbox }) => (await outbox.find(recordId)) ?? null,
+  );
+}
+
+/** A list from the server, headed by the records of its kind that are still on this phone. */
+export function useQueuedFirst<Item extends { id: string }>(
+  kind: QueuedKind,
+  list: LoadingList<Item>,
+): LoadingList<Item | QueuedItem> {
+  const queued = useQueue().data?.filter(({ entry }) => entry.kind === kind) ?? [];
+  if (queued.length === 0) return list;
+
+  const queuedIds = new Set(queued.map(({ id }) => id));
+  return {
+    ...list,
+    data: [...queued, ...(list.data ?? []).filter(({ id }) => !queuedIds.has(id))],
+  };
+}
+
+export function useOthersQueues(): OthersQueue[] {
+  return useLocalRecord(['othersQueues'], ({ outbox }) => outbox.listOthers()).data ?? [];
+}
+
+interface QueueActions {
+  discard(recordId: string): Promise<void>;
+  adopt(userId: string): Promise<void>;
+}
+
+export function useQueueActions(): QueueActions {
+  const { outbox, queryClient, refresh } = useWorkspace();
+  return {
+    async discard(recordId) {
+      await outbox.discard(recordId);
+      void queryClient.invalidateQueries({ queryKey: [LOCAL] });
+    },
+    async adopt(userId) {
+      await outbox.adopt(userId);
+      await refresh();
+    },
+  };
+}

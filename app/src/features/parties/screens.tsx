@@ -1,0 +1,27 @@
+import { Stack } from '../../navigation/routes';
+import { PartyEditorScreen } from './PartyEditorScreen';
+import { PartyListScreen } from './PartyListScreen';
+import { PartyScreen } from './PartyScreen';
+import { strings, wordsOfKind } from './strings';
+
+export const partyScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Parties"
+      component={PartyListScreen}
+      options={({ route }) => ({ title: wordsOfKind[route.params.kind].all })}
+    />
+    <Stack.Screen
+      name="Party"
+      component={PartyScreen}
+      options={{ title: wordsOfKind.customer.one }}
+    />
+    <Stack.Screen
+      name="PartyEditor"
+      component={PartyEditorScreen}
+      options={({ route: { params } }) => ({
+        title: params.party ? strings.editDetails : wordsOfKind[params.kind].add,
+      })}
+    />
+  </Stack.Group>
+);

@@ -1,0 +1,23 @@
+import type { Product, ProductInput } from '@mizan/domain/api/products';
+import { useLocalList, useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
+import { findProducts, searchProducts } from '../../data/replica/products';
+import { useSend } from '../../data/writes';
+
+export function useProducts(search: string): LoadingList<Product> {
+  return useLocalList(['products', search], ({ database }, limit) =>
+    searchProducts(database, { search, limit }),
+  );
+}
+
+export function useProduct(id: string): Loading<Product | null> {
+  return useLocalRecord(
+    ['product', id],
+    async ({ database }) => (await findProducts(database, [id])).get(id) ?? null,
+  );
+}
+
+export function useSaveProduct(id: string | undefined): (input: ProductInput) => Promise<Product> {
+  const send = useSend();
+  return (input) =>
+    id ? send('PATCH', `/products/${id}`, input) : send('POST', '/products', input);
+}

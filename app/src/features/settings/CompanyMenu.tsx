@@ -1,0 +1,24 @@
+import { canManageBranches, canManageUsers } from '@mizan/domain/permissions';
+import Store from 'lucide-react-native/icons/store';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../data/profile';
+import { useAppNavigation } from '../../navigation/routes';
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/lists/ListRow';
+import { strings } from './strings';
+
+export function CompanyMenu(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { user } = useProfile();
+  return (
+    <RowGroup title={strings.company}>
+      {canManageBranches(user) && (
+        <ListRow glyph={Store} title={strings.branches} onPress={() => navigate('Branches')} />
+      )}
+      {canManageUsers(user) && (
+        <ListRow glyph={UserCog} title={strings.users} onPress={() => navigate('Users')} />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,19 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/routes';
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/lists/ListRow';
+import { strings } from './strings';
+
+export function MoneyMenu(): ReactNode {
+  const { navigate } = useAppNavigation();
+  return (
+    <RowGroup title={strings.money}>
+      <ListRow
+        glyph={ArrowDownToLine}
+        title={strings.receipts}
+        onPress={() => navigate('Vouchers', { type: 'receipt' })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Preferences } from '../../data/atoms';
+
+export const strings = {
+  trade: 'البيع والشراء',
+  products: 'الأصناف والمخزون',
+  customers: 'العملاء',
+
+  money: 'المالية',
+  receipts: 'سندات القبض',
+
+  company: 'إعدادات المنشأة',
+  branches: 'الفروع',
+  users: 'المستخدمون',
+
+  thisPhone: 'هذا الجهاز',
+  appearance: 'المظهر والأرقام',
+  outbox: 'قائمة الإرسال',
+
+  theme: 'المظهر',
+  digits: 'الأرقام',
+  signOut: 'تسجيل الخروج',
+  signOutTitle: 'تسجيل الخروج؟',
+  signOutMessage: 'ما لم يُرسل بعد يبقى على هذا الجهاز حتى تدخل من جديد.',
+};
+
+export const themeNames: Record<Preferences['theme'], string> = {
+  system: 'حسب النظام',
+  light: 'فاتح',
+  dark: 'داكن',
+};
+export const digitNames: Record<Preferences['digits'], string> = {
+  device: 'حسب الجهاز',
+  arabic: '١٢٣',
+  latin: '123',
+};

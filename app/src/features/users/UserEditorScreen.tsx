@@ -1,0 +1,63 @@
+import { invitationSchema } from '@mizan/domain/api/users';
+import type { ReactNode } from 'react';
+import { useDefaultBranchId, useOwnBranches } from '../../data/profile';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card } from '../../ui/Card';
+import { ChoiceField, MultiChoiceField } from '../../ui/forms/ChoiceField';
+import { FormScreen } from '../../ui/forms/FormScreen';
+import { TextField } from '../../ui/forms/TextField';
+import { useEditor } from '../../ui/forms/useEditor';
+import { namedOptions, optionsOf } from '../../ui/options';
+import { common } from '../../ui/strings';
+import { useSaveUser } from './queries';
+import { roleNames, strings } from './strings';
+
+export function UserEditorScreen({ navigation, route }: ScreenProps<'UserEditor'>): ReactNode {
+  const { user } = route.params;
+  const branches = useOwnBranches();
+  const defaultBranchId = useDefaultBranchId();
+  const saveUser = useSaveUser(user?.id);
+  const editor = useEditor(invitationSchema, {
+    displayName: user?.displayName ?? '',
+    email: user?.email ?? '',
+    role: user?.role === 'manager' ? 'manager' : 'staff',
+    branchIds: user?.branchIds ?? [defaultBranchId],
+  });
+  const { control } = editor;
+
+  const save = editor.submit(async (input) => {
+    await saveUser(input);
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen editor={editor} onSave={save}>
+      <Card>
+        <TextField control={control} name="displayName" label={common.name} />
+        <TextField
+          control={control}
+          name="email"
+          kind="email"
+          label={common.email}
+          hint={strings.emailHint}
+          readOnly={user !== undefined}
+        />
+      </Card>
+      <Card>
+        <ChoiceField
+          control={control}
+          name="role"
+          label={strings.role}
+          hint={strings.roleHint}
+          options={optionsOf(['staff', 'manager'], roleNames)}
+        />
+        <MultiChoiceField
+          control={control}
+          name="branchIds"
+          label={strings.branches}
+          options={namedOptions(branches)}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

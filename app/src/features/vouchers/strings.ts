@@ -1,0 +1,15 @@
+export const strings = {
+  receipts: 'سندات القبض',
+  voucher: 'السند',
+  newReceipt: 'سند قبض جديد',
+  provisional: 'سند مؤقت',
+  search: 'ابحث بالرقم أو الاسم',
+  empty: 'لا سندات بعد',
+  emptyHint: 'سجّل ما تقبضه من عملائك لتبقى أرصدتهم صحيحة.',
+  unpaidInvoices: 'ربط بالفواتير',
+  oldestFirst: 'الأقدم أولًا',
+  outstanding: (amount: string) => `المتبقي ${amount}`,
+  linkHint: 'ما لا يُربط بفاتورة يبقى رصيدًا للعميل.',
+  allocations: 'سدّد',
+  unallocated: 'رصيد غير موزّع',
+};

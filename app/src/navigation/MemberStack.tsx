@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useLiveUpdates } from '../data/useLiveUpdates';
+import { branchScreens } from '../features/branches/screens';
+import { invoiceScreens } from '../features/invoices/screens';
+import { notificationScreens } from '../features/notifications/screens';
+import { outboxScreens } from '../features/outbox/screens';
+import { partyScreens } from '../features/parties/screens';
+import { productScreens } from '../features/products/screens';
+import { settingsScreens } from '../features/settings/screens';
+import { stockScreens } from '../features/stock/screens';
+import { userScreens } from '../features/users/screens';
+import { voucherScreens } from '../features/vouchers/screens';
+import { Stack } from './routes';
+import { stackOptions } from './stackOptions';
+import { tabsScreen } from './Tabs';
+
+export function MemberStack(): ReactNode {
+  useLiveUpdates();
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      {tabsScreen}
+      {branchScreens}
+      {invoiceScreens}
+      {notificationScreens}
+      {outboxScreens}
+      {partyScreens}
+      {productScreens}
+      {settingsScreens}
+      {stockScreens}
+      {userScreens}
+      {voucherScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { SalesTab } from '../features/invoices/InvoiceListScreen';
+import { Bell } from '../features/notifications/Bell';
+import { MoreScreen } from '../features/settings/MoreScreen';
+import { Icon, type Glyph } from '../ui/Icon';
+import { useColors } from '../ui/theme';
+import { typography } from '../ui/tokens';
+import { CreateButton } from './CreateButton';
+import { Stack, type ScreenProps, type TabRoutes } from './routes';
+import { tabTitles } from './strings';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const glyphs: Record<keyof TabRoutes, Glyph> = {
+  Home: House,
+  Sales: ReceiptText,
+  More: LayoutGrid,
+};
+
+// Taller than the default, which clips Arabic labels.
+const BAR_HEIGHT = 60;
+
+function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
+  const colors = useColors();
+  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+
+  return (
+    <>
+      <Tab.Navigator
+        screenListeners={({ route }) => ({
+          focus: () => navigation.setOptions({ title: tabTitles[route.name] }),
+        })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: tabTitles[route.name],
+          tabBarAccessibilityLabel: tabTitles[route.name],
+          tabBarIcon: ({ focused }) => (
+            <Icon glyph={glyphs[route.name]} color={focused ? 'accent' : 'muted'} size={24} />
+          ),
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelStyle: { ...typography.tag, fontWeight: 'normal' },
+          tabBarStyle: { height, backgroundColor: colors.surface },
+        })}
+      >
+        <Tab.Screen name="Home" component={DashboardScreen} />
+        <Tab.Screen name="Sales" component={SalesTab} />
+        <Tab.Screen name="More" component={MoreScreen} />
+      </Tab.Navigator>
+      <CreateButton above={height} />
+    </>
+  );
+}
+
+export const tabsScreen = (
+  <Stack.Screen
+    name="Tabs"
+    component={Tabs}
+    options={{ title: tabTitles.Home, headerRight: () => <Bell /> }}
+  />
+);

@@ -1,0 +1,28 @@
+import type { RefType } from '@mizan/domain/api/notifications';
+import type { Navigation, Routes } from './routes';
+
+const screenOf = {
+  invoice: 'Invoice',
+  party: 'Party',
+  product: 'Product',
+  voucher: 'Voucher',
+} as const satisfies Record<RefType, keyof Routes>;
+
+export function openRecord(
+  navigation: Pick<Navigation, 'navigate'>,
+  refType: RefType,
+  id: string,
+): void {
+  navigation.navigate(screenOf[refType], { id });
+}
+
+/** Leaves an editor for its record: back to it if the editor was opened from there, else on to it. */
+export function showSaved(
+  navigation: Pick<Navigation, 'getState' | 'goBack' | 'replace'>,
+  refType: RefType,
+  id: string,
+): void {
+  const previous = navigation.getState().routes.at(-2)?.params;
+  if (previous && 'id' in previous && previous.id === id) navigation.goBack();
+  else navigation.replace(screenOf[refType], { id });
+}

@@ -1,0 +1,70 @@
+import type { Branch } from '@mizan/domain/api/branches';
+import type { DocumentQuery } from '@mizan/domain/api/documents';
+import type { InvoiceInput } from '@mizan/domain/api/invoices';
+import type { PartyKind } from '@mizan/domain/api/parties';
+import type { Product } from '@mizan/domain/api/products';
+import type { User } from '@mizan/domain/api/users';
+import type { VoucherInput, VoucherType } from '@mizan/domain/api/vouchers';
+import type { Period } from '@mizan/domain/days';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationProp,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { LocalParty } from '../data/replica/parties';
+
+export interface DocumentFilters {
+  status?: DocumentQuery['status'];
+  period?: Period;
+  partyId?: string;
+}
+
+export type TabRoutes = {
+  Home: undefined;
+  Sales: undefined;
+  More: undefined;
+};
+
+/** Every screen, and what it is opened with. */
+export type Routes = {
+  SignIn: undefined;
+  EnterCode: { email: string };
+  CreateCompany: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Notifications: undefined;
+  Outbox: undefined;
+
+  Invoices: DocumentFilters;
+  Invoice: { id: string };
+  InvoiceEditor: { initial?: Partial<InvoiceInput> };
+
+  Vouchers: { type: VoucherType; period?: Period; partyId?: string };
+  Voucher: { id: string };
+  VoucherEditor: { initial?: Partial<VoucherInput> };
+
+  Products: undefined;
+  Product: { id: string };
+  ProductEditor: { product?: Product };
+  StockAdjustment: { product: Product };
+
+  Parties: { kind: PartyKind };
+  Party: { id: string };
+  PartyEditor: { kind: PartyKind; party?: LocalParty; newId?: string };
+
+  Appearance: undefined;
+  Branches: undefined;
+  BranchEditor: { branch?: Branch };
+  Users: undefined;
+  UserEditor: { user?: User };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+export function useAppNavigation(): Navigation {
+  return useNavigation<Navigation>();
+}

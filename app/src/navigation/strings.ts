@@ -1,0 +1,13 @@
+import type { TabRoutes } from './routes';
+
+export const tabTitles: Record<keyof TabRoutes, string> = {
+  Home: 'الرئيسية',
+  Sales: 'المبيعات',
+  More: 'المزيد',
+};
+
+export const strings = {
+  create: 'جديد',
+  invoice: 'فاتورة',
+  receipt: 'سند قبض',
+};
