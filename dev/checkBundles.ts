@@ -1,0 +1,18 @@
+// Fails if an exported phone bundle holds anything but the app, the domain and their libraries.
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const exportDir = process.argv[2] ?? 'app/dist';
+
+for (const platform of ['ios', 'android']) {
+  const dir = path.join(exportDir, '_expo/static/js', platform);
+  const sources = readdirSync(dir)
+    .filter((file) => file.endsWith('.map'))
+    .flatMap((file): string[] => JSON.parse(readFileSync(path.join(dir, file), 'utf8')).sources);
+
+  if (!sources.includes('/app/src/App.tsx'))
+    throw new Error(`The ${platform} source map does not list the app`);
+  const strays = sources.filter((source) => /^\/(dev|tests|bench|server)\//.test(source));
+  if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
+  console.log(`${platform}: ${sources.length} modules`);
+}

@@ -1,0 +1,13 @@
+import type { Services } from '../../server/src/services';
+import { stockTheShelves } from './catalogue';
+import { sellAndCollect } from './sales';
+import { foundDemoCompany } from './team';
+
+/** Ten weeks in the life of a two-branch shop, made with the product's own commands. */
+export function createDemoCompany(services: Services): void {
+  services.db.transaction(() => {
+    const demo = foundDemoCompany(services);
+    const catalogue = stockTheShelves(demo);
+    sellAndCollect(demo, catalogue);
+  });
+}

@@ -1,0 +1,85 @@
+import type { Invoice } from '@mizan/domain/api/invoices';
+import { shiftDay } from '@mizan/domain/days';
+import { ONE_UNIT, prorate } from '@mizan/domain/money';
+import { calculateTotals } from '@mizan/domain/totals';
+import type { Context } from '../../server/src/context';
+import { saveInvoice } from '../../server/src/features/invoices/saveInvoice';
+import { recordVoucher } from '../../server/src/features/vouchers/recordVoucher';
+import type { Catalogue } from './catalogue';
+import { DAYS_OF_TRADING, type Demo } from './team';
+
+const TEN_MINUTES_IN_DAYS = 1 / 144;
+
+export function sellAndCollect(demo: Demo, catalogue: Catalogue): void {
+  const { random } = demo;
+  for (let daysAgo = DAYS_OF_TRADING - 1; daysAgo >= 0; daysAgo--) {
+    for (let salesLeft = random.between(3, 7); salesLeft > 0; salesLeft--) {
+      const atMain = random.chance(0.6);
+      demo.act(
+        atMain ? demo.cashier : demo.owner,
+        daysAgo + salesLeft * TEN_MINUTES_IN_DAYS,
+        (context) => {
+          const invoice = sell(
+            context,
+            demo,
+            catalogue,
+            atMain ? demo.mainBranchId : demo.secondBranchId,
+          );
+          if (random.chance(0.8))
+            collect(
+              context,
+              invoice,
+              random.chance(0.85) ? invoice.total : prorate(invoice.total, 1, 2),
+            );
+        },
+      );
+    }
+  }
+}
+
+function sell(context: Context, { random }: Demo, catalogue: Catalogue, branchId: string): Invoice {
+  const basket = new Set(
+    Array.from({ length: random.between(1, 4) }, () => random.pick(catalogue.products)),
+  );
+  const lines = [...basket].map(({ id, price, taxCategory }) => ({
+    productId: id,
+    qty: random.between(1, 3) * ONE_UNIT,
+    unitPrice: price,
+    discount: 0,
+    taxCategory,
+  }));
+
+  if (random.chance(0.3)) {
+    const partyId = random.pick(catalogue.customers).id;
+    return saveInvoice(context, {
+      status: 'issued',
+      branchId,
+      lines,
+      partyId,
+      dueDate: shiftDay(context.today, 14),
+    });
+  }
+  const { total } = calculateTotals(
+    lines,
+    context.company.vatRate,
+    context.company.pricesIncludeVat,
+  );
+  return saveInvoice(context, {
+    status: 'issued',
+    branchId,
+    lines,
+    payments: [{ method: random.chance(0.6) ? 'card' : 'cash', amount: total }],
+  });
+}
+
+function collect(context: Context, { id, partyId, branchId }: Invoice, amount: number): void {
+  if (!partyId) return;
+  recordVoucher(context, {
+    type: 'receipt',
+    method: 'transfer',
+    branchId,
+    partyId,
+    amount,
+    allocations: [{ documentId: id, amount }],
+  });
+}

@@ -1,0 +1,73 @@
+import type { User } from '@mizan/domain/api/users';
+import { commit, createContext, type Context } from '../../server/src/context';
+import { addBranch } from '../../server/src/features/branches/saveBranch';
+import { createCompany } from '../../server/src/features/companies/createCompany';
+import { inviteUser } from '../../server/src/features/users/inviteUser';
+import type { Services } from '../../server/src/services';
+import { createRandom, type Random } from '../random';
+
+export const demoEmails = {
+  owner: 'owner@example.com',
+  manager: 'manager@example.com',
+  cashier: 'cashier@example.com',
+};
+
+export const DAYS_OF_TRADING = 70;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export interface Demo {
+  services: Services;
+  random: Random;
+  owner: User;
+  manager: User;
+  cashier: User;
+  mainBranchId: string;
+  secondBranchId: string;
+  /** Runs one of the product's own commands as that user, at that time in the past. */
+  act<Result>(user: User, daysAgo: number, command: (context: Context) => Result): Result;
+}
+
+export function foundDemoCompany(services: Services): Demo {
+  const start = services.clock().getTime();
+  const at = (daysAgo: number): Services => ({
+    ...services,
+    clock: () => new Date(start - daysAgo * DAY_MS),
+  });
+  const act: Demo['act'] = (user, daysAgo, command) => {
+    const context = createContext(at(daysAgo), user.id);
+    return commit(services, context, () => command(context));
+  };
+
+  const owner = createCompany(at(DAYS_OF_TRADING), demoEmails.owner, {
+    name: 'محامص وتمور النخلة',
+    branchName: 'الفرع الرئيسي',
+  });
+  const [mainBranchId = ''] = owner.branchIds;
+
+  return act(owner, DAYS_OF_TRADING, (context) => {
+    const secondBranchId = addBranch(context, { name: 'فرع العليا' }).id;
+    const branchIds = [mainBranchId];
+    const manager = inviteUser(context, {
+      email: demoEmails.manager,
+      displayName: 'مدير الفرع',
+      role: 'manager',
+      branchIds,
+    });
+    const cashier = inviteUser(context, {
+      email: demoEmails.cashier,
+      displayName: 'أمين الصندوق',
+      role: 'staff',
+      branchIds,
+    });
+    return {
+      services,
+      random: createRandom(1),
+      owner,
+      manager,
+      cashier,
+      mainBranchId,
+      secondBranchId,
+      act,
+    };
+  });
+}

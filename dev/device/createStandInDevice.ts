@@ -1,0 +1,27 @@
+import type { Device, SecureStorage } from '../../app/src/device/Device';
+
+type Essentials = Pick<Device, 'serverUrl' | 'fetch' | 'openDatabase' | 'confirm' | 'DatePicker'>;
+
+/** A device with no hardware behind it. The preview and the tests each replace what they care about. */
+export function createStandInDevice(essentials: Essentials): Device {
+  return {
+    name: 'جهاز تجريبي',
+    digits: 'latin',
+    now: () => new Date(),
+    secureStorage: createMemoryStorage(),
+    onNetworkChange: () => () => undefined,
+    signalSuccess: () => undefined,
+    setColorScheme: () => undefined,
+    hideSplash: () => undefined,
+    ...essentials,
+  };
+}
+
+function createMemoryStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  };
+}

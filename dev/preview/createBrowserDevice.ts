@@ -1,0 +1,27 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Device } from '../../app/src/device/Device';
+import { createStandInDevice } from '../device/createStandInDevice';
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+export function createBrowserDevice(serverUrl: string): Device {
+  return {
+    ...createStandInDevice({
+      serverUrl,
+      fetch: (input, init) => fetch(input, init),
+      openDatabase: () => openDatabaseAsync('mizan.db'),
+      confirm: async ({ title, message = '' }) => window.confirm(`${title}\n${message}`),
+      DatePicker: BrowserDatePicker,
+    }),
+    secureStorage: {
+      get: async (key) => localStorage.getItem(key),
+      set: async (key, value) => localStorage.setItem(key, value),
+      remove: async (key) => localStorage.removeItem(key),
+    },
+    onNetworkChange(listener) {
+      const listening = new AbortController();
+      window.addEventListener('online', listener, { signal: listening.signal });
+      window.addEventListener('offline', listener, { signal: listening.signal });
+      return () => listening.abort();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite runs in the browser as WebAssembly.
+config.resolver.assetExts.push('wasm');
+config.watchFolders.push(path.join(__dirname, '../device'));
+
+module.exports = config;
