@@ -10,6 +10,8 @@ export function createStandInDevice(essentials: Essentials): Device {
     now: () => new Date(),
     secureStorage: createMemoryStorage(),
     onNetworkChange: () => () => undefined,
+    files: { pick: async () => null, share: async () => undefined },
+    openUrl: async () => undefined,
     signalSuccess: () => undefined,
     setColorScheme: () => undefined,
     hideSplash: () => undefined,

@@ -2,6 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { Device } from '../../app/src/device/Device';
 import { createStandInDevice } from '../device/createStandInDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
 
 export function createBrowserDevice(serverUrl: string): Device {
   return {
@@ -12,6 +13,8 @@ export function createBrowserDevice(serverUrl: string): Device {
       confirm: async ({ title, message = '' }) => window.confirm(`${title}\n${message}`),
       DatePicker: BrowserDatePicker,
     }),
+    files: browserFiles,
+    openUrl: async (url) => void window.open(url),
     secureStorage: {
       get: async (key) => localStorage.getItem(key),
       set: async (key, value) => localStorage.setItem(key, value),

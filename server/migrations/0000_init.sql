@@ -148,6 +148,28 @@ CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`numb
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
+CREATE TABLE `expenses` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`category` text NOT NULL,
+	`amount` integer NOT NULL,
+	`vat` integer NOT NULL,
+	`method` text NOT NULL,
+	`note` text NOT NULL,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	`posted_late` integer DEFAULT false NOT NULL,
+	`created_by` text NOT NULL,
+	`reversed_on` text,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
+CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`);--> statement-breakpoint
 CREATE TABLE `account_totals` (
 	`company_id` text NOT NULL,
 	`account` text NOT NULL,

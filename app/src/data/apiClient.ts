@@ -1,7 +1,9 @@
 import { isRefusalCode, Refusal, type RefusalBody } from '@mizan/domain/refusals';
 import type { Device } from '../device/Device';
+import type { FileContent } from '../device/Files';
 
 export type QueryParams = Record<string, string | undefined>;
+type Payload = Omit<FileContent, 'name'>;
 
 export interface Write {
   method: 'POST' | 'PATCH' | 'DELETE';
@@ -13,6 +15,9 @@ export interface Write {
 export interface ApiClient {
   get<Answer>(path: string, query?: QueryParams): Promise<Answer>;
   write<Answer>(write: Write): Promise<Answer>;
+  download(path: string, query?: QueryParams): Promise<Payload>;
+  /** Posts a file as the body, under its media type. */
+  upload<Answer>(path: string, file: Payload, query?: QueryParams): Promise<Answer>;
 }
 
 /** No answer came from our server, so a write may or may not have been made. */
@@ -26,8 +31,15 @@ interface ClientOptions {
   onTokenRefused?(): void;
 }
 
+interface Exchange<Answer> extends RequestInit {
+  path: string;
+  timeout: number;
+  read(response: Response): Promise<Answer>;
+}
+
 // fetch has no timeout of its own on iOS.
 const TIMEOUT_MS = 20_000;
+const FILE_TIMEOUT_MS = 300_000;
 
 export function createApiClient(
   device: Pick<Device, 'fetch' | 'serverUrl'>,
@@ -35,10 +47,15 @@ export function createApiClient(
 ): ApiClient {
   const { token, signal, onReachable, onTokenRefused } = options;
 
-  async function exchange<Answer>(path: string, init: RequestInit): Promise<Answer> {
+  async function exchange<Answer>({
+    path,
+    timeout,
+    read,
+    ...init
+  }: Exchange<Answer>): Promise<Answer> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, TIMEOUT_MS);
+    const timer = setTimeout(abort, timeout);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
@@ -49,16 +66,17 @@ export function createApiClient(
         headers,
         signal: controller.signal,
       });
-      return await readAnswer<Answer>(response);
+      if (!response.ok) throw await readRefusal(response);
+      return await read(response);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
     }
   }
 
-  async function request<Answer>(path: string, init: RequestInit): Promise<Answer> {
+  async function request<Answer>(details: Exchange<Answer>): Promise<Answer> {
     try {
-      const answer = await exchange<Answer>(path, init);
+      const answer = await exchange(details);
       onReachable?.(true);
       return answer;
     } catch (error) {
@@ -71,31 +89,53 @@ export function createApiClient(
   }
 
   return {
-    get: (path, query = {}) => request(path + toQueryString(query), {}),
+    get: (path, query) =>
+      request({
+        path: withQuery(path, query),
+        timeout: TIMEOUT_MS,
+        read: (response) => response.json(),
+      }),
     write: ({ method, path, body = {}, idempotencyKey }) =>
-      request(path, {
+      request({
         method,
+        path,
         body: JSON.stringify(body),
         headers: {
           'Content-Type': 'application/json',
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         },
+        timeout: TIMEOUT_MS,
+        read: (response) => response.json(),
+      }),
+    download: (path, query) =>
+      request({ path: withQuery(path, query), timeout: FILE_TIMEOUT_MS, read: readFile }),
+    upload: (path, { mediaType, bytes }, query) =>
+      request({
+        method: 'POST',
+        path: withQuery(path, query),
+        body: bytes,
+        headers: { 'Content-Type': mediaType },
+        timeout: FILE_TIMEOUT_MS,
+        read: (response) => response.json(),
       }),
   };
 }
 
-// Anything but our own JSON came from a proxy or a Wi-Fi sign-in page, and refuses nothing.
-async function readAnswer<Answer>(response: Response): Promise<Answer> {
-  if (response.ok) return response.json();
-  const { error }: Partial<RefusalBody> = await response.json();
-  if (!error || !isRefusalCode(error.code))
-    throw new Error(`Unknown answer with status ${response.status}`);
-  throw new Refusal(error.code, error.fields);
+async function readFile(response: Response): Promise<Payload> {
+  const [mediaType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
+  return { mediaType, bytes: new Uint8Array(await response.arrayBuffer()) };
 }
 
-function toQueryString(query: QueryParams): string {
+// Anything but our own JSON came from a proxy or a Wi-Fi sign-in page, and refuses nothing.
+async function readRefusal(response: Response): Promise<Error> {
+  const { error }: Partial<RefusalBody> = await response.json();
+  if (error && isRefusalCode(error.code)) return new Refusal(error.code, error.fields);
+  return new Error(`Unknown answer with status ${response.status}`);
+}
+
+function withQuery(path: string, query: QueryParams = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value ? [`${name}=${encodeURIComponent(value)}`] : [],
   );
-  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }

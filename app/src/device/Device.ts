@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Files } from './Files';
 
 export type SqlValue = string | number | null;
 
@@ -44,6 +45,9 @@ export interface Device {
   onNetworkChange(listener: () => void): () => void;
   confirm(question: Question): Promise<boolean>;
   signalSuccess(): void;
+  files: Files;
+  /** Hands a link to another app, such as the dialler or WhatsApp. */
+  openUrl(url: string): Promise<void>;
   /** Makes native parts, such as dialogs and the keyboard, follow the app's theme. */
   setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
   /** Called once there is something to show. */

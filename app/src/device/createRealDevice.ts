@@ -5,10 +5,11 @@ import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Appearance } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Device, Digits } from './Device';
 import { nativeConfirm } from './nativeConfirm';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeFiles } from './nativeFiles';
 
 // Readable while the phone is locked, for syncing, and never copied to another phone.
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -31,6 +32,8 @@ export function createRealDevice(serverUrl: string): Device {
       return () => subscription.remove();
     },
     confirm: nativeConfirm,
+    files: nativeFiles,
+    openUrl: (url) => Linking.openURL(url),
     signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
     setColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),

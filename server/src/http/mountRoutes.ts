@@ -3,6 +3,7 @@ import { recordAudit } from '../changes/audit';
 import { commit, type Context } from '../context';
 import type { Services } from '../services';
 import { contextOf, requireSession } from './authenticate';
+import { FileAnswer } from './fileAnswer';
 import { answerOnce } from './idempotency';
 import { readJson } from './input';
 import type { Route } from './route';
@@ -15,7 +16,9 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
         route.method === 'get'
           ? route.run(context, { ...request.query }, idOf(request))
           : commit(services, context, () => write(context, route, request));
-      response.status(route.status).json(answer);
+      if (answer instanceof FileAnswer)
+        response.attachment().type(answer.mediaType).send(answer.bytes);
+      else response.status(route.status).json(answer);
     });
   }
 }

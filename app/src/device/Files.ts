@@ -1,0 +1,22 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface FileContent {
+  name: string;
+  mediaType: string;
+  bytes: Bytes;
+}
+
+/** Not read yet, so that a file that is too large can be refused first. */
+export interface PickedFile {
+  name: string;
+  mediaType: string;
+  size: number;
+  read(): Promise<Bytes>;
+}
+
+export interface Files {
+  /** Null when the user picks nothing. */
+  pick(mediaTypes: string[]): Promise<PickedFile | null>;
+  /** Opens the share sheet. */
+  share(file: FileContent): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { toLatinDigits } from './arabicText';
+import type { CurrencyCode } from './currencies';
+
+// A number with no country code is read as one from where the company's currency is used.
+const countryOf: Partial<Record<CurrencyCode, CountryCode>> = {
+  SAR: 'SA',
+  AED: 'AE',
+  KWD: 'KW',
+  BHD: 'BH',
+  OMR: 'OM',
+  QAR: 'QA',
+  JOD: 'JO',
+  EGP: 'EG',
+};
+
+/** One spelling, such as +966500000123, for every way of writing a number. */
+export function toInternational(phone: string, currency: CurrencyCode): string | undefined {
+  return parsePhoneNumberFromString(toLatinDigits(phone), countryOf[currency])?.number;
+}
+
+export function whatsAppUrl(
+  phone: string,
+  currency: CurrencyCode,
+  message = '',
+): string | undefined {
+  const number = toInternational(phone, currency);
+  return number && `https://wa.me/${number.slice(1)}?text=${encodeURIComponent(message)}`;
+}
