@@ -1,0 +1,39 @@
+import type { Address } from '@mizan/domain/api/address';
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Card } from '../Card';
+import { Pair } from '../layout';
+import { TextField } from './TextField';
+
+export const addressWords = {
+  address: 'العنوان',
+  street: 'الشارع',
+  buildingNumber: 'رقم المبنى',
+  district: 'الحي',
+  city: 'المدينة',
+  postcode: 'الرمز البريدي',
+};
+
+/** A card that edits the `address` of the form around it. */
+export function AddressFields({ title = addressWords.address }: { title?: string }): ReactNode {
+  const { control } = useFormContext<{ address: Address }>();
+  const part = (name: keyof Address) => ({
+    control,
+    name: `address.${name}` as const,
+    label: addressWords[name],
+  });
+
+  return (
+    <Card title={title}>
+      <Pair>
+        <TextField {...part('city')} />
+        <TextField {...part('district')} />
+      </Pair>
+      <TextField {...part('street')} />
+      <Pair>
+        <TextField {...part('buildingNumber')} kind="digits" />
+        <TextField {...part('postcode')} kind="digits" />
+      </Pair>
+    </Card>
+  );
+}
