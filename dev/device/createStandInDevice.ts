@@ -1,4 +1,6 @@
 import type { Device, SecureStorage } from '../../app/src/device/Device';
+import { createFakeNotifications } from './createFakeNotifications';
+import { createFakeSecurity } from './createFakeSecurity';
 
 type Essentials = Pick<Device, 'serverUrl' | 'fetch' | 'openDatabase' | 'confirm' | 'DatePicker'>;
 
@@ -10,6 +12,9 @@ export function createStandInDevice(essentials: Essentials): Device {
     now: () => new Date(),
     secureStorage: createMemoryStorage(),
     onNetworkChange: () => () => undefined,
+    onAppStateChange: () => () => undefined,
+    notifications: createFakeNotifications(),
+    security: createFakeSecurity(),
     files: { pick: async () => null, share: async () => undefined },
     openUrl: async () => undefined,
     signalSuccess: () => undefined,

@@ -47,4 +47,5 @@ async function endSession({ device, database, store }: Phone): Promise<void> {
   store.set(tokenAtom, null);
   store.set(branchFilterAtom, undefined);
   store.set(isOfflineAtom, false);
+  await device.notifications.clear();
 }

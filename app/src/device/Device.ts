@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
+import type { AppStateStatus } from 'react-native';
 import type { Files } from './Files';
+import type { Notifications } from './Notifications';
+import type { Security } from './Security';
 
 export type SqlValue = string | number | null;
 
@@ -43,6 +46,9 @@ export interface Device {
   secureStorage: SecureStorage;
   /** Answers with a function that stops listening. */
   onNetworkChange(listener: () => void): () => void;
+  onAppStateChange(listener: (state: AppStateStatus) => void): () => void;
+  notifications: Notifications;
+  security: Security;
   confirm(question: Question): Promise<boolean>;
   signalSuccess(): void;
   files: Files;

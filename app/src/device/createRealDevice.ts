@@ -5,11 +5,13 @@ import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import type { Device, Digits } from './Device';
 import { nativeConfirm } from './nativeConfirm';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFiles } from './nativeFiles';
+import { createNativeNotifications } from './nativeNotifications';
+import { nativeSecurity } from './nativeSecurity';
 
 // Readable while the phone is locked, for syncing, and never copied to another phone.
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -31,6 +33,12 @@ export function createRealDevice(serverUrl: string): Device {
       const subscription = addNetworkStateListener(listener);
       return () => subscription.remove();
     },
+    onAppStateChange(listener) {
+      const subscription = AppState.addEventListener('change', listener);
+      return () => subscription.remove();
+    },
+    notifications: createNativeNotifications(),
+    security: nativeSecurity,
     confirm: nativeConfirm,
     files: nativeFiles,
     openUrl: (url) => Linking.openURL(url),
