@@ -227,6 +227,32 @@ CREATE TABLE `product_sales` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `orders` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`connection_id` text NOT NULL,
+	`external_ref` text NOT NULL,
+	`status` text NOT NULL,
+	`customer_name` text NOT NULL,
+	`phone` text,
+	`search_text` text NOT NULL,
+	`items` text NOT NULL,
+	`shipping` integer NOT NULL,
+	`discount` integer NOT NULL,
+	`total` integer NOT NULL,
+	`prices_include_vat` integer DEFAULT false NOT NULL,
+	`received_at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`connection_id`) REFERENCES `website_connections`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_ref` ON `orders` (`connection_id`,`external_ref`);--> statement-breakpoint
+CREATE INDEX `orders_received` ON `orders` (`company_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `orders_status` ON `orders` (`company_id`,`status`,`received_at`);--> statement-breakpoint
 CREATE TABLE `allocations` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -397,4 +423,20 @@ CREATE TABLE `vouchers` (
 CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `vouchers_number` ON `vouchers` (`company_id`,`type`,`number`);--> statement-breakpoint
 CREATE INDEX `vouchers_date` ON `vouchers` (`company_id`,`date`);--> statement-breakpoint
-CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`date`);
+CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`date`);--> statement-breakpoint
+CREATE TABLE `website_connections` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`prices_include_vat` integer DEFAULT false NOT NULL,
+	`secret` text NOT NULL,
+	`last_delivery` text,
+	`removed` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `website_connections_id_unique` ON `website_connections` (`id`);--> statement-breakpoint
+CREATE INDEX `website_connections_company` ON `website_connections` (`company_id`);

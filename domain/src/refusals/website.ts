@@ -1,0 +1,27 @@
+export const websiteRefusals = {
+  badSignature: {
+    status: 401,
+    message: 'The signature does not match the body and the secret of this connection.',
+    arabic: 'التوقيع غير صحيح. تأكد من أن الموقع يستخدم المفتاح السري الحالي.',
+  },
+  wrongCurrency: {
+    status: 422,
+    message: "The order is not in the company's currency.",
+    arabic: 'عملة الطلب تختلف عن عملة المنشأة.',
+  },
+  orderRejected: {
+    status: 409,
+    message: 'This order was rejected.',
+    arabic: 'هذا الطلب مرفوض، فلا يمكن قبوله أو إصدار فاتورة له.',
+  },
+  orderHasInvoice: {
+    status: 409,
+    message: 'This order already has an invoice.',
+    arabic: 'لهذا الطلب فاتورة من قبل. افتحها من صفحة الطلب.',
+  },
+  orderOfAnotherBranch: {
+    status: 422,
+    message: 'An order is invoiced in the branch that received it.',
+    arabic: 'فاتورة الطلب تصدر من الفرع الذي استلمه.',
+  },
+};

@@ -1,0 +1,33 @@
+import type { OrderItem, OrderStatus } from '@mizan/domain/api/orders';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { flag, sequence } from './columns';
+import { branchId, companyId } from './companies';
+import { connectionId } from './websiteConnections';
+
+export const orders = sqliteTable(
+  'orders',
+  {
+    seq: sequence(),
+    id: text().notNull().unique(),
+    companyId: companyId(),
+    branchId: branchId(),
+    connectionId: connectionId(),
+    externalRef: text().notNull(),
+    status: text().$type<OrderStatus>().notNull(),
+    customerName: text().notNull(),
+    phone: text(),
+    searchText: text().notNull(),
+    items: text({ mode: 'json' }).$type<OrderItem[]>().notNull(),
+    shipping: integer().notNull(),
+    discount: integer().notNull(),
+    total: integer().notNull(),
+    pricesIncludeVat: flag(),
+    receivedAt: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('orders_ref').on(table.connectionId, table.externalRef),
+    index('orders_received').on(table.companyId, table.receivedAt),
+    index('orders_status').on(table.companyId, table.status, table.receivedAt),
+  ],
+);
+export type OrderRow = typeof orders.$inferSelect;
