@@ -1,6 +1,7 @@
 import { accessRefusals } from './refusals/access';
 import { requestRefusals } from './refusals/requests';
 import { sellingRefusals } from './refusals/selling';
+import { websiteRefusals } from './refusals/website';
 
 interface Meaning {
   status: number;
@@ -14,6 +15,7 @@ export const refusals = {
   ...requestRefusals,
   ...accessRefusals,
   ...sellingRefusals,
+  ...websiteRefusals,
 } satisfies Record<string, Meaning>;
 
 export type RefusalCode = keyof typeof refusals;

@@ -122,6 +122,7 @@ CREATE TABLE `documents` (
 	`held_for_owner` integer DEFAULT false NOT NULL,
 	`party_id` text,
 	`original_id` text,
+	`order_id` text,
 	`date` text NOT NULL,
 	`at` text NOT NULL,
 	`posted_late` integer DEFAULT false NOT NULL,
@@ -140,11 +141,13 @@ CREATE TABLE `documents` (
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`number`);--> statement-breakpoint
+CREATE UNIQUE INDEX `documents_order` ON `documents` (`order_id`) WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint

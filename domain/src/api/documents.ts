@@ -120,5 +120,7 @@ export interface TradeDocument extends DocumentSummary, Totals {
   postedLate: boolean;
   /** For a credit note or supplier return, the document that it returns from. */
   originalId: string | null;
+  /** For an invoice, the website order that it bills. */
+  orderId: string | null;
   createdBy: string;
 }

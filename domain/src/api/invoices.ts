@@ -1,12 +1,14 @@
 import type { InferType } from 'yup';
 import { documentInputSchema, type TradeDocument } from './documents';
-import { choice, flag, instant } from './fields';
+import { choice, flag, id, instant } from './fields';
 import type { Settlement } from './vouchers';
 
 export const invoiceInputSchema = documentInputSchema.shape({
   status: choice(['draft', 'issued']).required('required'),
   overrideStock: flag,
   soldAt: instant,
+  /** The website order that this bills. A draft keeps it when saved again. */
+  orderId: id.nullable(),
   /** With a draft: keep its payments and time, and ask the owner to issue it. */
   sendToOwner: flag,
 });

@@ -40,7 +40,7 @@ function InvoiceEditor({
   const navigation = useAppNavigation();
   const { company } = useProfile();
   const branchId = useDefaultBranchId();
-  const saving = useSaveInvoice(initial.soldAt);
+  const saving = useSaveInvoice(initial.soldAt, initial.orderId);
   const [startingValues] = useState(() => toDocumentForm({ branchId, ...initial }, lines, company));
   const editor = useEditor(documentFormSchema, startingValues);
 

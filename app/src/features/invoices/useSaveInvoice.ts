@@ -17,7 +17,10 @@ interface InvoiceSaving {
 }
 
 /** `firstSoldAt` is the time of a queued sale that is being edited, which it keeps. */
-export function useSaveInvoice(firstSoldAt: string | undefined): InvoiceSaving {
+export function useSaveInvoice(
+  firstSoldAt: string | undefined,
+  orderId?: string | null,
+): InvoiceSaving {
   const device = useDevice();
   const workspace = useWorkspace();
   const submit = useSubmit();
@@ -27,7 +30,7 @@ export function useSaveInvoice(firstSoldAt: string | undefined): InvoiceSaving {
     const customer = form.partyId ? await findParty(workspace, form.partyId) : null;
     await submit({
       kind: 'invoice',
-      body: { ...toDocumentInput(form), ...intent },
+      body: { ...toDocumentInput(form), ...intent, orderId },
       title: customer?.name ?? documentStrings.cashSale,
       amount: totalsOf(form).total,
     });

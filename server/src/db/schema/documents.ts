@@ -1,6 +1,7 @@
 import type { Payment, Trader } from '@mizan/domain/api/documents';
 import type { DocumentKind, DocumentStatus } from '@mizan/domain/documentStatus';
 import type { TaxCategory } from '@mizan/domain/totals';
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -11,6 +12,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 import { flag, sequence, total } from './columns';
 import { branchId, companyId, userId } from './companies';
+import { orders } from './orders';
 import { parties } from './parties';
 import { productId } from './products';
 
@@ -28,6 +30,7 @@ export const documents = sqliteTable(
     heldForOwner: flag(),
     partyId: text().references(() => parties.id),
     originalId: text(),
+    orderId: text().references(() => orders.id),
     date: text().notNull(),
     at: text().notNull(),
     postedLate: flag(),
@@ -46,6 +49,9 @@ export const documents = sqliteTable(
   },
   (table) => [
     uniqueIndex('documents_number').on(table.companyId, table.kind, table.number),
+    uniqueIndex('documents_order')
+      .on(table.orderId)
+      .where(sql`order_id is not null`),
     index('documents_date').on(table.companyId, table.kind, table.date),
     index('documents_status').on(table.companyId, table.kind, table.status, table.date),
     index('documents_party').on(table.partyId, table.date),

@@ -48,6 +48,7 @@ export function composeDocument(
     status: 'draft',
     heldForOwner: false,
     originalId: null,
+    orderId: null,
     partyId,
     party: partyId ? describeParty(context, partyId, partyKindOf[kind]) : null,
     company: describeCompany(context),

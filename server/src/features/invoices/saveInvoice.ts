@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { composeDocument, type NewDocument } from '../documents/composeDocument';
 import { deleteEarlierDraft, insertDocument } from '../documents/storeDocument';
 import { issueInvoice } from './issueInvoice';
+import { linkToOrder } from './linkToOrder';
 import { saleHeld } from './notices';
 import { getInvoice } from './queries';
 
@@ -20,14 +21,13 @@ export function saveInvoice(context: Context, input: InvoiceInput): Invoice {
 
 function composeInvoice(context: Context, input: InvoiceInput): NewDocument {
   const earlier = deleteEarlierDraft(context, 'invoice', input.id);
-  if (!earlier?.heldForOwner) return composeDocument(context, 'invoice', input, input.soldAt);
+  const orderId = input.orderId ?? earlier?.orderId;
+  const composeAt = (at: string | undefined): NewDocument =>
+    linkToOrder(context, composeDocument(context, 'invoice', input, at), orderId);
+  if (!earlier?.heldForOwner) return composeAt(input.soldAt);
 
   // A held sale has already happened at the counter, so it keeps its time and its seller.
-  return {
-    ...composeDocument(context, 'invoice', input, earlier.at),
-    heldForOwner: true,
-    createdBy: earlier.createdBy,
-  };
+  return { ...composeAt(earlier.at), heldForOwner: true, createdBy: earlier.createdBy };
 }
 
 function holdForOwner(context: Context, draft: NewDocument): void {
