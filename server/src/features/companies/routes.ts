@@ -1,4 +1,6 @@
 import { newCompanySchema, type NewCompany } from '@mizan/domain/api/companies';
+import { companyChangesSchema } from '@mizan/domain/api/companySettings';
+import { noInput } from '@mizan/domain/api/fields';
 import type { User } from '@mizan/domain/api/users';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
@@ -9,9 +11,17 @@ import { sessions, type SessionRow } from '../../db/schema/signIn';
 import { requireSession } from '../../http/authenticate';
 import { answerOnce } from '../../http/idempotency';
 import { readJson, validate } from '../../http/input';
+import { route } from '../../http/route';
 import type { Services } from '../../services';
 import { describeSignIn } from '../auth/signIn';
+import { changeCompany } from './changeCompany';
 import { createCompany } from './createCompany';
+import { getCompanySettings } from './queries';
+
+export const companyRoutes = [
+  route.get('/company', noInput, getCompanySettings),
+  route.patch('/company', companyChangesSchema, changeCompany),
+];
 
 export function newCompanyRouter(services: Services): Router {
   return Router().post('/companies', readJson, async (request, response) => {
