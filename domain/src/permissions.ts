@@ -22,6 +22,7 @@ export const canChangeHeldSale: Question = isOwner;
 export const canSendOthersQueue: Question = isOwner;
 export const canManageUsers: Question = isOwner;
 export const canManageBranches: Question = isOwner;
+export const canChangeCompany: Question = isOwner;
 
 export const canSeeCost: Question = isOwnerOrManager;
 export const canSeeReports: Question = isOwnerOrManager;

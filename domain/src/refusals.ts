@@ -1,4 +1,5 @@
 import { accessRefusals } from './refusals/access';
+import { companyRefusals } from './refusals/company';
 import { requestRefusals } from './refusals/requests';
 import { sellingRefusals } from './refusals/selling';
 import { websiteRefusals } from './refusals/website';
@@ -14,6 +15,7 @@ interface Meaning {
 export const refusals = {
   ...requestRefusals,
   ...accessRefusals,
+  ...companyRefusals,
   ...sellingRefusals,
   ...websiteRefusals,
 } satisfies Record<string, Meaning>;

@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 import { authRouter } from './features/auth/routes';
 import { branchRoutes } from './features/branches/routes';
-import { newCompanyRouter } from './features/companies/routes';
+import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
 import { invoiceRoutes } from './features/invoices/routes';
 import { notificationRoutes } from './features/notifications/routes';
@@ -17,6 +17,7 @@ import type { Services } from './services';
 /** JSON in and out, for a signed-in member of a company. */
 export const routes: Route[] = [
   ...branchRoutes,
+  ...companyRoutes,
   ...dashboardRoutes,
   ...invoiceRoutes,
   ...notificationRoutes,

@@ -17,6 +17,13 @@ const fieldProblems: Record<string, string> = {
   invalidDate: 'اختر تاريخًا صحيحًا.',
   invalidCode: 'الرمز ستة أرقام.',
   pickABranch: 'اختر فرعًا واحدًا على الأقل.',
+  legalNameTooLong: 'الاسم أطول مما يتسع له رمز الفاتورة. اختصره إلى نحو ستين حرفًا.',
+  legalNameNeeded: 'اسم المنشأة أطول مما يتسع له رمز الفاتورة. أدخل اسمًا نظاميًا أقصر.',
+  notSaudiVatNumber: 'الرقم الضريبي خمسة عشر رقمًا، أولها وآخرها ثلاثة.',
+  notSaudiRegistration: 'رقم السجل التجاري عشرة أرقام.',
+  notSaudiBuildingNumber: 'رقم المبنى أربعة أرقام.',
+  notSaudiPostcode: 'الرمز البريدي خمسة أرقام.',
+  sameBranch: 'اختر فرعًا غير الذي تحوّل منه.',
   noLines: 'أضف صنفًا واحدًا على الأقل.',
   discountTooLarge: 'الخصم أكبر من قيمة البند.',
 };
