@@ -49,6 +49,17 @@ CREATE TABLE `stored_answers` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `supplier_references` (
+	`bill_id` text PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`number` text,
+	`number_key` text,
+	`date` text,
+	FOREIGN KEY (`bill_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `supplier_references_number` ON `supplier_references` (`company_id`,`number_key`);--> statement-breakpoint
 CREATE TABLE `branches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -151,6 +162,7 @@ CREATE UNIQUE INDEX `documents_order` ON `documents` (`order_id`) WHERE order_id
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

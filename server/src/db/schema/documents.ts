@@ -2,6 +2,7 @@ import type { Payment, Trader } from '@mizan/domain/api/documents';
 import type { DocumentKind, DocumentStatus } from '@mizan/domain/documentStatus';
 import type { TaxCategory } from '@mizan/domain/totals';
 import { sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -55,6 +56,9 @@ export const documents = sqliteTable(
     index('documents_date').on(table.companyId, table.kind, table.date),
     index('documents_status').on(table.companyId, table.kind, table.status, table.date),
     index('documents_party').on(table.partyId, table.date),
+    index('documents_original')
+      .on(table.originalId)
+      .where(sql`original_id is not null`),
   ],
 );
 export type DocumentRow = Omit<typeof documents.$inferSelect, 'seq'>;
@@ -65,6 +69,7 @@ export const documentLines = sqliteTable(
     documentId: text()
       .notNull()
       .references(() => documents.id, { onDelete: 'cascade' }),
+    /** On a return, the position of the line that it returns from. */
     position: integer().notNull(),
     productId: productId(),
     sku: text().notNull(),
@@ -78,7 +83,7 @@ export const documentLines = sqliteTable(
     discount: integer().notNull(),
     net: integer().notNull(),
     vat: integer().notNull(),
-    /** What the line's goods were worth in stock. It is never sent with the document. */
+    /** What the line cost the company. It is never sent with the document. */
     cost: total(),
   },
   (table) => [primaryKey({ columns: [table.documentId, table.position] })],

@@ -1,3 +1,4 @@
+import type { BillInput } from '@mizan/domain/api/bills';
 import type { DocumentInput, DocumentLine, LineInput, Trader } from '@mizan/domain/api/documents';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import { limits } from '@mizan/domain/limits';
@@ -11,9 +12,11 @@ import { requireOpenBranch } from '../../db/scope';
 import { getParty } from '../parties/queries';
 import { findProduct } from '../products/queries';
 
+export type NewLine = DocumentLine & { cost?: number };
+
 /** A document that is worked out but not stored yet. */
 export interface NewDocument extends DocumentRow {
-  lines: (DocumentLine & { cost?: number })[];
+  lines: NewLine[];
 }
 
 const partyKindOf = { invoice: 'customer', bill: 'supplier' } satisfies Record<string, PartyKind>;
@@ -22,7 +25,7 @@ const partyKindOf = { invoice: 'customer', bill: 'supplier' } satisfies Record<s
 export function composeDocument(
   context: Context,
   kind: 'invoice' | 'bill',
-  input: DocumentInput,
+  input: DocumentInput & Pick<BillInput, 'printedVat'>,
   madeAt?: string,
 ): NewDocument {
   const { company, actor } = context;
@@ -34,7 +37,7 @@ export function composeDocument(
   requireOpenBranch(context, input.branchId);
 
   const lines = input.lines.map((line, position) => describeLine(context, line, position));
-  const totals = calculateTotals(lines, vatRate, pricesIncludeVat);
+  const totals = calculateTotals(lines, vatRate, pricesIncludeVat, input.printedVat);
   if (totals.total > limits.amount) throw new Refusal('totalTooLarge');
 
   return {
@@ -90,7 +93,7 @@ function describeParty(context: Context, id: string, expectedKind: PartyKind): T
   return { name, taxNo, registrationNumber: null, address };
 }
 
-function describeCompany({ company }: Context): Trader {
+export function describeCompany({ company }: Context): Trader {
   const { name, legalName, vatNumber, registrationNumber, address } = company;
   return { name: legalName ?? name, taxNo: vatNumber, registrationNumber, address };
 }

@@ -1,11 +1,13 @@
 import type { DocumentQuery, DocumentSummary, TradeDocument } from '@mizan/domain/api/documents';
 import type { Page } from '@mizan/domain/api/paging';
+import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
-import { documentLines, documents } from '../../db/schema/documents';
+import { documentLines, documents, type DocumentRow } from '../../db/schema/documents';
 import { inScope, requireInScope } from '../../db/scope';
 import { equalsIfGiven, within, type Condition } from '../../db/sql';
 import { matchesNumberOrParty } from '../parties/queries';
@@ -25,6 +27,16 @@ const linesOfDocument = prepared((db) =>
     .orderBy(documentLines.position),
 );
 
+const returnsOfDocument = prepared((db) =>
+  db
+    .select()
+    .from(documents)
+    .where(eq(documents.originalId, param('id')))
+    .orderBy(documents.seq),
+);
+
+export type LineRow = typeof documentLines.$inferSelect;
+
 export function documentExists(context: Context, id: string): boolean {
   return documentById(context.db).get({ id }) !== undefined;
 }
@@ -38,36 +50,73 @@ export function findDocument(
   return requireInScope(context, row?.kind === kind ? row : undefined);
 }
 
+/** The lines, with their cost, of a document that the caller has already found. */
+export function findLines(context: Context, { id }: { id: string }): LineRow[] {
+  return linesOfDocument(context.db).all({ id });
+}
+
+/** The returns from a document that the caller has already found, oldest first. */
+export function findReturns(context: Context, { id }: { id: string }): DocumentRow[] {
+  return returnsOfDocument(context.db).all({ id });
+}
+
 export function getDocument(context: Context, kind: DocumentKind, id: string): TradeDocument {
   const { seq, companyId, ...document } = findDocument(context, kind, id);
-  const lines = linesOfDocument(context.db).all({ id });
+  const lines = findLines(context, document);
   return { ...document, lines: lines.map(({ documentId, cost, ...line }) => line) };
 }
 
-const summaryFields = {
-  seq: documents.seq,
-  id: documents.id,
-  kind: documents.kind,
-  number: documents.number,
-  status: documents.status,
-  heldForOwner: documents.heldForOwner,
-  branchId: documents.branchId,
-  partyId: documents.partyId,
-  party: documents.party,
-  date: documents.date,
-  dueDate: documents.dueDate,
-  total: documents.total,
-  paid: documents.paid,
-};
+export function getReturnable(
+  context: Context,
+  kind: 'invoice' | 'bill',
+  id: string,
+): ReturnableDocument {
+  const document = getDocument(context, kind, id);
+  const returns = findReturns(context, document);
+  const returned = new Map<number, number>();
+  for (const { position, qty } of returns.flatMap((note) => findLines(context, note))) {
+    returned.set(position, (returned.get(position) ?? 0) + qty);
+  }
 
+  return {
+    ...document,
+    lines: document.lines.map((line) => ({
+      ...line,
+      returnedQty: returned.get(line.position) ?? 0,
+    })),
+    returns: returns.map(toSummary),
+    settlements: document.partyId ? settlementsOf(context, document) : [],
+  };
+}
+
+export function toSummary(row: DocumentRow): DocumentSummary {
+  return {
+    id: row.id,
+    kind: row.kind,
+    number: row.number,
+    status: row.status,
+    heldForOwner: row.heldForOwner,
+    branchId: row.branchId,
+    partyId: row.partyId,
+    party: row.party,
+    date: row.date,
+    dueDate: row.dueDate,
+    total: row.total,
+    paid: row.paid,
+  };
+}
+
+/** `alsoMatching` widens the search beyond numbers and parties. */
 export function listDocuments(
   context: Context,
   kind: DocumentKind,
   query: DocumentQuery,
+  alsoMatching?: Condition,
 ): Page<DocumentSummary> {
   const paging = pageBy(documents, 'date', 'desc', query);
+  const matching = matchesNumberOrParty(context, documents, query.search);
   const rows = context.db
-    .select(summaryFields)
+    .select()
     .from(documents)
     .where(
       and(
@@ -76,14 +125,14 @@ export function listDocuments(
         hasStatus(query.status),
         equalsIfGiven(documents.partyId, query.partyId),
         within(documents.date, query),
-        matchesNumberOrParty(context, documents, query.search),
+        matching && or(matching, alsoMatching),
         paging.afterCursor,
       ),
     )
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
-  return paging.toPage(rows, ({ seq, ...summary }) => summary);
+  return paging.toPage(rows, toSummary);
 }
 
 function hasStatus(status: DocumentQuery['status']): Condition {

@@ -13,7 +13,7 @@ const insertRow = preparedInsert(documents);
 const insertLine = preparedInsert(documentLines);
 
 /** With no party there is nobody to owe anything, so the document starts out paid. */
-export function numberDocument(context: Context, draft: NewDocument): NewDocument {
+export function numberDocument<Draft extends NewDocument>(context: Context, draft: Draft): Draft {
   const paid = draft.partyId ? 0 : draft.total;
   return {
     ...draft,

@@ -1,14 +1,11 @@
 import type { Invoice } from '@mizan/domain/api/invoices';
-import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
-import { getDocument } from '../documents/queries';
+import { getReturnable } from '../documents/queries';
 
 export function getInvoice(context: Context, id: string): Invoice {
-  const invoice = getDocument(context, 'invoice', id);
-  const isIssued = invoice.status !== 'draft';
+  const invoice = getReturnable(context, 'invoice', id);
   return {
     ...invoice,
-    issuedAt: isIssued ? invoice.at : null,
-    settlements: isIssued && invoice.partyId ? settlementsOf(context, invoice) : [],
+    issuedAt: invoice.status === 'draft' ? null : invoice.at,
   };
 }

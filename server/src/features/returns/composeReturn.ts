@@ -1,0 +1,78 @@
+import type { Payment } from '@mizan/domain/api/documents';
+import type { ReturnableDocument, ReturnInput } from '@mizan/domain/api/returns';
+import { Refusal } from '@mizan/domain/refusals';
+import { calculateReturn, excessOf, refundAsPaid } from '@mizan/domain/returns';
+import { dateRecord } from '../../books/dating';
+import type { Context } from '../../context';
+import { newId } from '../../db/ids';
+import { requireOpenBranch } from '../../db/scope';
+import { describeCompany, type NewDocument, type NewLine } from '../documents/composeDocument';
+import { findLines, findReturns, type LineRow } from '../documents/queries';
+import type { ReturnKind } from './queries';
+
+export interface NewReturn extends NewDocument {
+  originalId: string;
+  lines: (NewLine & { original: LineRow & { returnedQty: number } })[];
+}
+
+export function requireReturnable({ status }: ReturnableDocument): void {
+  if (status === 'draft') throw new Refusal('stillADraft');
+  if (status === 'void') throw new Refusal('alreadyVoid');
+}
+
+/** Works out a return at the original's prices and in its branch, dated today. */
+export function composeReturn(
+  context: Context,
+  kind: ReturnKind,
+  original: ReturnableDocument,
+  input: ReturnInput,
+): NewReturn {
+  const { branchId, partyId, party, vatRate, pricesIncludeVat } = original;
+  requireReturnable(original);
+  requireOpenBranch(context, branchId);
+
+  const { lines, ...totals } = calculateReturn(original, input.lines);
+  const returnedLines = new Map(lines.map((line) => [line.position, line]));
+
+  return {
+    ...totals,
+    ...dateRecord(context),
+    lines: findLines(context, original).flatMap((row) => {
+      const line = returnedLines.get(row.position);
+      return line ? [{ ...line, original: { ...row, returnedQty: line.returnedQty } }] : [];
+    }),
+    id: input.id ?? newId(),
+    companyId: context.company.id,
+    branchId,
+    kind,
+    number: null,
+    status: 'draft',
+    heldForOwner: false,
+    originalId: original.id,
+    partyId,
+    party,
+    company: describeCompany(context),
+    dueDate: null,
+    vatRate,
+    pricesIncludeVat,
+    paid: 0,
+    payments: refundsOf(context, original, totals.total, input.refundMethod),
+    note: input.reason,
+    createdBy: context.actor.id,
+  };
+}
+
+function refundsOf(
+  context: Context,
+  original: ReturnableDocument,
+  total: number,
+  method: ReturnInput['refundMethod'],
+): Payment[] {
+  const excess = excessOf(total, original);
+  if (excess === 0) return [];
+  if (method) return [{ method, amount: excess }];
+  if (original.partyId) return [];
+
+  const refunded = findReturns(context, original).flatMap((earlier) => earlier.payments);
+  return refundAsPaid(excess, original.payments, refunded);
+}
