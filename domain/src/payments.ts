@@ -1,15 +1,18 @@
 import type { Payment } from './api/documents';
+import type { DocumentKind } from './documentStatus';
 import { sumOf } from './money';
 import { Refusal } from './refusals';
 
 interface PaidInEditor {
+  kind?: DocumentKind;
   partyId?: string | null;
   total: number;
   payments: Payment[];
 }
 
-export function requireFittingPayments({ partyId, total, payments }: PaidInEditor): void {
+export function requireFittingPayments({ kind, partyId, total, payments }: PaidInEditor): void {
   const paid = sumOf(payments, (payment) => payment.amount);
   if (paid > total) throw new Refusal('paymentsExceedTotal');
-  if (paid < total && !partyId) throw new Refusal('cashSaleUnpaid');
+  if (paid < total && !partyId)
+    throw new Refusal(kind === 'bill' ? 'cashPurchaseUnpaid' : 'cashSaleUnpaid');
 }

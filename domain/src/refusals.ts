@@ -1,6 +1,8 @@
 import { accessRefusals } from './refusals/access';
+import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
 import { requestRefusals } from './refusals/requests';
+import { returnRefusals } from './refusals/returns';
 import { sellingRefusals } from './refusals/selling';
 import { websiteRefusals } from './refusals/website';
 
@@ -17,6 +19,8 @@ export const refusals = {
   ...accessRefusals,
   ...companyRefusals,
   ...sellingRefusals,
+  ...buyingRefusals,
+  ...returnRefusals,
   ...websiteRefusals,
 } satisfies Record<string, Meaning>;
 

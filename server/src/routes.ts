@@ -1,5 +1,6 @@
 import type { Router } from 'express';
 import { authRouter } from './features/auth/routes';
+import { billRoutes } from './features/bills/routes';
 import { branchRoutes } from './features/branches/routes';
 import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
@@ -7,6 +8,7 @@ import { invoiceRoutes } from './features/invoices/routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { partyRoutes } from './features/parties/routes';
 import { productRoutes } from './features/products/routes';
+import { returnRoutes } from './features/returns/routes';
 import { stockRoutes } from './features/stock/routes';
 import { syncRouter } from './features/sync/routes';
 import { userRoutes } from './features/users/routes';
@@ -16,6 +18,7 @@ import type { Services } from './services';
 
 /** JSON in and out, for a signed-in member of a company. */
 export const routes: Route[] = [
+  ...billRoutes,
   ...branchRoutes,
   ...companyRoutes,
   ...dashboardRoutes,
@@ -23,6 +26,7 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...partyRoutes,
   ...productRoutes,
+  ...returnRoutes,
   ...stockRoutes,
   ...userRoutes,
   ...voucherRoutes,

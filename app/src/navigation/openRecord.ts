@@ -2,6 +2,9 @@ import type { RefType } from '@mizan/domain/api/notifications';
 import type { Navigation, Routes } from './routes';
 
 const screenOf = {
+  bill: 'Bill',
+  creditNote: 'CreditNote',
+  supplierReturn: 'SupplierReturn',
   invoice: 'Invoice',
   party: 'Party',
   product: 'Product',

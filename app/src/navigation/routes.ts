@@ -1,8 +1,10 @@
+import type { BillInput } from '@mizan/domain/api/bills';
 import type { Branch } from '@mizan/domain/api/branches';
 import type { DocumentQuery } from '@mizan/domain/api/documents';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { Product } from '@mizan/domain/api/products';
+import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { User } from '@mizan/domain/api/users';
 import type { VoucherInput, VoucherType } from '@mizan/domain/api/vouchers';
 import type { Period } from '@mizan/domain/days';
@@ -39,6 +41,17 @@ export type Routes = {
   Invoices: DocumentFilters;
   Invoice: { id: string };
   InvoiceEditor: { initial?: Partial<InvoiceInput> };
+
+  Bills: DocumentFilters;
+  Bill: { id: string };
+  BillEditor: { initial?: Partial<BillInput> };
+
+  CreditNotes: DocumentFilters;
+  CreditNote: { id: string };
+  SupplierReturns: DocumentFilters;
+  SupplierReturn: { id: string };
+  ReturnEditor: { original: ReturnableDocument };
+  VoidEditor: { original: ReturnableDocument };
 
   Vouchers: { type: VoucherType; period?: Period; partyId?: string };
   Voucher: { id: string };

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
-import { documentInputSchema, type TradeDocument } from './documents';
+import { documentInputSchema } from './documents';
 import { choice, flag, id, instant } from './fields';
-import type { Settlement } from './vouchers';
+import type { ReturnableDocument } from './returns';
 
 export const invoiceInputSchema = documentInputSchema.shape({
   status: choice(['draft', 'issued']).required('required'),
@@ -14,7 +14,6 @@ export const invoiceInputSchema = documentInputSchema.shape({
 });
 export type InvoiceInput = InferType<typeof invoiceInputSchema>;
 
-export interface Invoice extends TradeDocument {
+export interface Invoice extends ReturnableDocument {
   issuedAt: string | null;
-  settlements: Settlement[];
 }

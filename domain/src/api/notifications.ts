@@ -1,5 +1,6 @@
 /** The kinds of record that have a screen for a link to open. */
-export type RefType = 'invoice' | 'party' | 'product' | 'voucher';
+export type RefType =
+  'bill' | 'creditNote' | 'supplierReturn' | 'invoice' | 'party' | 'product' | 'voucher';
 
 export interface Notice {
   type: string;

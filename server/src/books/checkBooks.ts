@@ -2,6 +2,8 @@ import type { Database } from '../db/database';
 import { journalChecks } from './checks/journal';
 import { numberingChecks } from './checks/numbering';
 import { partyChecks } from './checks/parties';
+import { purchaseChecks } from './checks/purchases';
+import { returnChecks } from './checks/returns';
 import { stockChecks } from './checks/stock';
 
 // Each check is a promise about the books, and a query for the rows that break it. They are plain
@@ -9,6 +11,8 @@ import { stockChecks } from './checks/stock';
 const checks: Record<string, string> = {
   ...journalChecks,
   ...partyChecks,
+  ...purchaseChecks,
+  ...returnChecks,
   ...stockChecks,
   ...numberingChecks,
 };

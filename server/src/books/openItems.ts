@@ -33,7 +33,10 @@ const updateRemaining = prepared((db) =>
 const updatePaid = prepared((db) =>
   db
     .update(documents)
-    .set({ paid: sql`${param('paid')}`, status: sql`${param('status')}` })
+    .set({
+      paid: sql`${param('paid')}`,
+      status: sql`iif(${documents.status} = 'void', 'void', ${param('status')})`,
+    })
     .where(eq(documents.id, param('id'))),
 );
 
@@ -61,7 +64,7 @@ export function findOpenItem(context: Context, id: string): OpenItemRow {
   return requireInScope(context, itemById(context.db).get({ id }));
 }
 
-/** A document's `paid` and status follow from here, and from nowhere else. */
+/** A document's `paid` and status follow from here, except that a void stays void. */
 export function setRemaining(
   context: Context,
   { id, kind, amount }: OpenItem,
