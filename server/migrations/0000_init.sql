@@ -361,14 +361,17 @@ CREATE TABLE `stock_adjustments` (
 );
 --> statement-breakpoint
 CREATE TABLE `stock_levels` (
+	`seq` integer PRIMARY KEY NOT NULL,
 	`product_id` text NOT NULL,
 	`branch_id` text NOT NULL,
 	`qty` integer NOT NULL,
-	PRIMARY KEY(`product_id`, `branch_id`),
+	`low_since` text,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `stock_levels_product` ON `stock_levels` (`product_id`,`branch_id`);--> statement-breakpoint
+CREATE INDEX `stock_levels_low` ON `stock_levels` (`branch_id`,`low_since`) WHERE low_since is not null;--> statement-breakpoint
 CREATE TABLE `stock_moves` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -388,7 +391,7 @@ CREATE TABLE `stock_moves` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`);--> statement-breakpoint
+CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`,`at`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,
@@ -413,6 +416,36 @@ CREATE TABLE `wrong_guesses` (
 );
 --> statement-breakpoint
 CREATE INDEX `wrong_guesses_email` ON `wrong_guesses` (`email`,`at`);--> statement-breakpoint
+CREATE TABLE `stock_transfer_lines` (
+	`transfer_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	PRIMARY KEY(`transfer_id`, `position`),
+	FOREIGN KEY (`transfer_id`) REFERENCES `stock_transfers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stock_transfers` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`from_branch_id` text NOT NULL,
+	`to_branch_id` text NOT NULL,
+	`line_count` integer NOT NULL,
+	`note` text NOT NULL,
+	`search_text` text NOT NULL,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	`created_by` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`from_branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`to_branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stock_transfers_id_unique` ON `stock_transfers` (`id`);--> statement-breakpoint
+CREATE INDEX `stock_transfers_date` ON `stock_transfers` (`company_id`,`date`);--> statement-breakpoint
 CREATE TABLE `vouchers` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

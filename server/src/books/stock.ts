@@ -1,3 +1,4 @@
+import type { StockTransfer } from '@mizan/domain/api/stockTransfers';
 import { negate } from '@mizan/domain/money';
 import { canOverrideStock } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
@@ -15,6 +16,7 @@ import { param, prepared, preparedInsert } from '../db/prepared';
 import { products, stockLevels, stockMoves } from '../db/schema/products';
 import { requireInScope, requirePermission } from '../db/scope';
 import type { PostedRecord } from './journal';
+import { watchLevel } from './lowStock';
 
 /** The record that moves stock, and why it does. */
 export type Mover = PostedRecord & Pick<typeof stockMoves.$inferSelect, 'reason' | 'source' | 'at'>;
@@ -52,7 +54,8 @@ const addToLevel = prepared((db) =>
     .onConflictDoUpdate({
       target: [stockLevels.productId, stockLevels.branchId],
       set: { qty: sql`qty + excluded.qty` },
-    }),
+    })
+    .returning(),
 );
 
 const addToHolding = prepared((db) =>
@@ -62,7 +65,13 @@ const addToHolding = prepared((db) =>
       stockQty: sql`${products.stockQty} + ${param('qty')}`,
       stockValue: sql`${products.stockValue} + ${param('value')}`,
     })
-    .where(eq(products.id, param('productId'))),
+    .where(eq(products.id, param('productId')))
+    .returning({
+      name: products.name,
+      unit: products.unit,
+      reorderLevel: products.reorderLevel,
+      archived: products.archived,
+    }),
 );
 
 /** Undefined where the branch has never held the product. */
@@ -121,6 +130,25 @@ export function putInStock(
   return added;
 }
 
+/** The goods stay the company's, so their value does not move. */
+export function moveBetweenBranches(
+  context: Context,
+  transfer: Pick<StockTransfer, 'id' | 'fromBranchId' | 'toBranchId' | 'date' | 'at'>,
+  productId: string,
+  qty: number,
+): void {
+  const { fromBranchId, toBranchId, ...record } = transfer;
+  const out: Mover = {
+    ...record,
+    source: 'transfer',
+    reason: 'transferOut',
+    branchId: fromBranchId,
+  };
+  const into: Mover = { ...out, reason: 'transferIn', branchId: toBranchId };
+  moveStock(context, out, { productId, qty: negate(qty), value: 0 });
+  moveStock(context, into, { productId, qty, value: 0 });
+}
+
 function holdingOf(context: Context, productId: string): Holding {
   return requireInScope(context, holdingOfProduct(context.db).get({ productId }));
 }
@@ -143,7 +171,8 @@ function moveStock(
     date,
     at,
   });
-  addToLevel(db).run({ ...move, branchId });
-  addToHolding(db).run(move);
+  const level = addToLevel(db).get({ ...move, branchId });
+  const product = addToHolding(db).get(move);
+  watchLevel(context, product, level, move.qty);
   recordChange(context, 'product', move.productId);
 }

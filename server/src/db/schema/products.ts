@@ -1,13 +1,7 @@
-import type { EntrySource } from '@mizan/domain/accounts';
+import type { MoveSource } from '@mizan/domain/api/stock';
 import type { TaxCategory } from '@mizan/domain/totals';
-import {
-  index,
-  integer,
-  primaryKey,
-  sqliteTable,
-  text,
-  uniqueIndex,
-} from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { flag, sequence, total } from './columns';
 import { branchId, companyId, userId } from './companies';
 
@@ -48,8 +42,20 @@ export const productId = () =>
 
 export const stockLevels = sqliteTable(
   'stock_levels',
-  { productId: productId(), branchId: branchId(), qty: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.productId, table.branchId] })],
+  {
+    seq: sequence(),
+    productId: productId(),
+    branchId: branchId(),
+    qty: integer().notNull(),
+    /** Set while the stock is low, so that finding low stock reads no other row. */
+    lowSince: text(),
+  },
+  (table) => [
+    uniqueIndex('stock_levels_product').on(table.productId, table.branchId),
+    index('stock_levels_low')
+      .on(table.branchId, table.lowSince)
+      .where(sql`low_since is not null`),
+  ],
 );
 
 export const stockMoves = sqliteTable(
@@ -63,13 +69,13 @@ export const stockMoves = sqliteTable(
     /** The change in the product's stock value. */
     value: integer().notNull(),
     reason: text({ enum: ['sale', 'purchase', 'adjust', 'transferIn', 'transferOut'] }).notNull(),
-    source: text().$type<EntrySource | 'transfer'>().notNull(),
+    source: text().$type<MoveSource>().notNull(),
     refId: text().notNull(),
     userId: userId(),
     date: text().notNull(),
     at: text().notNull(),
   },
-  (table) => [index('stock_moves_product').on(table.productId)],
+  (table) => [index('stock_moves_product').on(table.productId, table.at)],
 );
 
 export const stockAdjustments = sqliteTable('stock_adjustments', {

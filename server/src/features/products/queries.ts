@@ -1,5 +1,5 @@
-import type { ListQuery, Page } from '@mizan/domain/api/paging';
-import type { Product } from '@mizan/domain/api/products';
+import type { Page } from '@mizan/domain/api/paging';
+import type { Product, ProductQuery } from '@mizan/domain/api/products';
 import { canSeeCost, canUseBranch } from '@mizan/domain/permissions';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -31,7 +31,11 @@ export function getProduct(context: Context, id: string): Product {
   return toProduct(context, findProduct(context, id));
 }
 
-export function listProducts(context: Context, query: ListQuery): Page<Product> {
+export function hasEverHadStock({ db }: Context, id: string): boolean {
+  return levelsOfProduct(db).get({ id }) !== undefined;
+}
+
+export function listProducts(context: Context, query: ProductQuery): Page<Product> {
   const paging = pageBy(products, 'name', 'asc', query);
   const rows = context.db
     .select()
@@ -39,7 +43,7 @@ export function listProducts(context: Context, query: ListQuery): Page<Product> 
     .where(
       and(
         inScope(context, products),
-        eq(products.archived, false),
+        eq(products.archived, query.archived === 'true'),
         matchesSearch(products.searchText, query.search),
         paging.afterCursor,
       ),

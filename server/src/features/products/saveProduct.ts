@@ -3,12 +3,13 @@ import { toLatinDigits, toSearchText, toSkuKey } from '@mizan/domain/arabicText'
 import { canEditProducts } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { and, eq, ne } from 'drizzle-orm';
+import { markLevelsOf } from '../../books/lowStock';
 import { recordChange } from '../../changes/recordChange';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
-import { products, stockLevels, type ProductRow } from '../../db/schema/products';
+import { products, type ProductRow } from '../../db/schema/products';
 import { inScope, requirePermission } from '../../db/scope';
-import { findProduct, getProduct } from './queries';
+import { findProduct, getProduct, hasEverHadStock } from './queries';
 
 export function addProduct(context: Context, { id = newId(), ...input }: ProductInput): Product {
   requirePermission(context, canEditProducts);
@@ -33,6 +34,7 @@ export function changeProduct(context: Context, changes: ProductChanges, id: str
     .set({ ...changes, ...lookupColumns(product) })
     .where(eq(products.id, id))
     .run();
+  markLevelsOf(context, product);
   recordChange(context, 'product', id);
   return getProduct(context, id);
 }
@@ -53,8 +55,4 @@ function requireFreeSku(context: Context, sku: string, ownId: string): void {
     )
     .get();
   if (other) throw new Refusal('skuTaken', { sku: 'skuTaken' });
-}
-
-function hasEverHadStock({ db }: Context, id: string): boolean {
-  return db.select().from(stockLevels).where(eq(stockLevels.productId, id)).get() !== undefined;
 }
