@@ -18,6 +18,14 @@ export function findShortProducts(
   return [...wanted].filter(([id, qty]) => qty > availableOf(id)).map(([id]) => id);
 }
 
+/** For one branch's quantity. A reorder level of zero means that the product has none. */
+export function isLowStock(
+  { reorderLevel, archived }: { reorderLevel: number; archived: boolean },
+  qty: number,
+): boolean {
+  return !archived && reorderLevel > 0 && qty <= reorderLevel;
+}
+
 /** What the company holds of a product. The average is never stored, so it is never rounded. */
 export interface Holding {
   stockQty: number;

@@ -1,7 +1,18 @@
 import type { InferType } from 'yup';
 import { limits } from '../limits';
 import { taxCategories, type TaxCategory } from '../totals';
-import { amount, choice, exactly, flag, id, integer, name, requiredText } from './fields';
+import {
+  amount,
+  choice,
+  exactly,
+  flag,
+  id,
+  integer,
+  name,
+  queryFlag,
+  requiredText,
+} from './fields';
+import { listQuerySchema } from './paging';
 
 export const productInputSchema = exactly({
   id,
@@ -18,6 +29,9 @@ export type ProductInput = InferType<typeof productInputSchema>;
 
 export const productChangesSchema = productInputSchema.omit(['id']).partial();
 export type ProductChanges = InferType<typeof productChangesSchema>;
+
+export const productQuerySchema = listQuerySchema.shape({ archived: queryFlag });
+export type ProductQuery = InferType<typeof productQuerySchema>;
 
 export interface Product {
   id: string;

@@ -29,5 +29,18 @@ export const stockChecks = {
      where reason in ('sale', 'purchase')`,
   ),
 
+  'a transfer moves the stock on its lines': agree(
+    `select json_array(id, product_id, to_branch_id), qty
+     from stock_transfers join stock_transfer_lines on id = transfer_id
+     union all select json_array(id, product_id, from_branch_id), -qty
+     from stock_transfers join stock_transfer_lines on id = transfer_id`,
+    `select json_array(ref_id, product_id, branch_id), qty from stock_moves
+     where source = 'transfer'`,
+  ),
+
+  'low stock is marked, and nothing else is': `
+    select product_id, branch_id from stock_levels join products on id = product_id
+    where (low_since is not null) <> (not archived and reorder_level > 0 and qty <= reorder_level)`,
+
   'no stock has no value': `select id from products where stock_qty = 0 and stock_value <> 0`,
 };
