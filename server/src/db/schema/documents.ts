@@ -2,7 +2,6 @@ import type { Payment, Trader } from '@mizan/domain/api/documents';
 import type { DocumentKind, DocumentStatus } from '@mizan/domain/documentStatus';
 import type { TaxCategory } from '@mizan/domain/totals';
 import { sql } from 'drizzle-orm';
-import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
