@@ -20,7 +20,7 @@ export interface Notifications extends PushSender {
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Removes all that is shown or scheduled. */
   clear(): Promise<void>;
-  /** Shows the system's question, unless the user has already answered it. */
+  /** Shows the system's question, where the system still lets the app ask. */
   askPermission(): Promise<void>;
   isAllowed(): Promise<boolean>;
   openSettings(): Promise<void>;

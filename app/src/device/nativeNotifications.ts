@@ -43,8 +43,9 @@ export function createNativeNotifications(): Notifications {
 
     async askPermission() {
       await openChannel();
-      const { status } = await Expo.getPermissionsAsync();
-      if (status === Expo.PermissionStatus.UNDETERMINED) await Expo.requestPermissionsAsync();
+      // Not by status: Android says "denied" before it has ever asked.
+      const { granted, canAskAgain } = await Expo.getPermissionsAsync();
+      if (!granted && canAskAgain) await Expo.requestPermissionsAsync();
     },
 
     isAllowed: async () => (await Expo.getPermissionsAsync()).granted,
