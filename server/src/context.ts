@@ -11,6 +11,8 @@ import type { Services } from './services';
 export interface Context {
   db: Database;
   actor: User;
+  /** The phone that is asking, where one is. */
+  sessionId?: string;
   company: CompanyRow;
   now: Date;
   today: Day;

@@ -11,6 +11,10 @@ const screenOf = {
   voucher: 'Voucher',
 } as const satisfies Record<RefType, keyof Routes>;
 
+export function isRefType(text: string): text is RefType {
+  return Object.hasOwn(screenOf, text);
+}
+
 export function openRecord(
   navigation: Pick<Navigation, 'navigate'>,
   refType: RefType,

@@ -17,5 +17,6 @@ export interface Notification extends Notice {
 }
 
 export interface UnreadCount {
+  /** Counted no further than 100, so that it stays quick. */
   unread: number;
 }

@@ -29,3 +29,14 @@ export interface User extends Member {
   isSupportAgent: boolean;
   active: boolean;
 }
+
+export const ownNameSchema = invitationSchema.pick(['displayName']);
+
+export interface SignedInPhone {
+  id: string;
+  deviceName: string | null;
+  createdAt: string;
+  lastSyncAt: string | null;
+  /** The phone that is asking. */
+  isCurrent: boolean;
+}

@@ -34,6 +34,11 @@ export const accessRefusals = {
     message: 'This email is already active in a company.',
     arabic: 'هذا البريد مسجّل في منشأة من قبل.',
   },
+  heirNotSignedIn: {
+    status: 422,
+    message: 'Ownership goes only to another active user who is signed in.',
+    arabic: 'لا تُنقل الملكية إلا إلى مستخدم آخر نشط، مسجِّل دخوله على أحد أجهزته.',
+  },
   ownerIsFixed: {
     status: 422,
     message: 'The owner cannot be demoted or deactivated.',

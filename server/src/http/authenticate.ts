@@ -26,5 +26,5 @@ export async function requireSession(services: Services, request: Request): Prom
 
 export function contextOf(services: Services, session: SessionRow): Context {
   if (!session.userId) throw new Refusal('noCompany');
-  return createContext(services, session.userId);
+  return { ...createContext(services, session.userId), sessionId: session.id };
 }

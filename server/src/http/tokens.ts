@@ -3,7 +3,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../services';
 
-const LIFETIME_SECONDS = 180 * 24 * 60 * 60;
+export const LIFETIME_SECONDS = 180 * 24 * 60 * 60;
 
 type TokenParts = Pick<Services, 'sessionSecret' | 'clock'>;
 
