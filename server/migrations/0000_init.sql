@@ -60,6 +60,30 @@ CREATE TABLE `supplier_references` (
 );
 --> statement-breakpoint
 CREATE INDEX `supplier_references_number` ON `supplier_references` (`company_id`,`number_key`);--> statement-breakpoint
+CREATE TABLE `comments` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`parent_type` text NOT NULL,
+	`parent_id` text NOT NULL,
+	`author_id` text NOT NULL,
+	`body` text NOT NULL,
+	`mentions` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `comments_id_unique` ON `comments` (`id`);--> statement-breakpoint
+CREATE INDEX `comments_parent` ON `comments` (`parent_id`,`parent_type`,`at`);--> statement-breakpoint
+CREATE TABLE `mentions` (
+	`user_id` text NOT NULL,
+	`parent_type` text NOT NULL,
+	`parent_id` text NOT NULL,
+	PRIMARY KEY(`user_id`, `parent_type`, `parent_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `branches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -163,6 +187,26 @@ CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> st
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
+CREATE TABLE `events` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text,
+	`title` text NOT NULL,
+	`start` text NOT NULL,
+	`end` text NOT NULL,
+	`attendee_ids` text NOT NULL,
+	`reminder_min` integer,
+	`deleted` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`created_by` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `events_id_unique` ON `events` (`id`);--> statement-breakpoint
+CREATE INDEX `events_time` ON `events` (`company_id`,`start`,`end`);--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -185,6 +229,44 @@ CREATE TABLE `expenses` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
 CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`);--> statement-breakpoint
+CREATE TABLE `hr_actions` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`note` text NOT NULL,
+	`issued_by` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`issued_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `hr_actions_id_unique` ON `hr_actions` (`id`);--> statement-breakpoint
+CREATE INDEX `hr_actions_company` ON `hr_actions` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `hr_actions_user` ON `hr_actions` (`company_id`,`user_id`,`at`);--> statement-breakpoint
+CREATE TABLE `leave_requests` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`from` text NOT NULL,
+	`to` text NOT NULL,
+	`type` text NOT NULL,
+	`reason` text NOT NULL,
+	`status` text NOT NULL,
+	`decided_by` text,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`decided_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `leave_requests_id_unique` ON `leave_requests` (`id`);--> statement-breakpoint
+CREATE INDEX `leave_requests_company` ON `leave_requests` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `leave_requests_status` ON `leave_requests` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `leave_requests_user` ON `leave_requests` (`company_id`,`user_id`,`at`);--> statement-breakpoint
 CREATE TABLE `account_totals` (
 	`company_id` text NOT NULL,
 	`account` text NOT NULL,
@@ -446,6 +528,50 @@ CREATE TABLE `stock_transfers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `stock_transfers_id_unique` ON `stock_transfers` (`id`);--> statement-breakpoint
 CREATE INDEX `stock_transfers_date` ON `stock_transfers` (`company_id`,`date`);--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`assignee_id` text NOT NULL,
+	`due_at` text,
+	`status` text NOT NULL,
+	`search_text` text NOT NULL,
+	`created_by` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`assignee_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `tasks_id_unique` ON `tasks` (`id`);--> statement-breakpoint
+CREATE INDEX `tasks_company` ON `tasks` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `tasks_status` ON `tasks` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tasks_assignee` ON `tasks` (`assignee_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tasks_creator` ON `tasks` (`created_by`,`status`,`at`);--> statement-breakpoint
+CREATE TABLE `tickets` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`subject` text NOT NULL,
+	`body` text NOT NULL,
+	`priority` text NOT NULL,
+	`status` text NOT NULL,
+	`assignee_id` text,
+	`search_text` text NOT NULL,
+	`created_by` text NOT NULL,
+	`at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`assignee_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `tickets_id_unique` ON `tickets` (`id`);--> statement-breakpoint
+CREATE INDEX `tickets_company` ON `tickets` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `tickets_status` ON `tickets` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tickets_assignee` ON `tickets` (`assignee_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tickets_creator` ON `tickets` (`created_by`,`status`,`at`);--> statement-breakpoint
 CREATE TABLE `vouchers` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

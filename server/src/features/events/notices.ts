@@ -1,0 +1,49 @@
+import type { CalendarEvent } from '@mizan/domain/api/events';
+import { exceptActor } from '../../changes/audience';
+import { momentText } from '../../changes/dateText';
+import type { AddressedNotice } from '../../changes/notify';
+import type { Context } from '../../context';
+
+export function invitedToEvent(
+  context: Context,
+  event: CalendarEvent,
+  invitedIds: string[],
+): AddressedNotice {
+  return {
+    ...about(context, event),
+    to: exceptActor(context, invitedIds),
+    type: 'invitedToEvent',
+    title: `دعوة إلى «${event.title}»`,
+  };
+}
+
+/** Whoever is invited by the same change hears of the new time from their invitation. */
+export function eventMoved(
+  context: Context,
+  before: CalendarEvent,
+  event: CalendarEvent,
+): AddressedNotice {
+  const stillAttending = event.attendeeIds.filter((id) => before.attendeeIds.includes(id));
+  return {
+    ...about(context, event),
+    to: exceptActor(context, stillAttending),
+    type: 'eventMoved',
+    title: `تغيّر موعد «${event.title}»`,
+  };
+}
+
+export function eventDeleted(context: Context, event: CalendarEvent): AddressedNotice {
+  return {
+    ...about(context, event),
+    to: exceptActor(context, event.attendeeIds),
+    type: 'eventDeleted',
+    title: `أُلغي موعد «${event.title}»`,
+  };
+}
+
+function about(
+  { company }: Context,
+  event: CalendarEvent,
+): Pick<AddressedNotice, 'body' | 'refType' | 'refId'> {
+  return { body: momentText(event.start, company.timeZone), refType: 'event', refId: event.id };
+}

@@ -1,0 +1,128 @@
+import type {
+  CalendarEvent,
+  CalendarMonth,
+  CalendarQuery,
+  EventQuery,
+  EventReminder,
+} from '@mizan/domain/api/events';
+import type { Page } from '@mizan/domain/api/paging';
+import {
+  eachDay,
+  instantOf,
+  monthAround,
+  periodOfEvent,
+  shiftMinutes,
+} from '@mizan/domain/calendar';
+import { shiftDay, type Period } from '@mizan/domain/days';
+import { limits } from '@mizan/domain/limits';
+import { canSeeAllBranches } from '@mizan/domain/permissions';
+import { and, eq, gt, gte, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { pageBy, singlePage } from '../../db/paging';
+import { events } from '../../db/schema/events';
+import { matchesSearch, type Condition } from '../../db/sql';
+import { holds, requireVisible } from '../../db/visibility';
+
+export function getEvent(context: Context, id: string): CalendarEvent {
+  const found = context.db
+    .select({ row: events, isVisible: holds(visibleTo(context)) })
+    .from(events)
+    .where(eq(events.id, id))
+    .get();
+  return toEvent(requireVisible(context, found));
+}
+
+export function listEvents(context: Context, query: EventQuery): Page<CalendarEvent> {
+  const paging = pageBy(events, 'start', 'asc', query);
+  const rows = context.db
+    .select()
+    .from(events)
+    .where(
+      and(
+        isOnCalendar(context),
+        visibleTo(context),
+        touches(context, query),
+        query.branchId ? isFor([query.branchId]) : undefined,
+        matchesSearch(events.searchText, query.search),
+        paging.afterCursor,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, toEvent);
+}
+
+/** The next three that have not ended. */
+export function listNextEvents(context: Context, branchId?: string): CalendarEvent[] {
+  return listEvents(context, { branchId, limit: '3' }).items;
+}
+
+export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): CalendarMonth {
+  const month = monthAround(monthOf);
+  const periods = context.db
+    .select({ start: events.start, end: events.end })
+    .from(events)
+    .where(and(isOnCalendar(context), visibleTo(context), touches(context, month)))
+    .all()
+    .map((event) => periodOfEvent(event, context.company.timeZone));
+
+  const eventCounts: CalendarMonth['eventCounts'] = {};
+  for (const day of eachDay(month)) {
+    const count = periods.filter(({ from, to }) => from <= day && day <= to).length;
+    if (count > 0) eventCounts[day] = count;
+  }
+  return { eventCounts };
+}
+
+/** The actor's next reminders, soonest first: all that their phone should have scheduled. */
+export function listReminders(context: Context): Page<EventReminder> {
+  const now = context.now.toISOString();
+  const remindAt = sql<string>`strftime('%Y-%m-%dT%H:%M:%fZ', ${events.start}, -${events.reminderMin} || ' minutes')`;
+  const reminders = context.db
+    .select({ eventId: events.id, title: events.title, start: events.start, remindAt })
+    .from(events)
+    .where(
+      and(isOnCalendar(context), gt(events.start, now), isAttended(context), gt(remindAt, now)),
+    )
+    .orderBy(remindAt)
+    .limit(limits.eventReminders)
+    .all();
+  return singlePage(reminders);
+}
+
+function isOnCalendar({ company }: Context): Condition {
+  return and(eq(events.companyId, company.id), eq(events.deleted, false));
+}
+
+function visibleTo(context: Context): Condition {
+  if (canSeeAllBranches(context.actor)) return undefined;
+  return or(isFor(context.actor.branchIds), isAttended(context));
+}
+
+function isFor(branchIds: string[]): Condition {
+  return or(isNull(events.branchId), inArray(events.branchId, branchIds));
+}
+
+function isAttended({ actor }: Context): Condition {
+  return sql`${actor.id} in (select value from json_each(${events.attendeeIds}))`;
+}
+
+function touches({ company, now }: Context, { from, to }: Partial<Period>): Condition {
+  const since = from ? instantOf(from, '00:00', company.timeZone) : now.toISOString();
+  return and(
+    // No event is longer than the limit, so older ones need not be read.
+    gte(events.start, shiftMinutes(since, -limits.eventMinutes)),
+    gt(events.end, since),
+    to ? lt(events.start, instantOf(shiftDay(to, 1), '00:00', company.timeZone)) : undefined,
+  );
+}
+
+function toEvent({
+  seq,
+  companyId,
+  searchText,
+  ...event
+}: typeof events.$inferSelect): CalendarEvent {
+  return event;
+}

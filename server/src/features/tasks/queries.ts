@@ -1,0 +1,112 @@
+import type { Page } from '@mizan/domain/api/paging';
+import {
+  unfinishedTaskStatuses,
+  type Task,
+  type TaskFilter,
+  type TaskQuery,
+} from '@mizan/domain/api/tasks';
+import { canSeeEveryonesRecords } from '@mizan/domain/permissions';
+import { and, count, eq, getTableColumns, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { pageBy } from '../../db/paging';
+import { tasks } from '../../db/schema/tasks';
+import { inScope, requireInScope } from '../../db/scope';
+import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
+import { holds, requireVisible } from '../../db/visibility';
+import { selfAndSupervised } from '../colleagues/queries';
+import { mentionsActor } from '../comments/queries';
+import type { Thread } from '../comments/thread';
+
+const isUnfinished = inArray(tasks.status, unfinishedTaskStatuses);
+
+export function getTask(context: Context, id: string): Task {
+  const found = context.db
+    .select({ row: columns(context), isVisible: holds(visibleTo(context)) })
+    .from(tasks)
+    .where(eq(tasks.id, id))
+    .get();
+  return toTask(requireVisible(context, found));
+}
+
+/** For the answer to a write, after which the writer may no longer see the task. */
+export function getSavedTask(context: Context, id: string): Task {
+  const row = context.db.select(columns(context)).from(tasks).where(eq(tasks.id, id)).get();
+  return toTask(requireInScope(context, row));
+}
+
+export function findTaskThread(context: Context, id: string): Thread {
+  const { title, assigneeId, createdBy } = getTask(context, id);
+  return { parentType: 'task', parentId: id, title, assigneeId, createdBy };
+}
+
+export function listTasks(context: Context, query: TaskQuery): Page<Task> {
+  const paging = pageBy(tasks, 'at', 'desc', query);
+  const rows = context.db
+    .select(columns(context))
+    .from(tasks)
+    .where(
+      and(
+        visibleTo(context),
+        equalsIfGiven(tasks.assigneeId, query.assigneeId),
+        hasStatus(context, query.status),
+        matchesSearch(tasks.searchText, query.search),
+        paging.afterCursor,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, toTask);
+}
+
+/** The first few, soonest due first. */
+export function listMyOpenTasks(context: Context, limit = 3): Task[] {
+  return selectOpenTasks(context, context.actor.id).limit(limit).all().map(toTask);
+}
+
+export function countMyOpenTasks({ db, actor }: Context): number {
+  const mine = and(eq(tasks.assigneeId, actor.id), isUnfinished);
+  return db.select({ count: count() }).from(tasks).where(mine).get()?.count ?? 0;
+}
+
+export function listOpenTasksOf(context: Context, assigneeId: string): Task[] {
+  return selectOpenTasks(context, assigneeId).all().map(toTask);
+}
+
+function selectOpenTasks(context: Context, assigneeId: string) {
+  return context.db
+    .select(columns(context))
+    .from(tasks)
+    .where(and(eq(tasks.assigneeId, assigneeId), isUnfinished))
+    .orderBy(sql`${tasks.dueAt} nulls last`, tasks.seq);
+}
+
+/** A manager sees the tasks of their staff, beside those that concern them. */
+function visibleTo(context: Context): Condition {
+  if (canSeeEveryonesRecords(context.actor)) return inScope(context, tasks);
+  return or(
+    inArray(tasks.assigneeId, selfAndSupervised(context)),
+    eq(tasks.createdBy, context.actor.id),
+    mentionsActor(context, 'task', tasks.id),
+  );
+}
+
+function hasStatus(context: Context, status: TaskFilter | undefined): Condition {
+  if (status === 'unfinished') return isUnfinished;
+  if (status === 'overdue') return isOverdue(context);
+  return equalsIfGiven(tasks.status, status);
+}
+
+function isOverdue({ today }: Context): Condition {
+  return and(isUnfinished, isNotNull(tasks.dueAt), lt(tasks.dueAt, today));
+}
+
+function columns(context: Context) {
+  return { ...getTableColumns(tasks), isOverdue: holds(isOverdue(context)) };
+}
+
+type Row = typeof tasks.$inferSelect & { isOverdue: boolean };
+
+function toTask({ seq, companyId, searchText, ...task }: Row): Task {
+  return task;
+}

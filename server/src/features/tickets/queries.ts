@@ -1,0 +1,76 @@
+import type { Page } from '@mizan/domain/api/paging';
+import { unresolvedTicketStatuses, type Ticket, type TicketQuery } from '@mizan/domain/api/tickets';
+import { canSeeTicketQueue } from '@mizan/domain/permissions';
+import { and, count, eq, inArray, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { pageBy } from '../../db/paging';
+import { tickets } from '../../db/schema/tickets';
+import { inScope } from '../../db/scope';
+import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
+import { holds, requireVisible } from '../../db/visibility';
+import { selfAndSupervised } from '../colleagues/queries';
+import { mentionsActor } from '../comments/queries';
+import type { Thread } from '../comments/thread';
+
+const isUnresolved = inArray(tickets.status, unresolvedTicketStatuses);
+
+export function getTicket(context: Context, id: string): Ticket {
+  const found = context.db
+    .select({ row: tickets, isVisible: holds(visibleTo(context)) })
+    .from(tickets)
+    .where(eq(tickets.id, id))
+    .get();
+  return toTicket(requireVisible(context, found));
+}
+
+export function findTicketThread(context: Context, id: string): Thread {
+  const { subject, assigneeId, createdBy } = getTicket(context, id);
+  return { parentType: 'ticket', parentId: id, title: subject, assigneeId, createdBy };
+}
+
+export function listTickets(context: Context, query: TicketQuery): Page<Ticket> {
+  const paging = pageBy(tickets, 'at', 'desc', query);
+  const rows = context.db
+    .select()
+    .from(tickets)
+    .where(
+      and(
+        visibleTo(context),
+        query.status === 'unresolved' ? isUnresolved : equalsIfGiven(tickets.status, query.status),
+        equalsIfGiven(tickets.priority, query.priority),
+        equalsIfGiven(tickets.assigneeId, query.assigneeId),
+        equalsIfGiven(tickets.createdBy, query.createdBy),
+        matchesSearch(tickets.searchText, query.search),
+        paging.afterCursor,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, toTicket);
+}
+
+/** As many as the actor's list of unresolved tickets holds. */
+export function countOpenTickets(context: Context): number {
+  const open = and(visibleTo(context), isUnresolved);
+  return context.db.select({ count: count() }).from(tickets).where(open).get()?.count ?? 0;
+}
+
+export function listOpenTicketsOf({ db }: Context, assigneeId: string): Ticket[] {
+  const theirs = and(eq(tickets.assigneeId, assigneeId), isUnresolved);
+  return db.select().from(tickets).where(theirs).orderBy(tickets.seq).all().map(toTicket);
+}
+
+/** A manager sees the tickets of their staff, beside those that concern them. */
+function visibleTo(context: Context): Condition {
+  if (canSeeTicketQueue(context.actor)) return inScope(context, tickets);
+  return or(
+    inArray(tickets.createdBy, selfAndSupervised(context)),
+    eq(tickets.assigneeId, context.actor.id),
+    mentionsActor(context, 'ticket', tickets.id),
+  );
+}
+
+function toTicket({ seq, companyId, searchText, ...ticket }: typeof tickets.$inferSelect): Ticket {
+  return ticket;
+}
