@@ -7,6 +7,12 @@ export const limits = {
   payments: 10,
   allocations: 500,
   branches: 200,
+  /** Mentioned in one comment, or attending one event. */
+  people: 200,
+  eventMinutes: 92 * 24 * 60,
+  reminderMinutes: 28 * 24 * 60,
+  /** Scheduled on a phone at one time. iOS keeps only 64 notifications of any kind. */
+  eventReminders: 50,
   nameLength: 120,
   codeLength: 64,
   noteLength: 2000,

@@ -1,3 +1,7 @@
+import type { CalendarEvent } from './api/events';
+import type { Task } from './api/tasks';
+import type { Ticket, TicketStatus } from './api/tickets';
+
 export const roles = ['owner', 'manager', 'staff'] as const;
 export type Role = (typeof roles)[number];
 
@@ -30,3 +34,52 @@ export const canEditProducts: Question = isOwnerOrManager;
 export const canAdjustStock: Question = isOwnerOrManager;
 export const canTakeReturns: Question = isOwnerOrManager;
 export const canVoid: Question = isOwnerOrManager;
+
+/** Tasks, leave, warnings and promotions. */
+export const canSeeEveryonesRecords: Question = isOwner;
+export const canManagePeople: Question = isOwnerOrManager;
+/** Nobody stands above the owner to decide their leave. */
+export const hasSupervisor: Question = (member) => !isOwner(member);
+
+/** Decide that person's leave, warn or promote them, and follow their tasks and tickets. */
+export function canSupervise(member: Member, person: Member): boolean {
+  if (member.id === person.id || !canManagePeople(member)) return false;
+  if (isOwner(member)) return true;
+  return person.role === 'staff' && person.branchIds.some((id) => canUseBranch(member, id));
+}
+
+export function canEditTask(member: Member, task: Task, assignee: Member): boolean {
+  return member.id === task.createdBy || isOwner(member) || canSupervise(member, assignee);
+}
+
+export function canSetTaskStatus(member: Member, task: Task, assignee: Member): boolean {
+  return member.id === assignee.id || canEditTask(member, task, assignee);
+}
+
+type MaybeAgent = Member & { isSupportAgent: boolean };
+
+export function canSeeTicketQueue(member: MaybeAgent): boolean {
+  return member.isSupportAgent || isOwner(member);
+}
+
+export function canHandleTicket(member: MaybeAgent, ticket: Ticket, author: Member): boolean {
+  return (
+    canSeeTicketQueue(member) || member.id === ticket.assigneeId || canSupervise(member, author)
+  );
+}
+
+/** A ticket's author can close it or open it again. The rest is for whoever handles it. */
+export function canSetTicketStatus(
+  member: MaybeAgent,
+  ticket: Ticket,
+  author: Member,
+  status: TicketStatus,
+): boolean {
+  if (canHandleTicket(member, ticket, author)) return true;
+  return member.id === author.id && (status === 'open' || status === 'closed');
+}
+
+export function canEditEvent(member: Member, { createdBy, branchId }: CalendarEvent): boolean {
+  if (member.id === createdBy || isOwner(member)) return true;
+  return isOwnerOrManager(member) && branchId !== null && canUseBranch(member, branchId);
+}

@@ -4,6 +4,7 @@ import { companyRefusals } from './refusals/company';
 import { requestRefusals } from './refusals/requests';
 import { returnRefusals } from './refusals/returns';
 import { sellingRefusals } from './refusals/selling';
+import { teamworkRefusals } from './refusals/teamwork';
 import { websiteRefusals } from './refusals/website';
 
 interface Meaning {
@@ -22,6 +23,7 @@ export const refusals = {
   ...buyingRefusals,
   ...returnRefusals,
   ...websiteRefusals,
+  ...teamworkRefusals,
 } satisfies Record<string, Meaning>;
 
 export type RefusalCode = keyof typeof refusals;

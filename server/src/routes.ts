@@ -2,15 +2,22 @@ import type { Router } from 'express';
 import { authRouter } from './features/auth/routes';
 import { billRoutes } from './features/bills/routes';
 import { branchRoutes } from './features/branches/routes';
+import { colleagueRoutes } from './features/colleagues/routes';
 import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
+import { eventRoutes } from './features/events/routes';
+import { hrActionRoutes } from './features/hrActions/routes';
 import { invoiceRoutes } from './features/invoices/routes';
+import { leaveRoutes } from './features/leave/routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { partyRoutes } from './features/parties/routes';
 import { productRoutes } from './features/products/routes';
 import { returnRoutes } from './features/returns/routes';
 import { stockRoutes } from './features/stock/routes';
 import { syncRouter } from './features/sync/routes';
+import { taskRoutes } from './features/tasks/routes';
+import { teamRoutes } from './features/team/routes';
+import { ticketRoutes } from './features/tickets/routes';
 import { userRoutes } from './features/users/routes';
 import { voucherRoutes } from './features/vouchers/routes';
 import type { Route } from './http/route';
@@ -20,14 +27,21 @@ import type { Services } from './services';
 export const routes: Route[] = [
   ...billRoutes,
   ...branchRoutes,
+  ...colleagueRoutes,
   ...companyRoutes,
   ...dashboardRoutes,
+  ...eventRoutes,
+  ...hrActionRoutes,
   ...invoiceRoutes,
+  ...leaveRoutes,
   ...notificationRoutes,
   ...partyRoutes,
   ...productRoutes,
   ...returnRoutes,
   ...stockRoutes,
+  ...taskRoutes,
+  ...teamRoutes,
+  ...ticketRoutes,
   ...userRoutes,
   ...voucherRoutes,
 ];

@@ -9,6 +9,11 @@ const screenOf = {
   party: 'Party',
   product: 'Product',
   voucher: 'Voucher',
+  event: 'Event',
+  hrAction: 'HrAction',
+  leaveRequest: 'LeaveRequest',
+  task: 'Task',
+  ticket: 'Ticket',
 } as const satisfies Record<RefType, keyof Routes>;
 
 export function isRefType(text: string): text is RefType {

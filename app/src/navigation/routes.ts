@@ -1,13 +1,16 @@
 import type { BillInput } from '@mizan/domain/api/bills';
 import type { Branch } from '@mizan/domain/api/branches';
 import type { DocumentQuery } from '@mizan/domain/api/documents';
+import type { CalendarEvent } from '@mizan/domain/api/events';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { Product } from '@mizan/domain/api/products';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
+import type { Task, TaskFilter } from '@mizan/domain/api/tasks';
+import type { TicketFilter } from '@mizan/domain/api/tickets';
 import type { User } from '@mizan/domain/api/users';
 import type { VoucherInput, VoucherType } from '@mizan/domain/api/vouchers';
-import type { Period } from '@mizan/domain/days';
+import type { Day, Period } from '@mizan/domain/days';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -65,6 +68,23 @@ export type Routes = {
   Parties: { kind: PartyKind };
   Party: { id: string };
   PartyEditor: { kind: PartyKind; party?: LocalParty; newId?: string };
+
+  Tasks: { isMine?: boolean; status?: TaskFilter };
+  Task: { id: string };
+  TaskEditor: { task?: Task };
+  Tickets: { status?: TicketFilter };
+  Ticket: { id: string };
+  TicketEditor: undefined;
+  LeaveQueue: undefined;
+  LeaveRequests: undefined;
+  LeaveRequest: { id: string };
+  LeaveEditor: undefined;
+  HrActions: undefined;
+  HrAction: { id: string };
+  HrActionEditor: undefined;
+  Calendar: { day?: Day };
+  Event: { id: string };
+  EventEditor: { event?: CalendarEvent; day?: Day; time?: string };
 
   Appearance: undefined;
   Branches: undefined;

@@ -1,6 +1,17 @@
 /** The kinds of record that have a screen for a link to open. */
 export type RefType =
-  'bill' | 'creditNote' | 'supplierReturn' | 'invoice' | 'party' | 'product' | 'voucher';
+  | 'bill'
+  | 'creditNote'
+  | 'supplierReturn'
+  | 'invoice'
+  | 'party'
+  | 'product'
+  | 'voucher'
+  | 'event'
+  | 'hrAction'
+  | 'leaveRequest'
+  | 'task'
+  | 'ticket';
 
 export interface Notice {
   type: string;

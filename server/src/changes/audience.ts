@@ -1,4 +1,5 @@
 import type { User } from '@mizan/domain/api/users';
+import { canSupervise, type Member } from '@mizan/domain/permissions';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { param, prepared } from '../db/prepared';
@@ -19,6 +20,11 @@ export function listTeam({ db, company }: Context): User[] {
 export function managersOf(team: User[], branchIds: string[]): string[] {
   const worksThere = (user: User): boolean => user.branchIds.some((id) => branchIds.includes(id));
   return team.filter((user) => user.role === 'manager' && worksThere(user)).map(({ id }) => id);
+}
+
+/** The owner and, for staff, the managers of their branches. */
+export function supervisorsOf(team: User[], person: Member): string[] {
+  return team.filter((user) => canSupervise(user, person)).map(({ id }) => id);
 }
 
 /** Where there is nobody to notify, the owner is. */
