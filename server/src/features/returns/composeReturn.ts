@@ -49,6 +49,7 @@ export function composeReturn(
     status: 'draft',
     heldForOwner: false,
     originalId: original.id,
+    orderId: null,
     partyId,
     party,
     company: describeCompany(context),
