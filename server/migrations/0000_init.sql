@@ -207,6 +207,16 @@ CREATE TABLE `events` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `events_id_unique` ON `events` (`id`);--> statement-breakpoint
 CREATE INDEX `events_time` ON `events` (`company_id`,`start`,`end`);--> statement-breakpoint
+CREATE TABLE `expense_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`company_id` text NOT NULL,
+	`file` text NOT NULL,
+	`media_type` text NOT NULL,
+	`created_by` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -217,17 +227,22 @@ CREATE TABLE `expenses` (
 	`vat` integer NOT NULL,
 	`method` text NOT NULL,
 	`note` text NOT NULL,
+	`search_text` text NOT NULL,
+	`photo_id` text,
 	`date` text NOT NULL,
 	`at` text NOT NULL,
 	`posted_late` integer DEFAULT false NOT NULL,
 	`created_by` text NOT NULL,
 	`reversed_on` text,
+	`reversal_reason` text,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`photo_id`) REFERENCES `expense_photos`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `expenses_photoId_unique` ON `expenses` (`photo_id`);--> statement-breakpoint
 CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`);--> statement-breakpoint
 CREATE TABLE `hr_actions` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -376,6 +391,7 @@ CREATE TABLE `open_items` (
 	`due_date` text,
 	`amount` integer NOT NULL,
 	`remaining` integer NOT NULL,
+	`reverses_id` text,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action
@@ -396,12 +412,27 @@ CREATE TABLE `parties` (
 	`tax_no` text,
 	`address` text,
 	`balance` integer DEFAULT 0 NOT NULL,
+	`opening_balance` integer DEFAULT 0 NOT NULL,
+	`opening_item_id` text,
 	`archived` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `parties_id_unique` ON `parties` (`id`);--> statement-breakpoint
 CREATE INDEX `parties_name` ON `parties` (`company_id`,`name`);--> statement-breakpoint
+CREATE TABLE `party_totals` (
+	`company_id` text NOT NULL,
+	`party_id` text NOT NULL,
+	`date` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`added` integer NOT NULL,
+	`deducted` integer NOT NULL,
+	PRIMARY KEY(`party_id`, `date`, `branch_id`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `products` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -588,6 +619,8 @@ CREATE TABLE `vouchers` (
 	`at` text NOT NULL,
 	`posted_late` integer DEFAULT false NOT NULL,
 	`created_by` text NOT NULL,
+	`reversed_on` text,
+	`reversal_reason` text,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
@@ -597,7 +630,8 @@ CREATE TABLE `vouchers` (
 CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `vouchers_number` ON `vouchers` (`company_id`,`type`,`number`);--> statement-breakpoint
 CREATE INDEX `vouchers_date` ON `vouchers` (`company_id`,`date`);--> statement-breakpoint
-CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`date`);--> statement-breakpoint
+CREATE INDEX `vouchers_type` ON `vouchers` (`company_id`,`type`,`date`);--> statement-breakpoint
+CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`company_id`,`type`,`date`);--> statement-breakpoint
 CREATE TABLE `website_connections` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

@@ -37,5 +37,11 @@ export interface Party {
   address: Address | null;
   /** What a customer owes the company, or the company owes a supplier. */
   balance: number;
+  openingBalance: number;
   archived: boolean;
+}
+
+export interface DeletedParty extends Party {
+  /** False for a party with records, which is archived instead. */
+  removed: boolean;
 }

@@ -6,6 +6,7 @@ import { paymentSchema } from './documents';
 import { choice, day, exactly, id, instant, note, positiveAmount, requiredId } from './fields';
 import type { OpenItemKind } from './openItems';
 import { listQuerySchema } from './paging';
+import type { Reversible } from './reversals';
 
 const voucherTypes = ['receipt', 'payment'] as const;
 export type VoucherType = (typeof voucherTypes)[number];
@@ -16,16 +17,25 @@ const allocationInputSchema = exactly({
 });
 export type AllocationInput = InferType<typeof allocationInputSchema>;
 
+const allocations = array(allocationInputSchema).max(limits.allocations, 'tooMany');
+
 export const voucherInputSchema = paymentSchema.shape({
   id,
   type: choice(voucherTypes).required('required'),
   branchId: requiredId,
   partyId: requiredId,
-  allocations: array(allocationInputSchema).max(limits.allocations, 'tooMany'),
+  allocations,
   note,
   at: instant,
 });
 export type VoucherInput = InferType<typeof voucherInputSchema>;
+
+export const creditAllocationSchema = exactly({
+  /** A voucher, return or opening balance that has credit left. */
+  creditId: requiredId,
+  allocations: allocations.required('required').min(1, 'required'),
+});
+export type CreditAllocation = InferType<typeof creditAllocationSchema>;
 
 export const voucherQuerySchema = listQuerySchema.shape({
   type: choice(voucherTypes),
@@ -45,7 +55,7 @@ export interface Settlement {
   amount: number;
 }
 
-export interface VoucherSummary {
+export interface VoucherSummary extends Reversible {
   id: string;
   type: VoucherType;
   number: number;

@@ -26,17 +26,18 @@ export function allocate(
     throw new Refusal('exceedsOutstanding', { amount: 'exceedsOutstanding' });
   if (amount > Math.abs(source.remaining)) throw new Refusal('allocationsExceedAmount');
 
-  if (source.amount > 0) recordAllocation(context, source, target, amount, day);
-  else recordAllocation(context, target, source, amount, day);
+  recordAllocation(context, source, target, amount, day);
 }
 
-function recordAllocation(
+/** Checks nothing, so it is for the books' own corrections. A negative amount undoes. */
+export function recordAllocation(
   context: Context,
-  debt: OpenItem,
-  credit: OpenItem,
+  first: OpenItem,
+  second: OpenItem,
   amount: number,
   day: Day,
 ): void {
+  const [debt, credit] = first.amount > 0 ? [first, second] : [second, first];
   // Never before either side exists, so that aging as of any day adds up.
   const date = [debt.date, credit.date].reduce(
     (latest, each) => (each > latest ? each : latest),
@@ -55,14 +56,12 @@ function recordAllocation(
 
 const otherSide = sql`iif(${allocations.debtId} = ${param('id')}, ${allocations.creditId}, ${allocations.debtId})`;
 
-const settlementsOfItem = prepared((db) =>
+const allocationsOfItem = prepared((db) =>
   db
     .select({
-      documentId: openItems.id,
-      kind: openItems.kind,
-      number: openItems.number,
-      date: openItems.date,
+      other: openItems,
       amount: sum(allocations.amount),
+      lastDate: sql<Day>`max(${allocations.date})`,
     })
     .from(allocations)
     .innerJoin(openItems, eq(openItems.id, otherSide))
@@ -71,7 +70,23 @@ const settlementsOfItem = prepared((db) =>
     .having(ne(sum(allocations.amount), 0)),
 );
 
+export interface StandingAllocation {
+  other: OpenItem;
+  amount: number;
+  lastDate: Day;
+}
+
 /** What stands allocated to or from a record that the caller has already found. */
+export function allocationsOf(context: Context, record: { id: string }): StandingAllocation[] {
+  return allocationsOfItem(context.db).all({ id: record.id });
+}
+
 export function settlementsOf(context: Context, record: { id: string }): Settlement[] {
-  return settlementsOfItem(context.db).all({ id: record.id });
+  return allocationsOf(context, record).map(({ other: { id, kind, number, date }, amount }) => ({
+    documentId: id,
+    kind,
+    number,
+    date,
+    amount,
+  }));
 }

@@ -5,7 +5,7 @@ import { recordChange } from '../changes/recordChange';
 import type { Context } from '../context';
 import { param, prepared, preparedInsert } from '../db/prepared';
 import { documents } from '../db/schema/documents';
-import { openItems, parties, type OpenItemRow } from '../db/schema/parties';
+import { openItems, parties, partyTotals, type OpenItemRow } from '../db/schema/parties';
 import { requireInScope } from '../db/scope';
 
 const insertItem = preparedInsert(openItems);
@@ -21,6 +21,23 @@ const addToBalance = prepared((db) =>
     .update(parties)
     .set({ balance: sql`${parties.balance} + ${param('amount')}` })
     .where(eq(parties.id, param('partyId'))),
+);
+
+const addToDayTotal = prepared((db) =>
+  db
+    .insert(partyTotals)
+    .values({
+      companyId: param('companyId'),
+      partyId: param('partyId'),
+      date: param('date'),
+      branchId: param('branchId'),
+      added: param('added'),
+      deducted: param('deducted'),
+    })
+    .onConflictDoUpdate({
+      target: [partyTotals.partyId, partyTotals.date, partyTotals.branchId],
+      set: { added: sql`added + excluded.added`, deducted: sql`deducted + excluded.deducted` },
+    }),
 );
 
 const updateRemaining = prepared((db) =>
@@ -40,28 +57,28 @@ const updatePaid = prepared((db) =>
     .where(eq(documents.id, param('id'))),
 );
 
+interface NewOpenItem extends Omit<OpenItem, 'remaining'> {
+  reversesId?: string;
+}
+
 /** The only way in which a party's balance changes. */
-export function addOpenItem(context: Context, item: Omit<OpenItem, 'remaining'>): void {
-  const { id, kind, number, partyId, branchId, date, dueDate, amount } = item;
-  insertItem(context.db, {
-    companyId: context.company.id,
-    id,
-    kind,
-    number,
-    partyId,
-    branchId,
-    date,
-    dueDate,
-    amount,
-    remaining: amount,
-  });
-  addToBalance(context.db).run({ partyId, amount });
+export function addOpenItem(context: Context, item: NewOpenItem): void {
+  const { db, company } = context;
+  const { id, partyId, amount } = item;
+  const row = { ...item, companyId: company.id, remaining: amount };
+  insertItem(db, row);
+  addToBalance(db).run({ partyId, amount });
+  addToDayTotal(db).run({ ...row, added: Math.max(amount, 0), deducted: Math.max(-amount, 0) });
   recordChange(context, 'party', partyId);
   recordChange(context, 'openItem', id);
 }
 
 export function findOpenItem(context: Context, id: string): OpenItemRow {
   return requireInScope(context, itemById(context.db).get({ id }));
+}
+
+export function toOpenItem({ seq, companyId, reversesId, ...item }: OpenItemRow): OpenItem {
+  return item;
 }
 
 /** A document's `paid` and status follow from here, except that a void stays void. */

@@ -47,6 +47,7 @@ async function queuedParties({ outbox }: LocalData): Promise<LocalParty[]> {
     taxNo: null,
     address: null,
     balance: 0,
+    openingBalance: 0,
     archived: false,
   };
   const entries = await outbox.listKind('party');

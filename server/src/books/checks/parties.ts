@@ -31,4 +31,23 @@ export const partyChecks = {
     `select id, amount from vouchers`,
     `select id, abs(amount) from open_items where kind in ('receipt', 'payment')`,
   ),
+
+  "kept party totals equal the parties' records": agree(
+    `select json_array(party_id, date, branch_id, 1), added from party_totals
+     union all select json_array(party_id, date, branch_id, 0), -deducted from party_totals`,
+    `select json_array(party_id, date, branch_id, amount > 0), amount from open_items`,
+  ),
+
+  'a voucher is reversed once or not at all': agree(
+    `select id, amount from vouchers where reversed_on is not null`,
+    `select reverses_id, abs(open_items.amount)
+     from open_items join vouchers on vouchers.id = reverses_id`,
+  ),
+
+  "a party's opening balance is in its records": agree(
+    `select id, opening_balance from parties`,
+    `select item.party_id, item.amount
+     from open_items as item left join open_items as reversed on reversed.id = item.reverses_id
+     where 'openingBalance' in (item.kind, reversed.kind)`,
+  ),
 };

@@ -3,6 +3,16 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag, sequence } from './columns';
 import { branchId, companyId, userId } from './companies';
 
+/** A photo arrives before its expense, so that no expense is posted without its photo. */
+export const expensePhotos = sqliteTable('expense_photos', {
+  id: text().primaryKey(),
+  companyId: companyId(),
+  /** Its name in the file store. */
+  file: text().notNull(),
+  mediaType: text().notNull(),
+  createdBy: userId(),
+});
+
 export const expenses = sqliteTable(
   'expenses',
   {
@@ -16,12 +26,18 @@ export const expenses = sqliteTable(
     vat: integer().notNull(),
     method: text().$type<PaymentMethod>().notNull(),
     note: text().notNull(),
+    searchText: text().notNull(),
+    photoId: text()
+      .unique()
+      .references(() => expensePhotos.id),
     date: text().notNull(),
     at: text().notNull(),
     postedLate: flag(),
     createdBy: userId(),
     /** The day of the entry that reversed it. */
     reversedOn: text(),
+    reversalReason: text(),
   },
   (table) => [index('expenses_date').on(table.companyId, table.date)],
 );
+export type ExpenseRow = typeof expenses.$inferSelect;

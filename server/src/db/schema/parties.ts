@@ -2,7 +2,7 @@ import type { Address } from '@mizan/domain/api/address';
 import type { OpenItemKind } from '@mizan/domain/api/openItems';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag, sequence, total } from './columns';
 import { branchId, companyId } from './companies';
 
@@ -20,6 +20,9 @@ export const parties = sqliteTable(
     taxNo: text(),
     address: text({ mode: 'json' }).$type<Address>(),
     balance: total(),
+    openingBalance: total(),
+    /** The open item of the opening balance that stands. */
+    openingItemId: text(),
     archived: flag(),
   },
   (table) => [index('parties_name').on(table.companyId, table.name)],
@@ -45,6 +48,8 @@ export const openItems = sqliteTable(
     dueDate: text(),
     amount: integer().notNull(),
     remaining: integer().notNull(),
+    /** For a reversal, the item that it undoes. */
+    reversesId: text(),
   },
   (table) => [
     index('open_items_party').on(table.partyId, table.date),
@@ -74,4 +79,18 @@ export const allocations = sqliteTable(
     index('allocations_debt').on(table.debtId),
     index('allocations_credit').on(table.creditId),
   ],
+);
+
+/** Open items summed as they are added, so that no statement has to read them all. */
+export const partyTotals = sqliteTable(
+  'party_totals',
+  {
+    companyId: companyId(),
+    partyId: partyId(),
+    date: text().notNull(),
+    branchId: branchId(),
+    added: integer().notNull(),
+    deducted: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.partyId, table.date, table.branchId] })],
 );

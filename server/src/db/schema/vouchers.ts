@@ -23,10 +23,14 @@ export const vouchers = sqliteTable(
     at: text().notNull(),
     postedLate: flag(),
     createdBy: userId(),
+    /** The day of the entry that reversed it. */
+    reversedOn: text(),
+    reversalReason: text(),
   },
   (table) => [
     uniqueIndex('vouchers_number').on(table.companyId, table.type, table.number),
     index('vouchers_date').on(table.companyId, table.date),
-    index('vouchers_party').on(table.partyId, table.date),
+    index('vouchers_type').on(table.companyId, table.type, table.date),
+    index('vouchers_party').on(table.partyId, table.companyId, table.type, table.date),
   ],
 );

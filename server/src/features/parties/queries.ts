@@ -17,8 +17,12 @@ const partyById = prepared((db) =>
     .where(eq(parties.id, param('id'))),
 );
 
+export function findParty(context: Context, id: string): PartyRow {
+  return requireInScope(context, partyById(context.db).get({ id }));
+}
+
 export function getParty(context: Context, id: string): Party {
-  return toParty(requireInScope(context, partyById(context.db).get({ id })));
+  return toParty(findParty(context, id));
 }
 
 export function listParties(context: Context, query: PartyQuery): Page<Party> {
@@ -41,7 +45,7 @@ export function listParties(context: Context, query: PartyQuery): Page<Party> {
   return paging.toPage(rows, toParty);
 }
 
-export function toParty({ seq, companyId, searchText, ...party }: PartyRow): Party {
+export function toParty({ seq, companyId, searchText, openingItemId, ...party }: PartyRow): Party {
   return party;
 }
 

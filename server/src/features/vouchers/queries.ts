@@ -22,7 +22,7 @@ export function getVoucher(context: Context, id: string): Voucher {
   const voucher = toSummary(requireInScope(context, voucherById(context.db).get({ id })));
   return {
     ...voucher,
-    allocations: settlementsOf(context, voucher),
+    allocations: voucher.reversedOn ? [] : settlementsOf(context, voucher),
     unallocated: Math.abs(findOpenItem(context, id).remaining),
   };
 }

@@ -1,6 +1,7 @@
-import { accountOfMethod, type Account } from '@mizan/domain/accounts';
+import { accountOfMethod } from '@mizan/domain/accounts';
 import type { PartyKind } from '@mizan/domain/api/parties';
-import type { VoucherInput, VoucherSummary, VoucherType } from '@mizan/domain/api/vouchers';
+import type { VoucherInput, VoucherSummary } from '@mizan/domain/api/vouchers';
+import { accountOfParty, settlingType } from '@mizan/domain/balances';
 import { allocate } from '../../books/allocations';
 import { dateRecord } from '../../books/dating';
 import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
@@ -16,14 +17,6 @@ import { getParty } from '../parties/queries';
 import { voucherRecorded } from './notices';
 
 const insertVoucher = preparedInsert(vouchers);
-
-const accountOfParty: Record<PartyKind, Account> = {
-  customer: 'receivables',
-  supplier: 'payables',
-};
-
-/** The voucher that lowers a party's balance. The other type is a refund, which raises it. */
-const settlingType: Record<PartyKind, VoucherType> = { customer: 'receipt', supplier: 'payment' };
 
 export function recordVoucher(context: Context, input: VoucherInput): VoucherSummary {
   const {
@@ -51,6 +44,8 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
     method,
     note,
     createdBy: context.actor.id,
+    reversedOn: null,
+    reversalReason: null,
   };
   insertVoucher(context.db, { ...voucher, companyId: context.company.id });
   postEntry(context, type, voucher, entryLinesOf(voucher, party.kind));
@@ -59,11 +54,14 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
   addOpenItem(context, { ...voucher, kind: type, dueDate: null, amount: balanceChange });
   for (const allocation of allocations) allocate(context, id, allocation, voucher.date);
 
-  notify(context, voucherRecorded(context, voucher));
+  notify(context, voucherRecorded(context, voucher, party.kind));
   return voucher;
 }
 
-function entryLinesOf({ type, method, amount }: VoucherSummary, partyKind: PartyKind): EntryLine[] {
+export function entryLinesOf(
+  { type, method, amount }: VoucherSummary,
+  partyKind: PartyKind,
+): EntryLine[] {
   const money = accountOfMethod[method];
   const party = accountOfParty[partyKind];
   return type === 'receipt'
