@@ -6,6 +6,7 @@ import { pino } from 'pino';
 import { createServer } from '../server/src/createServer';
 import { openDatabase } from '../server/src/db/database';
 import { companies } from '../server/src/db/schema/companies';
+import { openFileStore } from '../server/src/fileStore';
 import type { Mailer } from '../server/src/mailer';
 import { createDemoCompany } from './demo/createDemoCompany';
 
@@ -14,6 +15,7 @@ export function createDevServer(dataDir: string, mailer: Mailer): Express {
   mkdirSync(dataDir, { recursive: true });
   const { app, services } = createServer({
     db: openDatabase(path.join(dataDir, 'mizan.sqlite')),
+    files: openFileStore(path.join(dataDir, 'files')),
     mailer,
     clock: () => new Date(),
     log: pino({ level: 'warn' }),

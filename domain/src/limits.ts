@@ -18,4 +18,5 @@ export const limits = {
   noteLength: 2000,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
+  photoBytes: 10 * 1024 * 1024,
 };

@@ -32,6 +32,8 @@ export const canSeeCost: Question = isOwnerOrManager;
 export const canSeeReports: Question = isOwnerOrManager;
 export const canEditProducts: Question = isOwnerOrManager;
 export const canAdjustStock: Question = isOwnerOrManager;
+export const canReverse: Question = isOwnerOrManager;
+export const canSetOpeningBalances: Question = isOwnerOrManager;
 export const canTakeReturns: Question = isOwnerOrManager;
 export const canVoid: Question = isOwnerOrManager;
 

@@ -1,6 +1,7 @@
 import { accessRefusals } from './refusals/access';
 import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
+import { moneyRefusals } from './refusals/money';
 import { requestRefusals } from './refusals/requests';
 import { returnRefusals } from './refusals/returns';
 import { sellingRefusals } from './refusals/selling';
@@ -20,6 +21,7 @@ export const refusals = {
   ...accessRefusals,
   ...companyRefusals,
   ...sellingRefusals,
+  ...moneyRefusals,
   ...buyingRefusals,
   ...returnRefusals,
   ...websiteRefusals,

@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { ValidationError } from 'yup';
 import { createServer } from './createServer';
 import { openDatabase } from './db/database';
+import { openFileStore } from './fileStore';
 import { createSmtpMailer } from './mailer';
 import { readSettings, type Settings } from './settings';
 
@@ -12,6 +13,7 @@ function start(settings: Settings): void {
   const log = pino();
   const { app } = createServer({
     db: openDatabase(path.join(settings.DATA_DIR, 'mizan.sqlite')),
+    files: openFileStore(path.join(settings.DATA_DIR, 'files')),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: () => new Date(),
     log,

@@ -7,6 +7,7 @@ import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
 import { eventRoutes } from './features/events/routes';
 import { hrActionRoutes } from './features/hrActions/routes';
+import { expensePhotoRouter, expenseRoutes } from './features/expenses/routes';
 import { invoiceRoutes } from './features/invoices/routes';
 import { leaveRoutes } from './features/leave/routes';
 import { notificationRoutes } from './features/notifications/routes';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   ...dashboardRoutes,
   ...eventRoutes,
   ...hrActionRoutes,
+  ...expenseRoutes,
   ...invoiceRoutes,
   ...leaveRoutes,
   ...notificationRoutes,
@@ -49,6 +51,7 @@ export const routes: Route[] = [
 /** Routes that need the request itself: they have no member yet, stream, or carry files. */
 export const routers: ((services: Services) => Router)[] = [
   authRouter,
+  expensePhotoRouter,
   newCompanyRouter,
   syncRouter,
 ];

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { pino } from 'pino';
 import supertest from 'supertest';
+import { createMemoryFileStore } from '../../dev/createMemoryFileStore';
 import { checkBooks } from '../../server/src/books/checkBooks';
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/db/database';
@@ -15,6 +16,7 @@ export async function startServer({ checksBooks = true, ...parts } = {}) {
   const mails = [];
   const { app, services } = createServer({
     db: openDatabase(':memory:'),
+    files: createMemoryFileStore(),
     mailer: { send: async (mail) => void mails.push(mail) },
     clock: () => now,
     log: pino({ level: 'error' }),

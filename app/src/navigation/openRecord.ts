@@ -5,6 +5,7 @@ const screenOf = {
   bill: 'Bill',
   creditNote: 'CreditNote',
   supplierReturn: 'SupplierReturn',
+  expense: 'Expense',
   invoice: 'Invoice',
   party: 'Party',
   product: 'Product',

@@ -2,6 +2,7 @@ import type { BillInput } from '@mizan/domain/api/bills';
 import type { Branch } from '@mizan/domain/api/branches';
 import type { DocumentQuery } from '@mizan/domain/api/documents';
 import type { CalendarEvent } from '@mizan/domain/api/events';
+import type { ExpenseInput } from '@mizan/domain/api/expenses';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { Product } from '@mizan/domain/api/products';
@@ -59,6 +60,12 @@ export type Routes = {
   Vouchers: { type: VoucherType; period?: Period; partyId?: string };
   Voucher: { id: string };
   VoucherEditor: { initial?: Partial<VoucherInput> };
+  CreditAllocation: { partyId: string; creditId: string };
+  Reversal: { of: 'voucher' | 'expense'; recordId: string };
+
+  Expenses: { period?: Period };
+  Expense: { id: string };
+  ExpenseEditor: { initial?: Partial<ExpenseInput> };
 
   Products: undefined;
   Product: { id: string };
@@ -67,6 +74,8 @@ export type Routes = {
 
   Parties: { kind: PartyKind };
   Party: { id: string };
+  Statement: { partyId: string; period?: Period };
+  OpeningBalance: { partyId: string };
   PartyEditor: { kind: PartyKind; party?: LocalParty; newId?: string };
 
   Tasks: { isMine?: boolean; status?: TaskFilter };

@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { expenseChecks } from './checks/expenses';
 import { journalChecks } from './checks/journal';
 import { numberingChecks } from './checks/numbering';
 import { partyChecks } from './checks/parties';
@@ -11,6 +12,7 @@ import { stockChecks } from './checks/stock';
 const checks: Record<string, string> = {
   ...journalChecks,
   ...partyChecks,
+  ...expenseChecks,
   ...purchaseChecks,
   ...returnChecks,
   ...stockChecks,
