@@ -9,10 +9,23 @@ interface QueuedSale {
   qty: number;
 }
 
-export async function searchProducts(database: LocalDatabase, search: Search): Promise<Product[]> {
+export type ProductGroup = 'goods' | 'services' | 'archived';
+
+const isInGroup: Record<ProductGroup | 'current', string> = {
+  current: `not json ->> 'archived'`,
+  goods: `not json ->> 'archived' and not json ->> 'isService'`,
+  services: `not json ->> 'archived' and json ->> 'isService'`,
+  archived: `json ->> 'archived'`,
+};
+
+export async function searchProducts(
+  database: LocalDatabase,
+  search: Search,
+  group?: ProductGroup,
+): Promise<Product[]> {
   return lessQueuedSales(
     database,
-    await searchTable(database, 'products', search, [`not json ->> 'archived'`]),
+    await searchTable(database, 'products', search, [isInGroup[group ?? 'current']]),
   );
 }
 

@@ -5,6 +5,7 @@ import { Card } from '../../ui/Card';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
+import { ArchiveOrRestore } from './ArchiveOrRestore';
 import { useSaveBranch } from './queries';
 import { strings } from './strings';
 
@@ -30,6 +31,7 @@ export function BranchEditorScreen({ navigation, route }: ScreenProps<'BranchEdi
           onSubmitEditing={save}
         />
       </Card>
+      {branch && <ArchiveOrRestore branch={branch} />}
     </FormScreen>
   );
 }

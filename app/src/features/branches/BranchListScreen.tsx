@@ -25,6 +25,7 @@ export function BranchListScreen({ navigation }: ScreenProps<'Branches'>): React
             key={branch.id}
             glyph={Store}
             title={branch.name}
+            chip={branch.archived ? { label: strings.archived, tone: 'muted' } : undefined}
             onPress={() => navigation.navigate('BranchEditor', { branch })}
           />
         ))}

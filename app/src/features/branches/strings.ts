@@ -3,4 +3,10 @@ export const strings = {
   newBranch: 'فرع جديد',
   editBranch: 'تعديل الفرع',
   name: 'اسم الفرع',
+  archived: 'مؤرشف',
+  archive: 'أرشفة الفرع',
+  archiveTitle: 'أرشفة الفرع؟',
+  archiveMessage:
+    'تبقى سجلاته في التقارير، ولا يُسجَّل فيه جديد حتى تستعيده. انقل موظفيه إلى فرع آخر ليواصلوا عملهم.',
+  restore: 'استعادة الفرع',
 };

@@ -1,6 +1,7 @@
 import { productInputSchema, type Product, type ProductInput } from '@mizan/domain/api/products';
 import { taxCategories } from '@mizan/domain/totals';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useProfile } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,6 +42,7 @@ export function ProductEditorScreen({
   const saveProduct = useSaveProduct(product?.id);
   const editor = useEditor(productInputSchema, startingValues(product));
   const { control } = editor;
+  const isService = useWatch({ control, name: 'isService' });
   const priceHint = company.pricesIncludeVat ? strings.priceWithVat : strings.priceWithoutVat;
 
   const save = editor.submit(async (input) => {
@@ -84,19 +86,22 @@ export function ProductEditorScreen({
         )}
       </Card>
       <Card>
-        <NumberField
-          control={control}
-          name="reorderLevel"
-          kind="quantity"
-          label={strings.reorderLevel}
-          whenEmpty={0}
-        />
         <SwitchField
           control={control}
           name="isService"
           label={strings.service}
           hint={strings.serviceHint}
         />
+        {!isService && (
+          <NumberField
+            control={control}
+            name="reorderLevel"
+            kind="quantity"
+            label={strings.reorderLevel}
+            hint={strings.reorderLevelHint}
+            whenEmpty={0}
+          />
+        )}
       </Card>
     </FormScreen>
   );

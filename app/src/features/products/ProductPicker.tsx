@@ -1,16 +1,18 @@
 import type { Product } from '@mizan/domain/api/products';
 import type { ReactNode } from 'react';
+import type { ProductGroup } from '../../data/replica/products';
 import { Sheet } from '../../ui/Sheet';
 import { ProductList } from './ProductList';
 import { strings } from './strings';
 
 interface Props {
   branchId: string | undefined;
+  group?: ProductGroup;
   onPick(product: Product): void;
   onClose(): void;
 }
 
-export function ProductPicker({ branchId, onPick, onClose }: Props): ReactNode {
+export function ProductPicker({ branchId, group, onPick, onClose }: Props): ReactNode {
   function pick(product: Product): void {
     onClose();
     onPick(product);
@@ -18,7 +20,7 @@ export function ProductPicker({ branchId, onPick, onClose }: Props): ReactNode {
 
   return (
     <Sheet isTall title={strings.pick} onClose={onClose}>
-      <ProductList branchId={branchId} onPress={pick} />
+      <ProductList branchId={branchId} group={group} onPress={pick} />
     </Sheet>
   );
 }

@@ -1,20 +1,20 @@
 import type { Product } from '@mizan/domain/api/products';
-import { canAdjustStock, canEditProducts } from '@mizan/domain/permissions';
+import { canEditProducts } from '@mizan/domain/permissions';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useOwnBranches, useProfile } from '../../data/profile';
+import { useProfile } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { Card, RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
+import type { ChipLook } from '../../ui/Chip';
 import { Fact } from '../../ui/Fact';
 import { leftToRight, useFormat } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
-import { ListRow } from '../../ui/lists/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import { stockChip } from './ProductList';
+import { DeleteOrRestore } from './DeleteOrRestore';
+import { ProductStock } from './ProductStock';
 import { useProduct } from './queries';
 import { strings, taxCategoryNames } from './strings';
 
@@ -40,8 +40,8 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
 
   return (
     <Screen>
-      <Headline title={product.name} amount={product.price} />
-      {!product.isService && <Stock product={product} />}
+      <Headline title={product.name} amount={product.price} chip={kindChip(product)} />
+      {!product.isService && <ProductStock product={product} />}
       <Card>
         <Fact label={strings.sku} value={leftToRight(product.sku)} />
         <Fact label={strings.unit} value={product.unit} />
@@ -55,30 +55,12 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           value={product.reorderLevel > 0 && format.quantity(product.reorderLevel)}
         />
       </Card>
+      {canEditProducts(user) && <DeleteOrRestore product={product} />}
     </Screen>
   );
 }
 
-function Stock({ product }: { product: Product }): ReactNode {
-  const navigation = useAppNavigation();
-  const format = useFormat();
-  const { user } = useProfile();
-  const branches = useOwnBranches();
-
-  return (
-    <>
-      <RowGroup title={strings.stock}>
-        {branches.map(({ id, name }) => (
-          <ListRow key={id} title={name} chip={stockChip(product, id, format)} />
-        ))}
-      </RowGroup>
-      {canAdjustStock(user) && (
-        <Button
-          look="secondary"
-          label={strings.adjustStock}
-          onPress={() => navigation.navigate('StockAdjustment', { product })}
-        />
-      )}
-    </>
-  );
+function kindChip({ archived, isService }: Product): ChipLook | undefined {
+  if (archived) return { label: strings.archived, tone: 'muted' };
+  return isService ? { label: strings.service, tone: 'info' } : undefined;
 }

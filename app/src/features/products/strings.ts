@@ -1,4 +1,5 @@
 import type { TaxCategory } from '@mizan/domain/totals';
+import type { ProductGroup } from '../../data/replica/products';
 
 export const strings = {
   products: 'الأصناف والمخزون',
@@ -24,10 +25,27 @@ export const strings = {
   stock: 'المخزون',
   outOfStock: 'نفد',
   adjustStock: 'تسوية مخزون',
+  reorderLevelHint: 'يُنبَّه مدير الفرع متى نزل مخزونه إلى هذه الكمية.',
+  reachedReorderLevel: 'بلغ حد إعادة الطلب',
+  history: 'حركة الصنف',
+  transfer: 'تحويل إلى فرع آخر',
+  group: 'عرض الأصناف',
+  allProducts: 'البضائع والخدمات',
+  archived: 'مؤرشف',
+  delete: 'حذف الصنف',
+  deleteTitle: 'حذف الصنف؟',
+  deleteMessage: 'إن كانت له حركات أو فواتير فسيُؤرشف بمخزونه بدل حذفه، ويمكنك استعادته لاحقًا.',
+  restore: 'استعادة الصنف',
 };
 
 export const taxCategoryNames: Record<TaxCategory, string> = {
   standard: 'خاضع',
   zeroRated: 'نسبة صفرية',
   exempt: 'معفى',
+};
+
+export const groupNames: Record<ProductGroup, string> = {
+  goods: 'البضائع',
+  services: 'الخدمات',
+  archived: 'المؤرشفة',
 };

@@ -1,6 +1,5 @@
 import type { Product } from '@mizan/domain/api/products';
 import { canEditProducts } from '@mizan/domain/permissions';
-import { SqliteError } from 'better-sqlite3';
 import { eq } from 'drizzle-orm';
 import { markLevelsOf } from '../../books/lowStock';
 import { recordChange } from '../../changes/recordChange';
@@ -31,7 +30,7 @@ function deleteIfUnused({ db }: Context, id: string): boolean {
     db.delete(products).where(eq(products.id, id)).run();
     return true;
   } catch (error) {
-    if (error instanceof SqliteError && error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return false;
+    if (String(error).includes('FOREIGN KEY constraint failed')) return false;
     throw error;
   }
 }

@@ -1,0 +1,25 @@
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/routes';
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/lists/ListRow';
+import { useOpenBranches } from '../branches/queries';
+import { strings } from './strings';
+
+export function StockMenu(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const canTransfer = useOpenBranches().length > 1;
+  return (
+    <RowGroup title={strings.stock}>
+      <ListRow glyph={PackageMinus} title={strings.lowStock} onPress={() => navigate('LowStock')} />
+      {canTransfer && (
+        <ListRow
+          glyph={Truck}
+          title={strings.transfers}
+          onPress={() => navigate('StockTransfers')}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,82 @@
+import type { RefType } from '@mizan/domain/api/notifications';
+import type { MoveSource, StockMove } from '@mizan/domain/api/stock';
+import { useAtomValue } from 'jotai';
+import Boxes from 'lucide-react-native/icons/boxes';
+import type { ReactNode } from 'react';
+import { branchFilterAtom } from '../../data/atoms';
+import { useBranchName, useProfile } from '../../data/profile';
+import { openRecord } from '../../navigation/openRecord';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useFormat } from '../../ui/format';
+import { BranchFilter } from '../../ui/lists/BranchFilter';
+import { List } from '../../ui/lists/List';
+import { ListControls } from '../../ui/lists/ListControls';
+import { ListRow } from '../../ui/lists/ListRow';
+import { Text } from '../../ui/Text';
+import { recordKindNames, strings as documentStrings } from '../documents/strings';
+import { useMoves } from './queries';
+import { moveNames, strings } from './strings';
+
+const sourceNames = { ...recordKindNames, ...moveNames };
+
+// An adjustment has no screen: its row says all that there is.
+const refTypeOf: Partial<Record<MoveSource, RefType>> = {
+  invoice: 'invoice',
+  creditNote: 'creditNote',
+  bill: 'bill',
+  supplierReturn: 'supplierReturn',
+  transfer: 'stockTransfer',
+};
+
+export function StockHistoryScreen({ route }: ScreenProps<'StockHistory'>): ReactNode {
+  const { product } = route.params;
+  const branchId = useAtomValue(branchFilterAtom);
+  return (
+    <List
+      from={useMoves(product.id, { branchId })}
+      controls={
+        <ListControls>
+          <BranchFilter />
+        </ListControls>
+      }
+      empty={{ glyph: Boxes, title: strings.noMoves, hint: strings.noMovesHint }}
+      renderItem={(move) => <MoveRow move={move} unit={product.unit} />}
+    />
+  );
+}
+
+function MoveRow({ move, unit }: { move: StockMove; unit: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const branchName = useBranchName();
+  const hasBranches = useProfile().branches.length > 1;
+  const { source, number, value = 0 } = move;
+  const name = sourceNames[source] ?? strings.adjustment;
+  const qty = `${format.quantity(Math.abs(move.qty))} ${unit}`;
+  const refType = refTypeOf[source];
+
+  return (
+    <ListRow
+      title={number === null ? name : `${name} ${documentStrings.numbered(format.digits(number))}`}
+      details={[
+        move.note,
+        format.day(move.date),
+        hasBranches && branchName(move.branchId),
+        move.userName,
+      ]}
+      chip={
+        move.qty > 0
+          ? { label: strings.cameIn(qty), tone: 'accent' }
+          : { label: strings.wentOut(qty), tone: 'muted' }
+      }
+      end={
+        value !== 0 && (
+          <Text variant="caption" color="muted">
+            {strings.atCost(format.amount(Math.abs(value)))}
+          </Text>
+        )
+      }
+      onPress={refType && (() => openRecord(navigation, refType, move.refId))}
+    />
+  );
+}
