@@ -1,13 +1,17 @@
 import type { Services } from '../../server/src/services';
 import { stockTheShelves } from './catalogue';
+import { fillInCompanyDetails } from './companyDetails';
 import { sellAndCollect } from './sales';
+import { sendDatesToSecondBranch } from './stock';
 import { foundDemoCompany } from './team';
 
 /** Ten weeks in the life of a two-branch shop, made with the product's own commands. */
 export function createDemoCompany(services: Services): void {
   services.db.transaction(() => {
     const demo = foundDemoCompany(services);
+    fillInCompanyDetails(demo);
     const catalogue = stockTheShelves(demo);
     sellAndCollect(demo, catalogue);
+    sendDatesToSecondBranch(demo, catalogue);
   });
 }

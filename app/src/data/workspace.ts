@@ -90,7 +90,7 @@ function takeProfile(
   { profile, reset }: Changes,
 ): void {
   store.set(profileAtom, (current) => replaceEqualDeep(current, profile));
-  if (!reset) return;
-  store.set(branchFilterAtom, undefined);
-  void queryClient.resetQueries({ queryKey: [SERVER] });
+  const filtered = profile.branches.find(({ id }) => id === store.get(branchFilterAtom));
+  if (reset || filtered?.archived) store.set(branchFilterAtom, undefined);
+  if (reset) void queryClient.resetQueries({ queryKey: [SERVER] });
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLiveUpdates } from '../data/useLiveUpdates';
 import { branchScreens } from '../features/branches/screens';
+import { companyScreens } from '../features/company/screens';
 import { invoiceScreens } from '../features/invoices/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { outboxScreens } from '../features/outbox/screens';
@@ -20,6 +21,7 @@ export function MemberStack(): ReactNode {
     <Stack.Navigator screenOptions={stackOptions}>
       {tabsScreen}
       {branchScreens}
+      {companyScreens}
       {invoiceScreens}
       {notificationScreens}
       {outboxScreens}

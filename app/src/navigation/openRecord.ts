@@ -9,6 +9,7 @@ const screenOf = {
   invoice: 'Invoice',
   party: 'Party',
   product: 'Product',
+  stockTransfer: 'StockTransfer',
   voucher: 'Voucher',
   event: 'Event',
   hrAction: 'HrAction',

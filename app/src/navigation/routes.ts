@@ -71,6 +71,11 @@ export type Routes = {
   Product: { id: string };
   ProductEditor: { product?: Product };
   StockAdjustment: { product: Product };
+  StockHistory: { product: Product };
+  StockTransfers: undefined;
+  StockTransfer: { id: string };
+  StockTransferEditor: { product?: Product };
+  LowStock: undefined;
 
   Parties: { kind: PartyKind };
   Party: { id: string };
@@ -96,6 +101,7 @@ export type Routes = {
   EventEditor: { event?: CalendarEvent; day?: Day; time?: string };
 
   Appearance: undefined;
+  CompanySettings: undefined;
   Branches: undefined;
   BranchEditor: { branch?: Branch };
   Users: undefined;

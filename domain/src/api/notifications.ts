@@ -7,6 +7,7 @@ export type RefType =
   | 'invoice'
   | 'party'
   | 'product'
+  | 'stockTransfer'
   | 'voucher'
   | 'event'
   | 'hrAction'

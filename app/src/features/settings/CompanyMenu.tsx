@@ -1,4 +1,5 @@
-import { canManageBranches, canManageUsers } from '@mizan/domain/permissions';
+import { canChangeCompany, canManageBranches, canManageUsers } from '@mizan/domain/permissions';
+import Building from 'lucide-react-native/icons/building';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
@@ -13,6 +14,13 @@ export function CompanyMenu(): ReactNode {
   const { user } = useProfile();
   return (
     <RowGroup title={strings.company}>
+      {canChangeCompany(user) && (
+        <ListRow
+          glyph={Building}
+          title={strings.companySettings}
+          onPress={() => navigate('CompanySettings')}
+        />
+      )}
       {canManageBranches(user) && (
         <ListRow glyph={Store} title={strings.branches} onPress={() => navigate('Branches')} />
       )}

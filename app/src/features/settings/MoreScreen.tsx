@@ -12,6 +12,7 @@ import { roleNames } from '../users/strings';
 import { CompanyMenu } from './CompanyMenu';
 import { MoneyMenu } from './MoneyMenu';
 import { PhoneMenu } from './PhoneMenu';
+import { StockMenu } from './StockMenu';
 import { strings } from './strings';
 import { TradeMenu } from './TradeMenu';
 
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactNode {
         />
       </RowGroup>
       <TradeMenu />
+      <StockMenu />
       <MoneyMenu />
       <CompanyMenu />
       <PhoneMenu />

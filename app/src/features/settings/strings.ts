@@ -5,10 +5,15 @@ export const strings = {
   products: 'الأصناف والمخزون',
   customers: 'العملاء',
 
+  stock: 'متابعة المخزون',
+  lowStock: 'المخزون المنخفض',
+  transfers: 'تحويلات المخزون',
+
   money: 'المالية',
   receipts: 'سندات القبض',
 
   company: 'إعدادات المنشأة',
+  companySettings: 'بيانات المنشأة والضريبة',
   branches: 'الفروع',
   users: 'المستخدمون',
 
