@@ -1,5 +1,5 @@
 import { paymentMethods, type PaymentMethod } from './accounts';
-import type { Payment } from './api/documents';
+import type { DocumentLine, Payment } from './api/documents';
 import type { ReturnableLine, ReturnLineInput } from './api/returns';
 import type { Settlement } from './api/vouchers';
 import { prorate, shareOut, sumOf, valueOf } from './money';
@@ -25,35 +25,26 @@ export function returnedShare(amount: number, line: Returned, qty: number): numb
   );
 }
 
-interface Original {
-  lines: readonly ReturnableLine[];
-  pricesIncludeVat: boolean;
-}
-
-/** Prices what comes back as the original did. A line that is asked for twice is summed first. */
-export function calculateReturn(
-  original: Original,
+/** Prices what comes back as the original did. */
+export function calculateReturn<Line extends ReturnableLine>(
+  { lines, pricesIncludeVat }: { lines: readonly Line[]; pricesIncludeVat: boolean },
   wanted: readonly ReturnLineInput[],
-): Totals & { lines: ReturnableLine[] } {
-  const quantities = new Map<number, number>();
-  for (const [index, { position, qty }] of wanted.entries()) {
-    const line = original.lines[position];
-    const sum = (quantities.get(position) ?? 0) + qty;
-    if (!line) throw new Refusal('invalidInput', { [`lines[${index}].position`]: 'invalid' });
-    if (sum > unreturnedQty(line))
-      throw new Refusal('exceedsUnreturned', { [`lines[${index}].qty`]: 'exceedsUnreturned' });
-    quantities.set(position, sum);
-  }
-
+): Totals & { lines: (DocumentLine & { original: Line })[] } {
+  const seen = new Set<number>();
   return addUpLines(
-    original.lines.flatMap((line) => {
-      const qty = quantities.get(line.position);
-      return qty ? [partOfLine(line, qty, original.pricesIncludeVat)] : [];
+    wanted.map(({ position, qty }, index) => {
+      const original = lines[position];
+      if (!original || seen.has(position))
+        throw new Refusal('invalidInput', { [`lines[${index}].position`]: 'invalid' });
+      if (qty > unreturnedQty(original))
+        throw new Refusal('exceedsUnreturned', { [`lines[${index}].qty`]: 'exceedsUnreturned' });
+      seen.add(position);
+      return { ...partOfLine(original, qty, pricesIncludeVat), original };
     }),
   );
 }
 
-function partOfLine(line: ReturnableLine, qty: number, pricesIncludeVat: boolean): ReturnableLine {
+function partOfLine(line: ReturnableLine, qty: number, pricesIncludeVat: boolean): DocumentLine {
   const gross = returnedShare(line.net + line.vat, line, qty);
   const vat = returnedShare(line.vat, line, qty);
   const net = gross - vat;

@@ -34,7 +34,7 @@ export interface ReturnableLine extends DocumentLine {
 /** An invoice or a bill, with what has happened to it since it was numbered. */
 export interface ReturnableDocument extends TradeDocument {
   lines: ReturnableLine[];
-  returns: DocumentSummary[];
+  returns: (DocumentSummary & { note: string })[];
   settlements: Settlement[];
 }
 

@@ -35,7 +35,8 @@ const returnsOfDocument = prepared((db) =>
     .orderBy(documents.seq),
 );
 
-export type LineRow = typeof documentLines.$inferSelect;
+type LineRow = typeof documentLines.$inferSelect;
+export type CostedLine = LineRow & { returnedQty: number };
 
 export function documentExists(context: Context, id: string): boolean {
   return documentById(context.db).get({ id }) !== undefined;
@@ -51,7 +52,7 @@ export function findDocument(
 }
 
 /** The lines, with their cost, of a document that the caller has already found. */
-export function findLines(context: Context, { id }: { id: string }): LineRow[] {
+function findLines(context: Context, { id }: { id: string }): LineRow[] {
   return linesOfDocument(context.db).all({ id });
 }
 
@@ -66,25 +67,33 @@ export function getDocument(context: Context, kind: DocumentKind, id: string): T
   return { ...document, lines: lines.map(({ documentId, cost, ...line }) => line) };
 }
 
+export function findReturnableLines(
+  context: Context,
+  document: { id: string },
+  returns: { id: string }[],
+): CostedLine[] {
+  const returned = new Map<number, number>();
+  for (const { position, qty } of returns.flatMap((note) => findLines(context, note))) {
+    returned.set(position, (returned.get(position) ?? 0) + qty);
+  }
+  return findLines(context, document).map((line) => ({
+    ...line,
+    returnedQty: returned.get(line.position) ?? 0,
+  }));
+}
+
 export function getReturnable(
   context: Context,
   kind: 'invoice' | 'bill',
   id: string,
 ): ReturnableDocument {
-  const document = getDocument(context, kind, id);
+  const { seq, companyId, ...document } = findDocument(context, kind, id);
   const returns = findReturns(context, document);
-  const returned = new Map<number, number>();
-  for (const { position, qty } of returns.flatMap((note) => findLines(context, note))) {
-    returned.set(position, (returned.get(position) ?? 0) + qty);
-  }
-
+  const lines = findReturnableLines(context, document, returns);
   return {
     ...document,
-    lines: document.lines.map((line) => ({
-      ...line,
-      returnedQty: returned.get(line.position) ?? 0,
-    })),
-    returns: returns.map(toSummary),
+    lines: lines.map(({ documentId, cost, ...line }) => line),
+    returns: returns.map((row) => ({ ...toSummary(row), note: row.note })),
     settlements: document.partyId ? settlementsOf(context, document) : [],
   };
 }

@@ -7,12 +7,12 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { requireOpenBranch } from '../../db/scope';
 import { describeCompany, type NewDocument, type NewLine } from '../documents/composeDocument';
-import { findLines, findReturns, type LineRow } from '../documents/queries';
+import { findReturnableLines, findReturns, type CostedLine } from '../documents/queries';
 import type { ReturnKind } from './queries';
 
 export interface NewReturn extends NewDocument {
   originalId: string;
-  lines: (NewLine & { original: LineRow & { returnedQty: number } })[];
+  lines: (NewLine & { original: CostedLine })[];
 }
 
 export function requireReturnable({ status }: ReturnableDocument): void {
@@ -31,16 +31,14 @@ export function composeReturn(
   requireReturnable(original);
   requireOpenBranch(context, branchId);
 
-  const { lines, ...totals } = calculateReturn(original, input.lines);
-  const returnedLines = new Map(lines.map((line) => [line.position, line]));
+  const earlierReturns = findReturns(context, original);
+  const lines = findReturnableLines(context, original, earlierReturns);
+  const totals = calculateReturn({ lines, pricesIncludeVat }, input.lines);
+  const refunded = earlierReturns.flatMap((earlier) => earlier.payments);
 
   return {
     ...totals,
     ...dateRecord(context),
-    lines: findLines(context, original).flatMap((row) => {
-      const line = returnedLines.get(row.position);
-      return line ? [{ ...line, original: { ...row, returnedQty: line.returnedQty } }] : [];
-    }),
     id: input.id ?? newId(),
     companyId: context.company.id,
     branchId,
@@ -57,23 +55,20 @@ export function composeReturn(
     vatRate,
     pricesIncludeVat,
     paid: 0,
-    payments: refundsOf(context, original, totals.total, input.refundMethod),
+    payments: refundsOf(original, totals.total, input.refundMethod, refunded),
     note: input.reason,
     createdBy: context.actor.id,
   };
 }
 
 function refundsOf(
-  context: Context,
   original: ReturnableDocument,
   total: number,
   method: ReturnInput['refundMethod'],
+  refundedBefore: Payment[],
 ): Payment[] {
   const excess = excessOf(total, original);
   if (excess === 0) return [];
   if (method) return [{ method, amount: excess }];
-  if (original.partyId) return [];
-
-  const refunded = findReturns(context, original).flatMap((earlier) => earlier.payments);
-  return refundAsPaid(excess, original.payments, refunded);
+  return original.partyId ? [] : refundAsPaid(excess, original.payments, refundedBefore);
 }
