@@ -339,6 +339,52 @@ CREATE TABLE `product_sales` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `message_threads` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`connection_id` text NOT NULL,
+	`thread_ref` text NOT NULL,
+	`customer_name` text NOT NULL,
+	`phone` text,
+	`search_text` text NOT NULL,
+	`handled` integer DEFAULT false NOT NULL,
+	`last_message_id` text NOT NULL,
+	`preview` text NOT NULL,
+	`last_at` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`connection_id`) REFERENCES `website_connections`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `message_threads_id_unique` ON `message_threads` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `message_threads_ref` ON `message_threads` (`connection_id`,`thread_ref`);--> statement-breakpoint
+CREATE INDEX `message_threads_last` ON `message_threads` (`company_id`,`last_at`);--> statement-breakpoint
+CREATE INDEX `message_threads_branch` ON `message_threads` (`company_id`,`branch_id`,`last_at`);--> statement-breakpoint
+CREATE INDEX `message_threads_handled` ON `message_threads` (`company_id`,`handled`,`last_at`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`connection_id` text NOT NULL,
+	`thread_id` text NOT NULL,
+	`from_customer` integer DEFAULT false NOT NULL,
+	`external_ref` text,
+	`author_id` text,
+	`body` text NOT NULL,
+	`at` text NOT NULL,
+	`collected_at` text,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`connection_id`) REFERENCES `website_connections`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`thread_id`) REFERENCES `message_threads`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_id_unique` ON `messages` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_ref` ON `messages` (`connection_id`,`external_ref`);--> statement-breakpoint
+CREATE INDEX `messages_thread` ON `messages` (`thread_id`,`at`);--> statement-breakpoint
+CREATE INDEX `messages_replies` ON `messages` (`connection_id`,`from_customer`);--> statement-breakpoint
 CREATE TABLE `orders` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -364,7 +410,17 @@ CREATE TABLE `orders` (
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_ref` ON `orders` (`connection_id`,`external_ref`);--> statement-breakpoint
 CREATE INDEX `orders_received` ON `orders` (`company_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `orders_branch` ON `orders` (`company_id`,`branch_id`,`received_at`);--> statement-breakpoint
 CREATE INDEX `orders_status` ON `orders` (`company_id`,`status`,`received_at`);--> statement-breakpoint
+CREATE TABLE `product_matches` (
+	`connection_id` text NOT NULL,
+	`site_key` text NOT NULL,
+	`product_id` text NOT NULL,
+	PRIMARY KEY(`connection_id`, `site_key`),
+	FOREIGN KEY (`connection_id`) REFERENCES `website_connections`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `allocations` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,

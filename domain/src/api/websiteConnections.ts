@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import type { FieldProblems, RefusalCode } from '../refusals';
-import { choice, exactly, flag, id, requiredId } from './fields';
+import { choice, exactly, flag, id, requiredId, text } from './fields';
 
 export const connectionKinds = ['salla', 'woocommerce', 'custom'] as const;
 export type ConnectionKind = (typeof connectionKinds)[number];
@@ -11,6 +11,8 @@ export const connectionInputSchema = exactly({
   branchId: requiredId,
   /** Whether the site's prices include VAT. By default they do. */
   pricesIncludeVat: flag,
+  /** For a store that chooses the secret itself. Left out, the server makes one. */
+  secret: text(200).min(16, 'secretTooShort').nullable(),
 });
 export type ConnectionInput = InferType<typeof connectionInputSchema>;
 

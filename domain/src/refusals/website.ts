@@ -19,6 +19,21 @@ export const websiteRefusals = {
     message: 'This order already has an invoice.',
     arabic: 'لهذا الطلب فاتورة من قبل. افتحها من صفحة الطلب.',
   },
+  shippingIsAService: {
+    status: 422,
+    message: 'Shipping is matched to a service, not to goods.',
+    arabic: 'الشحن يُربط بخدمة، لا بصنف له مخزون.',
+  },
+  connectionRemoved: {
+    status: 409,
+    message: 'The website of this thread is no longer connected.',
+    arabic: 'أُلغي ربط هذا الموقع، فلن يصل الرد إلى العميل عن طريقه.',
+  },
+  newerMessage: {
+    status: 409,
+    message: 'The thread has a newer message.',
+    arabic: 'وصلت رسالة جديدة في هذه المحادثة. اقرأها أولًا.',
+  },
   orderOfAnotherBranch: {
     status: 422,
     message: 'An order is invoiced in the branch that received it.',

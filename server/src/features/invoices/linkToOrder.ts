@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { documents } from '../../db/schema/documents';
 import { orders } from '../../db/schema/orders';
-import { requireInScope } from '../../db/scope';
+import { requireCompanyBranch, requireInScope } from '../../db/scope';
 import type { NewDocument } from '../documents/composeDocument';
 
 /** A website order has one invoice, draft or issued, however many people convert it. */
@@ -19,7 +19,9 @@ export function linkToOrder(
     context,
     db.select().from(orders).where(eq(orders.id, orderId)).get(),
   );
-  if (order.branchId !== invoice.branchId) throw new Refusal('orderOfAnotherBranch');
+  // An archived branch issues nothing, so another takes over its orders.
+  const branch = requireCompanyBranch(context, order.branchId);
+  if (branch.id !== invoice.branchId && !branch.archived) throw new Refusal('orderOfAnotherBranch');
   if (order.status === 'rejected') throw new Refusal('orderRejected');
 
   const rival = db

@@ -1,0 +1,76 @@
+import type { Message, MessageThread, ThreadQuery } from '@mizan/domain/api/messages';
+import type { ListQuery, Page } from '@mizan/domain/api/paging';
+import { and, count, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { pageBy } from '../../db/paging';
+import { users } from '../../db/schema/companies';
+import { messages, messageThreads, type ThreadRow } from '../../db/schema/messages';
+import { inScope, requireInScope } from '../../db/scope';
+import { matchesSearch } from '../../db/sql';
+import { findCustomerByPhone } from '../parties/findCustomerByPhone';
+
+export function findThread(context: Context, id: string): ThreadRow {
+  const row = context.db.select().from(messageThreads).where(eq(messageThreads.id, id)).get();
+  return requireInScope(context, row);
+}
+
+export function getThread(context: Context, id: string): MessageThread {
+  return toThread(context, findThread(context, id));
+}
+
+export function listThreads(context: Context, query: ThreadQuery): Page<MessageThread> {
+  const paging = pageBy(messageThreads, 'lastAt', 'desc', query);
+  const rows = context.db
+    .select()
+    .from(messageThreads)
+    .where(
+      and(
+        inScope(context, messageThreads, query.branchId),
+        query.handled && eq(messageThreads.handled, query.handled === 'true'),
+        matchesSearch(messageThreads.searchText, query.search),
+        paging.afterCursor,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, (row) => toThread(context, row));
+}
+
+/** Newest first. */
+export function listMessages(context: Context, query: ListQuery, threadId: string): Page<Message> {
+  const thread = findThread(context, threadId);
+  const paging = pageBy(messages, 'at', 'desc', query);
+  const rows = context.db
+    .select({
+      seq: messages.seq,
+      id: messages.id,
+      fromCustomer: messages.fromCustomer,
+      body: messages.body,
+      at: messages.at,
+      collectedAt: messages.collectedAt,
+      authorName: users.displayName,
+    })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.authorId))
+    .where(and(eq(messages.threadId, thread.id), paging.afterCursor))
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, ({ seq, ...message }) => message);
+}
+
+export function countUnhandledThreads(context: Context, branchId?: string): number {
+  const isUnhandled = and(
+    inScope(context, messageThreads, branchId),
+    eq(messageThreads.handled, false),
+  );
+  return (
+    context.db.select({ count: count() }).from(messageThreads).where(isUnhandled).get()?.count ?? 0
+  );
+}
+
+function toThread(context: Context, row: ThreadRow): MessageThread {
+  const { seq, companyId, connectionId, threadRef, searchText, ...thread } = row;
+  return { ...thread, customer: findCustomerByPhone(context, thread.phone) };
+}
