@@ -16,6 +16,7 @@ export const limits = {
   nameLength: 120,
   codeLength: 64,
   noteLength: 2000,
+  messageLength: 10_000,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,

@@ -19,6 +19,20 @@ export function toInternational(phone: string, currency: CurrencyCode): string |
   return parsePhoneNumberFromString(toLatinDigits(phone), countryOf[currency])?.number;
 }
 
+function digitsOf(phone: string): string {
+  return toLatinDigits(phone).replace(/\D/g, '');
+}
+
+/** The last digits, which every spelling of a number shares. Numbers are looked up by these. */
+export function phoneTail(phone: string): string {
+  return digitsOf(phone).slice(-7);
+}
+
+export function isSamePhone(first: string, second: string, currency: CurrencyCode): boolean {
+  const spell = (phone: string): string => digitsOf(toInternational(phone, currency) ?? phone);
+  return spell(first) !== '' && spell(first) === spell(second);
+}
+
 export function whatsAppUrl(
   phone: string,
   currency: CurrencyCode,

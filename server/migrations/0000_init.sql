@@ -464,6 +464,7 @@ CREATE TABLE `parties` (
 	`name` text NOT NULL,
 	`search_text` text NOT NULL,
 	`phone` text,
+	`phone_tail` text,
 	`email` text,
 	`tax_no` text,
 	`address` text,
@@ -476,6 +477,7 @@ CREATE TABLE `parties` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `parties_id_unique` ON `parties` (`id`);--> statement-breakpoint
 CREATE INDEX `parties_name` ON `parties` (`company_id`,`name`);--> statement-breakpoint
+CREATE INDEX `parties_phone` ON `parties` (`company_id`,`phone_tail`);--> statement-breakpoint
 CREATE TABLE `party_totals` (
 	`company_id` text NOT NULL,
 	`party_id` text NOT NULL,

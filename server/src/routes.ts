@@ -8,9 +8,12 @@ import { dashboardRoutes } from './features/dashboard/routes';
 import { eventRoutes } from './features/events/routes';
 import { hrActionRoutes } from './features/hrActions/routes';
 import { expensePhotoRouter, expenseRoutes } from './features/expenses/routes';
+import { inboxRoutes } from './features/inbox/routes';
 import { invoiceRoutes } from './features/invoices/routes';
 import { leaveRoutes } from './features/leave/routes';
+import { messageRoutes } from './features/messages/routes';
 import { notificationRoutes } from './features/notifications/routes';
+import { orderRoutes } from './features/orders/routes';
 import { partyRoutes } from './features/parties/routes';
 import { productRoutes } from './features/products/routes';
 import { returnRoutes } from './features/returns/routes';
@@ -21,6 +24,8 @@ import { teamRoutes } from './features/team/routes';
 import { ticketRoutes } from './features/tickets/routes';
 import { userRoutes } from './features/users/routes';
 import { voucherRoutes } from './features/vouchers/routes';
+import { webhookRouter } from './features/webhooks/routes';
+import { websiteConnectionRoutes } from './features/websiteConnections/routes';
 import type { Route } from './http/route';
 import type { Services } from './services';
 
@@ -34,9 +39,12 @@ export const routes: Route[] = [
   ...eventRoutes,
   ...hrActionRoutes,
   ...expenseRoutes,
+  ...inboxRoutes,
   ...invoiceRoutes,
   ...leaveRoutes,
+  ...messageRoutes,
   ...notificationRoutes,
+  ...orderRoutes,
   ...partyRoutes,
   ...productRoutes,
   ...returnRoutes,
@@ -46,6 +54,7 @@ export const routes: Route[] = [
   ...ticketRoutes,
   ...userRoutes,
   ...voucherRoutes,
+  ...websiteConnectionRoutes,
 ];
 
 /** Routes that need the request itself: they have no member yet, stream, or carry files. */
@@ -54,4 +63,5 @@ export const routers: ((services: Services) => Router)[] = [
   expensePhotoRouter,
   newCompanyRouter,
   syncRouter,
+  webhookRouter,
 ];

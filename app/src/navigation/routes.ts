@@ -11,6 +11,7 @@ import type { Task, TaskFilter } from '@mizan/domain/api/tasks';
 import type { TicketFilter } from '@mizan/domain/api/tickets';
 import type { User } from '@mizan/domain/api/users';
 import type { VoucherInput, VoucherType } from '@mizan/domain/api/vouchers';
+import type { WebsiteConnection } from '@mizan/domain/api/websiteConnections';
 import type { Day, Period } from '@mizan/domain/days';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import {
@@ -99,6 +100,12 @@ export type Routes = {
   Calendar: { day?: Day };
   Event: { id: string };
   EventEditor: { event?: CalendarEvent; day?: Day; time?: string };
+
+  Order: { id: string };
+  MessageThread: { id: string };
+  WebsiteConnections: undefined;
+  WebsiteConnection: { id: string };
+  WebsiteConnectionEditor: { connection?: WebsiteConnection };
 
   Appearance: undefined;
   CompanySettings: undefined;

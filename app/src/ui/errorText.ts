@@ -27,6 +27,8 @@ const fieldProblems: Record<string, string> = {
   notSaudiBuildingNumber: 'رقم المبنى أربعة أرقام.',
   notSaudiPostcode: 'الرمز البريدي خمسة أرقام.',
   sameBranch: 'اختر فرعًا غير الذي تحوّل منه.',
+  secretTooShort: 'المفتاح قصير. انسخه كاملًا من متجرك.',
+  notJson: 'المحتوى ليس بصيغة JSON.',
   noLines: 'أضف صنفًا واحدًا على الأقل.',
   discountTooLarge: 'الخصم أكبر من قيمة البند.',
 };

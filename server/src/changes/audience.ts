@@ -27,6 +27,13 @@ export function supervisorsOf(team: User[], person: Member): string[] {
   return team.filter((user) => canSupervise(user, person)).map(({ id }) => id);
 }
 
+/** A branch's managers and staff. */
+export function employeesOf(team: User[], branchId: string): string[] {
+  return team
+    .filter((user) => user.role !== 'owner' && user.branchIds.includes(branchId))
+    .map(({ id }) => id);
+}
+
 /** Where there is nobody to notify, the owner is. */
 export function orOwner({ company }: Context, userIds: string[]): string[] {
   return userIds.length > 0 ? userIds : [company.ownerId];

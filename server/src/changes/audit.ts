@@ -10,8 +10,8 @@ export function recordAudit(context: Context, action: string, refId: string, inp
     userId: context.actor.id,
     action,
     refId: refId || null,
-    // A document keeps its own lines, and there can be thousands.
-    details: { ...input, lines: undefined },
+    // A document keeps its own lines, and there can be thousands. A secret belongs in no log.
+    details: { ...input, lines: undefined, secret: undefined },
     at: context.now.toISOString(),
   });
 }

@@ -3,10 +3,11 @@ import { Refusal, type FieldProblems } from '@mizan/domain/refusals';
 import { json } from 'express';
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 
-export const readJson = json({
-  limit: limits.bodyBytes,
-  reviver: (_key, value: unknown) => (typeof value === 'string' ? value.trim() : value),
-});
+export function trimStrings(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.trim() : value;
+}
+
+export const readJson = json({ limit: limits.bodyBytes, reviver: trimStrings });
 
 // Strict, because yup would otherwise cast "1 2" to 12.
 export function validate<Schema extends AnySchema>(

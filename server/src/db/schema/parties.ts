@@ -16,6 +16,7 @@ export const parties = sqliteTable(
     name: text().notNull(),
     searchText: text().notNull(),
     phone: text(),
+    phoneTail: text(),
     email: text(),
     taxNo: text(),
     address: text({ mode: 'json' }).$type<Address>(),
@@ -25,7 +26,10 @@ export const parties = sqliteTable(
     openingItemId: text(),
     archived: flag(),
   },
-  (table) => [index('parties_name').on(table.companyId, table.name)],
+  (table) => [
+    index('parties_name').on(table.companyId, table.name),
+    index('parties_phone').on(table.companyId, table.phoneTail),
+  ],
 );
 export type PartyRow = typeof parties.$inferSelect;
 export const partyId = () =>

@@ -3,6 +3,7 @@ import { canChangeCompany } from '@mizan/domain/permissions';
 import type { Context } from '../../context';
 import { documents } from '../../db/schema/documents';
 import { journalEntries } from '../../db/schema/journal';
+import { orders } from '../../db/schema/orders';
 import { inScope, requirePermission } from '../../db/scope';
 import { getProfile } from '../users/queries';
 
@@ -11,9 +12,9 @@ export function getCompanySettings(context: Context): CompanySettings {
   return { ...getProfile(context).company, isCurrencyFixed: isCurrencyFixed(context) };
 }
 
-/** A draft posts nothing, but it holds amounts too. */
+/** A draft or a website order posts nothing, but it holds amounts too. */
 export function isCurrencyFixed(context: Context): boolean {
-  return [journalEntries, documents].some((table) =>
+  return [journalEntries, documents, orders].some((table) =>
     context.db.select({ seq: table.seq }).from(table).where(inScope(context, table)).get(),
   );
 }

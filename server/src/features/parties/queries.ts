@@ -45,7 +45,14 @@ export function listParties(context: Context, query: PartyQuery): Page<Party> {
   return paging.toPage(rows, toParty);
 }
 
-export function toParty({ seq, companyId, searchText, openingItemId, ...party }: PartyRow): Party {
+export function toParty({
+  seq,
+  companyId,
+  searchText,
+  phoneTail,
+  openingItemId,
+  ...party
+}: PartyRow): Party {
   return party;
 }
 

@@ -1,5 +1,6 @@
 import type { Party, PartyChanges, PartyInput } from '@mizan/domain/api/parties';
 import { toLatinDigits, toSearchText } from '@mizan/domain/arabicText';
+import { phoneTail } from '@mizan/domain/phones';
 import { eq } from 'drizzle-orm';
 import { recordChange } from '../../changes/recordChange';
 import type { Context } from '../../context';
@@ -31,9 +32,10 @@ function lookupColumns({
   name,
   phone,
   taxNo,
-}: PartyChanges): Pick<PartyRow, 'phone' | 'taxNo' | 'searchText'> {
+}: PartyChanges): Pick<PartyRow, 'phone' | 'phoneTail' | 'taxNo' | 'searchText'> {
   return {
     phone: phone ? toLatinDigits(phone) : null,
+    phoneTail: phone ? phoneTail(phone) : null,
     taxNo: taxNo ? toLatinDigits(taxNo) : null,
     searchText: toSearchText(name, phone, taxNo),
   };
