@@ -1,11 +1,12 @@
 import type { Account, EntrySource } from '@mizan/domain/accounts';
-import type { Day, Period } from '@mizan/domain/days';
+import { shiftDay, type Day, type Period } from '@mizan/domain/days';
+import { negate, sumOf } from '@mizan/domain/money';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { param, prepared } from '../db/prepared';
 import { accountTotals } from '../db/schema/journal';
 import { inScope } from '../db/scope';
-import { equalsIfGiven, sum, within } from '../db/sql';
+import { equalsIfGiven, sum, within, type Condition } from '../db/sql';
 
 interface Posting {
   account: Account;
@@ -48,24 +49,77 @@ export function addToAccountTotal(context: Context, posting: Posting): void {
   });
 }
 
-interface TotalFilter extends Partial<Period> {
+export interface TotalFilter extends Partial<Period> {
   branchId?: string;
   source?: EntrySource;
 }
 
+/** The kept totals of some accounts, within the actor's branches. */
+export function matchingTotals(
+  context: Context,
+  accounts: readonly Account[],
+  filter: TotalFilter,
+): Condition {
+  return and(
+    inScope(context, accountTotals, filter.branchId),
+    inArray(accountTotals.account, accounts),
+    within(accountTotals.date, filter),
+    equalsIfGiven(accountTotals.source, filter.source),
+  );
+}
+
+export interface SourceTotal {
+  account: Account;
+  source: EntrySource;
+  debit: number;
+  credit: number;
+}
+
+export function totalsBySource(
+  context: Context,
+  accounts: readonly Account[],
+  filter: TotalFilter,
+): SourceTotal[] {
+  const { account, source, debit, credit } = accountTotals;
+  return context.db
+    .select({ account, source, debit: sum(debit), credit: sum(credit) })
+    .from(accountTotals)
+    .where(matchingTotals(context, accounts, filter))
+    .groupBy(account, source)
+    .all();
+}
+
+/** All that was posted before the filter's first day. */
+export function totalsBefore(
+  context: Context,
+  accounts: readonly Account[],
+  { from, ...filter }: TotalFilter,
+): SourceTotal[] {
+  return from ? totalsBySource(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
+}
+
+/** Debits less credits on one account, from one source or from all. */
+export function debitOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
+  return sumOf(
+    totals.filter((total) => total.account === account && (!source || total.source === source)),
+    (total) => total.debit - total.credit,
+  );
+}
+
+export function creditOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
+  return negate(debitOf(totals, account, source));
+}
+
 /** Debits less credits on some accounts, within the actor's branches. */
-export function netDebit(context: Context, accounts: Account[], filter: TotalFilter): number {
+export function netDebit(
+  context: Context,
+  accounts: readonly Account[],
+  filter: TotalFilter,
+): number {
   const row = context.db
     .select({ net: sum(sql`${accountTotals.debit} - ${accountTotals.credit}`) })
     .from(accountTotals)
-    .where(
-      and(
-        inScope(context, accountTotals, filter.branchId),
-        inArray(accountTotals.account, accounts),
-        within(accountTotals.date, filter),
-        equalsIfGiven(accountTotals.source, filter.source),
-      ),
-    )
+    .where(matchingTotals(context, accounts, filter))
     .get();
   return row?.net ?? 0;
 }

@@ -27,3 +27,8 @@ export function dateOn(context: Context, day: Day): Omit<Dating, 'at'> {
 export function openDayFrom({ company: { lockedThrough } }: Context, day: Day): Day {
   return lockedThrough && day <= lockedThrough ? shiftDay(lockedThrough, 1) : day;
 }
+
+export function requireOpenDay({ company }: Context, day: Day): void {
+  if (company.lockedThrough && day <= company.lockedThrough)
+    throw new Refusal('periodLocked', { date: 'periodLocked' });
+}

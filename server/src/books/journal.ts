@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { preparedInsert } from '../db/prepared';
 import { journalEntries, journalLines } from '../db/schema/journal';
 import { addToAccountTotal } from './accountTotals';
+import { requireOpenDay } from './dating';
 
 export interface EntryLine {
   account: Account;
@@ -39,6 +40,7 @@ export function postEntry(
 ): void {
   const { db, company } = context;
   const { id: refId, branchId, date, number } = record;
+  requireOpenDay(context, date);
   const lines = allLines.filter((line) => line.amount !== 0);
   if (lines.length === 0) return;
   if (sumOf(lines, (line) => line.amount) !== 0) {

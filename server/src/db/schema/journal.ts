@@ -1,4 +1,7 @@
 import type { Account, EntrySource } from '@mizan/domain/accounts';
+import type { PartyKind } from '@mizan/domain/api/parties';
+import type { DocumentKind } from '@mizan/domain/documentStatus';
+import type { TaxCategory } from '@mizan/domain/totals';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { sequence } from './columns';
 import { branchId, companyId } from './companies';
@@ -66,6 +69,36 @@ export const productSales = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.companyId, table.month, table.productId, table.branchId] }),
   ],
+);
+
+/** What was sold, bought and returned in each tax category, summed as it is posted. */
+export const taxTotals = sqliteTable(
+  'tax_totals',
+  {
+    companyId: companyId(),
+    date: text().notNull(),
+    branchId: branchId(),
+    kind: text().$type<DocumentKind>().notNull(),
+    category: text().$type<TaxCategory>().notNull(),
+    net: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      columns: [table.companyId, table.date, table.branchId, table.kind, table.category],
+    }),
+  ],
+);
+
+/** What remains on each branch's open items, which a voucher of another branch can settle. */
+export const openTotals = sqliteTable(
+  'open_totals',
+  {
+    companyId: companyId(),
+    branchId: branchId(),
+    partyKind: text().$type<PartyKind>().notNull(),
+    remaining: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.branchId, table.partyKind] })],
 );
 
 export const counters = sqliteTable(

@@ -1,0 +1,88 @@
+import type { Account, EntrySource } from './accounts';
+import type { AgingBucket } from './aging';
+import type { TaxCategory } from './totals';
+
+// The Arabic that a report's screen and its CSV have in common.
+
+export const accountNames: Record<Account, string> = {
+  cash: 'الصندوق',
+  card: 'البطاقات',
+  bank: 'البنك',
+  receivables: 'الذمم المدينة',
+  inventory: 'المخزون',
+  vatPaid: 'ضريبة المدخلات',
+  payables: 'الذمم الدائنة',
+  vatCollected: 'ضريبة المخرجات',
+  equity: 'حقوق المالك',
+  sales: 'المبيعات',
+  costOfGoods: 'تكلفة البضاعة المباعة',
+  expenses: 'المصروفات',
+};
+
+export const sourceNames: Record<EntrySource, string> = {
+  invoice: 'فاتورة',
+  creditNote: 'إشعار دائن',
+  bill: 'فاتورة مشتريات',
+  supplierReturn: 'مرتجع مشتريات',
+  receipt: 'سند قبض',
+  payment: 'سند صرف',
+  expense: 'مصروف',
+  openingBalance: 'رصيد افتتاحي',
+  stockAdjustment: 'تسوية مخزون',
+  stockCount: 'جرد',
+  moneyMove: 'حركة أموال',
+  drawerClosing: 'إقفال الصندوق',
+};
+
+/** All the records of one source, as a line in a report. */
+export const sourceGroupNames: Record<EntrySource, string> = {
+  invoice: 'المبيعات النقدية',
+  creditNote: 'مرتجعات المبيعات',
+  bill: 'المشتريات النقدية',
+  supplierReturn: 'مرتجعات المشتريات',
+  receipt: 'سندات القبض',
+  payment: 'سندات الصرف',
+  expense: 'المصروفات',
+  openingBalance: 'الأرصدة الافتتاحية',
+  stockAdjustment: 'تسويات المخزون',
+  stockCount: 'فروق الجرد',
+  moneyMove: 'حركات الأموال',
+  drawerClosing: 'فروق الصندوق',
+};
+
+export const bucketNames: Record<AgingBucket, string> = {
+  notYetDue: 'لم يستحق بعد',
+  upTo30: 'حتى 30 يومًا',
+  upTo60: 'من 31 إلى 60 يومًا',
+  upTo90: 'من 61 إلى 90 يومًا',
+  over90: 'أكثر من 90 يومًا',
+  credit: 'رصيد غير موزّع',
+};
+
+export const vatLineNames: Record<TaxCategory, string> = {
+  standard: 'بالنسبة الأساسية',
+  zeroRated: 'بنسبة الصفر',
+  exempt: 'معفاة',
+};
+
+export const bookWords = {
+  total: 'الإجمالي',
+  sales: 'المبيعات',
+  purchases: 'المشتريات والمصروفات',
+  returns: 'المرتجعات',
+  netSales: 'صافي المبيعات',
+  grossProfit: 'مجمل الربح',
+  profit: 'صافي الربح',
+  cardFees: 'رسوم البطاقات',
+  opening: 'رصيد أول الفترة',
+  closing: 'رصيد آخر الفترة',
+  balance: 'الرصيد',
+  debit: 'مدين',
+  credit: 'دائن',
+  vat: 'الضريبة',
+  vatDue: 'صافي الضريبة المستحقة',
+  assets: 'الأصول',
+  liabilities: 'الالتزامات',
+  equity: 'حقوق الملكية',
+  retainedProfit: 'الأرباح المتراكمة',
+};

@@ -1,0 +1,69 @@
+import {
+  sidesOfMove,
+  type MoneyMove,
+  type MoneyMoveInput,
+  type MoneyMoveReversal,
+} from '@mizan/domain/api/moneyMoves';
+import { toSearchText } from '@mizan/domain/arabicText';
+import { canMoveMoney } from '@mizan/domain/permissions';
+import { Refusal } from '@mizan/domain/refusals';
+import { eq } from 'drizzle-orm';
+import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
+import type { Context } from '../../context';
+import { newId } from '../../db/ids';
+import { preparedInsert } from '../../db/prepared';
+import { moneyMoves } from '../../db/schema/moneyMoves';
+import { requireBranch, requirePermission } from '../../db/scope';
+import { getMoneyMove } from './queries';
+
+const insertMove = preparedInsert(moneyMoves);
+
+export function moveMoney(context: Context, input: MoneyMoveInput): MoneyMove {
+  const { id = newId(), kind, branchId, amount, fee = 0, account = 'bank', note = '' } = input;
+  const date = input.date ?? context.today;
+  requirePermission(context, canMoveMoney);
+  requireBranch(context, branchId);
+  if (date > context.today) throw new Refusal('moveInFuture', { date: 'moveInFuture' });
+
+  const move: MoneyMove = {
+    id,
+    kind,
+    branchId,
+    fromAccount: sidesOfMove[kind].from ?? account,
+    toAccount: sidesOfMove[kind].to ?? account,
+    amount,
+    fee,
+    note,
+    date,
+    createdBy: context.actor.id,
+    reversedOn: null,
+    reversalReason: null,
+  };
+  insertMove(context.db, {
+    ...move,
+    companyId: context.company.id,
+    searchText: toSearchText(note),
+  });
+  postEntry(context, 'moneyMove', move, entryLinesOf(move));
+  return move;
+}
+
+/** The reversal is dated today, so that no past report changes. */
+export function reverseMove(
+  context: Context,
+  { reason }: MoneyMoveReversal,
+  id: string,
+): MoneyMove {
+  const move = getMoneyMove(context, id);
+  if (move.reversedOn) throw new Refusal('moveAlreadyReversed');
+
+  const reversal = { reversedOn: context.today, reversalReason: reason };
+  context.db.update(moneyMoves).set(reversal).where(eq(moneyMoves.id, id)).run();
+  const lines = entryLinesOf(move).map((line) => credit(line.account, line.amount));
+  postEntry(context, 'moneyMove', { ...move, date: context.today }, lines);
+  return { ...move, ...reversal };
+}
+
+function entryLinesOf({ fromAccount, toAccount, amount, fee }: MoneyMove): EntryLine[] {
+  return [debit(toAccount, amount - fee), debit('expenses', fee), credit(fromAccount, amount)];
+}

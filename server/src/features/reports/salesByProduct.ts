@@ -1,0 +1,131 @@
+import type { Page } from '@mizan/domain/api/paging';
+import type {
+  PagedReportQuery,
+  ProductLine,
+  ProductLinesQuery,
+  ReportQuery,
+  SalesByProduct,
+} from '@mizan/domain/api/reports';
+import { monthOf, monthSoFar, shiftDay, type Day } from '@mizan/domain/days';
+import { sumOf } from '@mizan/domain/money';
+import { endOfLastMonth, endOfMonth } from '@mizan/domain/periods';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Context } from '../../context';
+import { pageBy } from '../../db/paging';
+import { documentLines, documents } from '../../db/schema/documents';
+import { productSales } from '../../db/schema/journal';
+import { inScope } from '../../db/scope';
+import { sum, within, type Condition } from '../../db/sql';
+import { findProduct } from '../products/queries';
+import { pageRanked } from './ranking';
+
+interface Sold {
+  id: string;
+  qty: number;
+  sales: number;
+  cost: number;
+}
+
+export function getSalesByProduct(context: Context, query: PagedReportQuery): SalesByProduct {
+  const byProduct = new Map<string, Sold>();
+  for (const { id, qty, sales, cost } of readSold(context, query)) {
+    const soFar = byProduct.get(id) ?? { qty: 0, sales: 0, cost: 0 };
+    byProduct.set(id, {
+      id,
+      qty: soFar.qty + qty,
+      sales: soFar.sales + sales,
+      cost: soFar.cost + cost,
+    });
+  }
+
+  const rows = [...byProduct.values()];
+  const page = pageRanked(
+    rows,
+    (row) => row.sales,
+    query,
+    (row) => {
+      const { sku, name, unit } = findProduct(context, row.id);
+      return { ...row, sku, name, unit };
+    },
+  );
+  return { ...page, sales: sumOf(rows, (row) => row.sales), cost: sumOf(rows, (row) => row.cost) };
+}
+
+/** Whole months come from the kept totals, and only the days around them from documents. */
+function readSold(context: Context, { from, to, branchId }: ReportQuery): Sold[] {
+  const wholeFrom = from && startOfWholeMonths(from);
+  // Nothing is dated after today, so a month that runs up to today is whole.
+  const wholeTo = to && to < context.today ? endOfLastMonth(shiftDay(to, 1)) : to;
+  if (wholeFrom && wholeTo && wholeFrom > wholeTo)
+    return soldOnDays(context, { from, to, branchId });
+
+  const before = wholeFrom && { from, to: shiftDay(wholeFrom, -1), branchId };
+  const after = wholeTo && { from: shiftDay(wholeTo, 1), to, branchId };
+  return [
+    ...(before ? soldOnDays(context, before) : []),
+    ...soldInMonths(context, { from: wholeFrom, to: wholeTo, branchId }),
+    ...(after ? soldOnDays(context, after) : []),
+  ];
+}
+
+function startOfWholeMonths(from: Day): Day {
+  return from === monthSoFar(from).from ? from : shiftDay(endOfMonth(from), 1);
+}
+
+function soldInMonths(context: Context, { from, to, branchId }: ReportQuery): Sold[] {
+  const { productId, month, qty, net, cost } = productSales;
+  const months = { from: from && monthOf(from), to: to && monthOf(to) };
+  return context.db
+    .select({ id: productId, qty: sum(qty), sales: sum(net), cost: sum(cost) })
+    .from(productSales)
+    .where(and(inScope(context, productSales, branchId), within(month, months)))
+    .groupBy(productId)
+    .all();
+}
+
+function soldOnDays(context: Context, query: ReportQuery): Sold[] {
+  const { productId, qty, net, cost } = documentLines;
+  return context.db
+    .select({
+      id: productId,
+      qty: lessReturns(qty),
+      sales: lessReturns(net),
+      cost: lessReturns(cost),
+    })
+    .from(documents)
+    .innerJoin(documentLines, eq(documentLines.documentId, documents.id))
+    .where(isSaleOrReturn(context, query))
+    .groupBy(productId)
+    .all();
+}
+
+/** The invoices and credit notes behind one product's row. */
+export function listProductLines(context: Context, query: ProductLinesQuery): Page<ProductLine> {
+  const { seq, id, kind, number, date } = documents;
+  const { productId, qty, net } = documentLines;
+  const paging = pageBy(documents, 'date', 'desc', query);
+  const rows = context.db
+    .select({ seq, id, kind, number, date, qty: lessReturns(qty), sales: lessReturns(net) })
+    .from(documents)
+    .innerJoin(documentLines, eq(documentLines.documentId, id))
+    .where(and(isSaleOrReturn(context, query), eq(productId, query.productId), paging.afterCursor))
+    .groupBy(date, seq)
+    .orderBy(...paging.order)
+    .limit(paging.limit)
+    .all();
+  return paging.toPage(rows, ({ seq, ...line }) => line);
+}
+
+function isSaleOrReturn(context: Context, query: ReportQuery): Condition {
+  return and(
+    inScope(context, documents, query.branchId),
+    inArray(documents.kind, ['invoice', 'creditNote']),
+    ne(documents.status, 'draft'),
+    within(documents.date, query),
+  );
+}
+
+function lessReturns(column: SQLiteColumn): SQL<number> {
+  return sum(sql`iif(${documents.kind} = 'invoice', ${column}, -${column})`);
+}
