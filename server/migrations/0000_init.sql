@@ -325,6 +325,16 @@ CREATE TABLE `journal_lines` (
 );
 --> statement-breakpoint
 CREATE INDEX `journal_lines_entry` ON `journal_lines` (`entry_seq`);--> statement-breakpoint
+CREATE TABLE `open_totals` (
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`party_kind` text NOT NULL,
+	`remaining` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `branch_id`, `party_kind`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `product_sales` (
 	`company_id` text NOT NULL,
 	`month` text NOT NULL,
@@ -336,6 +346,18 @@ CREATE TABLE `product_sales` (
 	PRIMARY KEY(`company_id`, `month`, `product_id`, `branch_id`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `tax_totals` (
+	`company_id` text NOT NULL,
+	`date` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`category` text NOT NULL,
+	`net` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `date`, `branch_id`, `kind`, `category`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
@@ -385,6 +407,29 @@ CREATE UNIQUE INDEX `messages_id_unique` ON `messages` (`id`);--> statement-brea
 CREATE UNIQUE INDEX `messages_ref` ON `messages` (`connection_id`,`external_ref`);--> statement-breakpoint
 CREATE INDEX `messages_thread` ON `messages` (`thread_id`,`at`);--> statement-breakpoint
 CREATE INDEX `messages_replies` ON `messages` (`connection_id`,`from_customer`);--> statement-breakpoint
+CREATE TABLE `money_moves` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`from_account` text NOT NULL,
+	`to_account` text NOT NULL,
+	`amount` integer NOT NULL,
+	`fee` integer NOT NULL,
+	`note` text NOT NULL,
+	`search_text` text NOT NULL,
+	`date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`reversed_on` text,
+	`reversal_reason` text,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `money_moves_id_unique` ON `money_moves` (`id`);--> statement-breakpoint
+CREATE INDEX `money_moves_date` ON `money_moves` (`company_id`,`date`);--> statement-breakpoint
 CREATE TABLE `orders` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

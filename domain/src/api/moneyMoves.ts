@@ -1,18 +1,7 @@
 import type { InferType } from 'yup';
 import type { Account } from '../accounts';
 import type { Day } from '../days';
-import { limits } from '../limits';
-import {
-  amount,
-  choice,
-  day,
-  exactly,
-  id,
-  note,
-  positiveAmount,
-  requiredId,
-  requiredText,
-} from './fields';
+import { amount, choice, day, exactly, id, note, positiveAmount, requiredId } from './fields';
 import { listQuerySchema } from './paging';
 
 export const moneyMoveKinds = [
@@ -45,9 +34,6 @@ export const moneyMoveInputSchema = exactly({
   note,
 });
 export type MoneyMoveInput = InferType<typeof moneyMoveInputSchema>;
-
-export const moneyMoveReversalSchema = exactly({ reason: requiredText(limits.noteLength) });
-export type MoneyMoveReversal = InferType<typeof moneyMoveReversalSchema>;
 
 export const moneyMoveQuerySchema = listQuerySchema.shape({ branchId: id, from: day, to: day });
 export type MoneyMoveQuery = InferType<typeof moneyMoveQuerySchema>;

@@ -9,19 +9,9 @@ export const bookRefusals = {
     message: 'Only days that have ended can be locked.',
     arabic: 'لا تُقفل إلا الأيام المنتهية. اختر تاريخًا قبل اليوم.',
   },
-  moveInFuture: {
-    status: 422,
-    message: 'Money cannot be moved on a day that has not come.',
-    arabic: 'لا تُسجَّل حركة بتاريخ لم يأتِ بعد.',
-  },
   feeDoesNotFit: {
     status: 400,
     message: 'Only a card settlement has a fee, which is less than its amount.',
     arabic: 'يجب أن تكون الرسوم أقل من المبلغ.',
-  },
-  moveAlreadyReversed: {
-    status: 409,
-    message: 'This move is already reversed.',
-    arabic: 'عُكست هذه الحركة من قبل.',
   },
 };

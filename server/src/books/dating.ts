@@ -28,7 +28,7 @@ export function openDayFrom({ company: { lockedThrough } }: Context, day: Day): 
   return lockedThrough && day <= lockedThrough ? shiftDay(lockedThrough, 1) : day;
 }
 
-export function requireOpenDay({ company }: Context, day: Day): void {
-  if (company.lockedThrough && day <= company.lockedThrough)
+export function requireOpenDay(context: Context, day: Day): void {
+  if (openDayFrom(context, day) !== day)
     throw new Refusal('periodLocked', { date: 'periodLocked' });
 }

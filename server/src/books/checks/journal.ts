@@ -39,4 +39,17 @@ export const journalChecks = {
   'kept product quantities equal the lines sold': productSalesAgree('qty'),
   'kept product sales equal the lines sold': productSalesAgree('net'),
   'kept product costs equal the lines sold': productSalesAgree('cost'),
+
+  'kept tax totals equal the lines traded': agree(
+    `select json_array(branch_id, date, kind, category), net from tax_totals`,
+    `select json_array(branch_id, date, kind, iif(
+       tax_category = 'standard' and vat_rate = 0 and documents.vat = 0, 'zeroRated', tax_category
+     )), net from document_lines join documents on id = document_id where number is not null`,
+  ),
+
+  'kept open totals equal what remains unsettled': agree(
+    `select json_array(branch_id, party_kind), remaining from open_totals`,
+    `select json_array(branch_id, parties.kind), remaining
+     from open_items join parties on parties.id = party_id`,
+  ),
 };

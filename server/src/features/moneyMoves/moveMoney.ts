@@ -1,14 +1,12 @@
-import {
-  sidesOfMove,
-  type MoneyMove,
-  type MoneyMoveInput,
-  type MoneyMoveReversal,
-} from '@mizan/domain/api/moneyMoves';
+import { sidesOfMove, type MoneyMove, type MoneyMoveInput } from '@mizan/domain/api/moneyMoves';
+import type { ReversalInput } from '@mizan/domain/api/reversals';
 import { toSearchText } from '@mizan/domain/arabicText';
 import { canMoveMoney } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
+import { dateOn, requireOpenDay } from '../../books/dating';
 import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
+import { oppositeOf } from '../../books/reversals';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
@@ -20,10 +18,11 @@ const insertMove = preparedInsert(moneyMoves);
 
 export function moveMoney(context: Context, input: MoneyMoveInput): MoneyMove {
   const { id = newId(), kind, branchId, amount, fee = 0, account = 'bank', note = '' } = input;
-  const date = input.date ?? context.today;
   requirePermission(context, canMoveMoney);
   requireBranch(context, branchId);
-  if (date > context.today) throw new Refusal('moveInFuture', { date: 'moveInFuture' });
+  // Unlike a queued record, a move is made online, so the user can pick another day.
+  if (input.date) requireOpenDay(context, input.date);
+  const { date } = dateOn(context, input.date ?? context.today);
 
   const move: MoneyMove = {
     id,
@@ -49,17 +48,13 @@ export function moveMoney(context: Context, input: MoneyMoveInput): MoneyMove {
 }
 
 /** The reversal is dated today, so that no past report changes. */
-export function reverseMove(
-  context: Context,
-  { reason }: MoneyMoveReversal,
-  id: string,
-): MoneyMove {
+export function reverseMove(context: Context, { reason }: ReversalInput, id: string): MoneyMove {
   const move = getMoneyMove(context, id);
-  if (move.reversedOn) throw new Refusal('moveAlreadyReversed');
+  if (move.reversedOn) throw new Refusal('alreadyReversed');
 
   const reversal = { reversedOn: context.today, reversalReason: reason };
   context.db.update(moneyMoves).set(reversal).where(eq(moneyMoves.id, id)).run();
-  const lines = entryLinesOf(move).map((line) => credit(line.account, line.amount));
+  const lines = oppositeOf(entryLinesOf(move));
   postEntry(context, 'moneyMove', { ...move, date: context.today }, lines);
   return { ...move, ...reversal };
 }
