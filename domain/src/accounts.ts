@@ -25,16 +25,18 @@ export const accountOfMethod: Record<PaymentMethod, Account> = {
 export const moneyAccounts: Account[] = Object.values(accountOfMethod);
 
 /** The kind of record behind a journal entry. A reversal has the source of what it reverses. */
-export type EntrySource =
-  | 'invoice'
-  | 'creditNote'
-  | 'bill'
-  | 'supplierReturn'
-  | 'receipt'
-  | 'payment'
-  | 'expense'
-  | 'openingBalance'
-  | 'stockAdjustment'
-  | 'stockCount'
-  | 'moneyMove'
-  | 'drawerClosing';
+export const entrySources = [
+  'invoice',
+  'creditNote',
+  'bill',
+  'supplierReturn',
+  'receipt',
+  'payment',
+  'expense',
+  'openingBalance',
+  'stockAdjustment',
+  'stockCount',
+  'moneyMove',
+  'drawerClosing',
+] as const;
+export type EntrySource = (typeof entrySources)[number];

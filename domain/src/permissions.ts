@@ -27,10 +27,14 @@ export const canSendOthersQueue: Question = isOwner;
 export const canManageUsers: Question = isOwner;
 export const canManageConnections: Question = isOwner;
 export const canManageBranches: Question = isOwner;
+export const canLockPeriods: Question = isOwner;
+/** The trial balance, the balance sheet and the journal, which have no branches. */
+export const canSeeWholeBooks: Question = isOwner;
 export const canChangeCompany: Question = isOwner;
 
 export const canSeeCost: Question = isOwnerOrManager;
 export const canSeeReports: Question = isOwnerOrManager;
+export const canMoveMoney: Question = isOwnerOrManager;
 export const canEditProducts: Question = isOwnerOrManager;
 export const canAdjustStock: Question = isOwnerOrManager;
 export const canReverse: Question = isOwnerOrManager;

@@ -1,4 +1,5 @@
 import { accessRefusals } from './refusals/access';
+import { bookRefusals } from './refusals/books';
 import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
 import { moneyRefusals } from './refusals/money';
@@ -20,6 +21,7 @@ export const refusals = {
   ...requestRefusals,
   ...accessRefusals,
   ...companyRefusals,
+  ...bookRefusals,
   ...sellingRefusals,
   ...moneyRefusals,
   ...buyingRefusals,

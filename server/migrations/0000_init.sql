@@ -244,6 +244,7 @@ CREATE TABLE `expenses` (
 CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_photoId_unique` ON `expenses` (`photo_id`);--> statement-breakpoint
 CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `expenses_reversed` ON `expenses` (`company_id`,`reversed_on`) WHERE reversed_on is not null;--> statement-breakpoint
 CREATE TABLE `hr_actions` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -478,6 +479,7 @@ CREATE TABLE `allocations` (
 	FOREIGN KEY (`credit_id`) REFERENCES `open_items`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `allocations_date` ON `allocations` (`company_id`,`date`);--> statement-breakpoint
 CREATE INDEX `allocations_debt` ON `allocations` (`debt_id`);--> statement-breakpoint
 CREATE INDEX `allocations_credit` ON `allocations` (`credit_id`);--> statement-breakpoint
 CREATE TABLE `open_items` (
@@ -607,6 +609,7 @@ CREATE TABLE `stock_moves` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `stock_moves_date` ON `stock_moves` (`company_id`,`date`);--> statement-breakpoint
 CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`,`at`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,

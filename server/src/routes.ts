@@ -12,10 +12,13 @@ import { inboxRoutes } from './features/inbox/routes';
 import { invoiceRoutes } from './features/invoices/routes';
 import { leaveRoutes } from './features/leave/routes';
 import { messageRoutes } from './features/messages/routes';
+import { moneyMoveRoutes } from './features/moneyMoves/routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { orderRoutes } from './features/orders/routes';
 import { partyRoutes } from './features/parties/routes';
+import { periodLockRoutes } from './features/periodLock/routes';
 import { productRoutes } from './features/products/routes';
+import { reportRoutes } from './features/reports/routes';
 import { returnRoutes } from './features/returns/routes';
 import { stockRoutes } from './features/stock/routes';
 import { syncRouter } from './features/sync/routes';
@@ -43,10 +46,13 @@ export const routes: Route[] = [
   ...invoiceRoutes,
   ...leaveRoutes,
   ...messageRoutes,
+  ...moneyMoveRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...partyRoutes,
+  ...periodLockRoutes,
   ...productRoutes,
+  ...reportRoutes,
   ...returnRoutes,
   ...stockRoutes,
   ...taskRoutes,

@@ -7,6 +7,8 @@ test.each([
   ['update account_totals set debit = 1', 'kept account totals equal the journal'],
   ['update document_lines set vat = 1', 'a document adds up from its lines'],
   ['update product_sales set net = 1', 'kept product sales equal the lines sold'],
+  ['update tax_totals set net = 1', 'kept tax totals equal the lines traded'],
+  ['update open_totals set remaining = 1', 'kept open totals equal what remains unsettled'],
   ['update parties set balance = 1', "a party's balance is the sum of its records"],
   ['update allocations set amount = 1', 'what is settled equals what was allocated'],
   ['update documents set paid = 1', "a document's paid amount is what has settled it"],

@@ -1,6 +1,7 @@
 import type { Database } from '../db/database';
 import { expenseChecks } from './checks/expenses';
 import { journalChecks } from './checks/journal';
+import { moneyMoveChecks } from './checks/moneyMoves';
 import { numberingChecks } from './checks/numbering';
 import { partyChecks } from './checks/parties';
 import { purchaseChecks } from './checks/purchases';
@@ -15,6 +16,7 @@ const checks: Record<string, string> = {
   ...expenseChecks,
   ...purchaseChecks,
   ...returnChecks,
+  ...moneyMoveChecks,
   ...stockChecks,
   ...numberingChecks,
 };

@@ -7,6 +7,7 @@ import { param, prepared, preparedInsert } from '../db/prepared';
 import { documents } from '../db/schema/documents';
 import { openItems, parties, partyTotals, type OpenItemRow } from '../db/schema/parties';
 import { requireInScope } from '../db/scope';
+import { addToOpenTotal } from './openTotals';
 
 const insertItem = preparedInsert(openItems);
 const itemById = prepared((db) =>
@@ -69,6 +70,7 @@ export function addOpenItem(context: Context, item: NewOpenItem): void {
   insertItem(db, row);
   addToBalance(db).run({ partyId, amount });
   addToDayTotal(db).run({ ...row, added: Math.max(amount, 0), deducted: Math.max(-amount, 0) });
+  addToOpenTotal(context, item, amount);
   recordChange(context, 'party', partyId);
   recordChange(context, 'openItem', id);
 }
@@ -82,11 +84,9 @@ export function toOpenItem({ seq, companyId, reversesId, ...item }: OpenItemRow)
 }
 
 /** A document's `paid` and status follow from here, except that a void stays void. */
-export function setRemaining(
-  context: Context,
-  { id, kind, amount }: OpenItem,
-  remaining: number,
-): void {
+export function setRemaining(context: Context, item: OpenItem, remaining: number): void {
+  const { id, kind, amount } = item;
+  addToOpenTotal(context, item, remaining - item.remaining);
   updateRemaining(context.db).run({ id, remaining });
   recordChange(context, 'openItem', id);
 

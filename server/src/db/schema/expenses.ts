@@ -1,4 +1,5 @@
 import type { PaymentMethod } from '@mizan/domain/accounts';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag, sequence } from './columns';
 import { branchId, companyId, userId } from './companies';
@@ -38,6 +39,11 @@ export const expenses = sqliteTable(
     reversedOn: text(),
     reversalReason: text(),
   },
-  (table) => [index('expenses_date').on(table.companyId, table.date)],
+  (table) => [
+    index('expenses_date').on(table.companyId, table.date),
+    index('expenses_reversed')
+      .on(table.companyId, table.reversedOn)
+      .where(sql`reversed_on is not null`),
+  ],
 );
 export type ExpenseRow = typeof expenses.$inferSelect;

@@ -80,6 +80,7 @@ export const allocations = sqliteTable(
     date: text().notNull(),
   },
   (table) => [
+    index('allocations_date').on(table.companyId, table.date),
     index('allocations_debt').on(table.debtId),
     index('allocations_credit').on(table.creditId),
   ],

@@ -3,6 +3,7 @@ import { canChangeHeldSale } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import { takeNextNumber } from '../../books/numbering';
+import { addToTaxTotals } from '../../books/taxTotals';
 import type { Context } from '../../context';
 import { preparedInsert } from '../../db/prepared';
 import { documentLines, documents, type DocumentRow } from '../../db/schema/documents';
@@ -24,9 +25,11 @@ export function numberDocument<Draft extends NewDocument>(context: Context, draf
   };
 }
 
-export function insertDocument({ db }: Context, document: NewDocument): void {
+export function insertDocument(context: Context, document: NewDocument): void {
+  const { db } = context;
   insertRow(db, document);
   for (const line of document.lines) insertLine(db, { ...line, documentId: document.id });
+  if (document.number !== null) addToTaxTotals(context, document);
 }
 
 /** Answers with the draft as it was. */
