@@ -16,6 +16,11 @@ export function createStandInDevice(essentials: Essentials): Device {
     notifications: createFakeNotifications(),
     security: createFakeSecurity(),
     files: { pick: async () => null, share: async () => undefined },
+    printer: {
+      readFonts: async () => ({ regular: '', bold: '' }),
+      share: async () => undefined,
+      print: async () => undefined,
+    },
     openUrl: async () => undefined,
     signalSuccess: () => undefined,
     setColorScheme: () => undefined,

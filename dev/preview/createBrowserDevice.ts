@@ -3,6 +3,7 @@ import type { Device } from '../../app/src/device/Device';
 import { createStandInDevice } from '../device/createStandInDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
+import { browserPrinter } from './browserPrinter';
 
 export function createBrowserDevice(serverUrl: string): Device {
   return {
@@ -14,6 +15,7 @@ export function createBrowserDevice(serverUrl: string): Device {
       DatePicker: BrowserDatePicker,
     }),
     files: browserFiles,
+    printer: browserPrinter,
     openUrl: async (url) => void window.open(url),
     secureStorage: {
       get: async (key) => localStorage.getItem(key),

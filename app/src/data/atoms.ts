@@ -8,6 +8,8 @@ export interface Preferences {
   digits: Digits | 'device';
   /** Where this phone last made a record, which is where it most likely stands. */
   lastBranchId?: string;
+  /** What this phone prints invoices on. */
+  paperSize?: 'a4' | 'receipt';
 }
 
 export const preferencesAtom = atom<Preferences>({ theme: 'system', digits: 'device' });

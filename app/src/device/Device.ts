@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { AppStateStatus } from 'react-native';
 import type { Files } from './Files';
 import type { Notifications } from './Notifications';
+import type { Printer } from './Printer';
 import type { Security } from './Security';
 
 export type SqlValue = string | number | null;
@@ -52,6 +53,7 @@ export interface Device {
   confirm(question: Question): Promise<boolean>;
   signalSuccess(): void;
   files: Files;
+  printer: Printer;
   /** Hands a link to another app, such as the dialler or WhatsApp. */
   openUrl(url: string): Promise<void>;
   /** Makes native parts, such as dialogs and the keyboard, follow the app's theme. */

@@ -11,6 +11,7 @@ import { nativeConfirm } from './nativeConfirm';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFiles } from './nativeFiles';
 import { createNativeNotifications } from './nativeNotifications';
+import { nativePrinter } from './nativePrinter';
 import { nativeSecurity } from './nativeSecurity';
 
 // Readable while the phone is locked, for syncing, and never copied to another phone.
@@ -41,6 +42,7 @@ export function createRealDevice(serverUrl: string): Device {
     security: nativeSecurity,
     confirm: nativeConfirm,
     files: nativeFiles,
+    printer: nativePrinter,
     openUrl: (url) => Linking.openURL(url),
     signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
     setColorScheme: (scheme) =>
