@@ -14,7 +14,7 @@ const insertNotification = preparedInsert(notifications);
 export function notify(context: Context, { to, ...notice }: AddressedNotice): void {
   for (const userId of new Set(to)) {
     const notification = { ...notice, id: newId(), read: false, at: context.now.toISOString() };
-    insertNotification(context.db, { ...notification, userId });
-    context.afterCommit.push(({ streams }) => streams.deliver(userId, notification));
+    const seq = insertNotification(context.db, { ...notification, userId });
+    context.afterCommit.push(({ streams }) => streams.deliver(userId, notification, seq));
   }
 }

@@ -5,7 +5,8 @@ export interface Stream {
   companyId: string;
   userId: string;
   sessionId: string;
-  send(event: string, data: object): void;
+  /** `id` is where a phone that drops after this event resumes. */
+  send(event: string, data: object, id?: number): void;
   close(): void;
 }
 
@@ -14,7 +15,9 @@ export interface Streams {
   remove(stream: Stream): void;
   /** Tells a company's phones that there is something to pull, without saying what. */
   announceChange(companyId: string): void;
-  deliver(userId: string, notification: Notification): void;
+  deliver(userId: string, notification: Notification, seq: number): void;
+  /** Tells those phones why, so that they clear their data at once, and closes their streams. */
+  signOutWhere(matches: (stream: Stream) => boolean): void;
   closeWhere(matches: (stream: Stream) => boolean): void;
 }
 
@@ -40,9 +43,16 @@ export function createStreams(): Streams {
       }, ANNOUNCE_DELAY_MS).unref();
     },
 
-    deliver(userId, notification) {
+    deliver(userId, notification, seq) {
       for (const stream of where((each) => each.userId === userId))
-        stream.send('notification', notification);
+        stream.send('notification', notification, seq);
+    },
+
+    signOutWhere(matches) {
+      for (const stream of where(matches)) {
+        stream.send('signedOut', {});
+        stream.close();
+      }
     },
 
     closeWhere(matches) {

@@ -1,12 +1,42 @@
 import type { Notification, UnreadCount } from '@mizan/domain/api/notifications';
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
-import { and, count, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, max, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { notifications } from '../../db/schema/activity';
+
+type NotificationRow = typeof notifications.$inferSelect;
+
+const MOST_COUNTED = 100;
+
+// Spelled as the index on unread rows spells it, so that SQLite uses that index.
+export const isUnread = sql`${notifications.read} = 0`;
+const isUnreadOfUser = and(eq(notifications.userId, param('userId')), isUnread);
+
+const someUnread = prepared((db) =>
+  db
+    .select({ seq: notifications.seq })
+    .from(notifications)
+    .where(isUnreadOfUser)
+    .limit(MOST_COUNTED),
+);
+const newestUnread = prepared((db) =>
+  db
+    .select()
+    .from(notifications)
+    .where(and(isUnreadOfUser, gt(notifications.seq, param('after'))))
+    .orderBy(desc(notifications.seq))
+    .limit(param('limit')),
+);
+const lastSeq = prepared((db) => db.select({ seq: max(notifications.seq) }).from(notifications));
 
 export function isOwnNotification(context: Context): SQL {
   return eq(notifications.userId, context.actor.id);
+}
+
+export function toNotification({ seq, userId, ...notification }: NotificationRow): Notification {
+  return notification;
 }
 
 export function listNotifications(context: Context, query: ListQuery): Page<Notification> {
@@ -18,14 +48,23 @@ export function listNotifications(context: Context, query: ListQuery): Page<Noti
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
-  return paging.toPage(rows, ({ seq, userId, ...notification }) => notification);
+  return paging.toPage(rows, toNotification);
 }
 
-export function countUnread(context: Context): UnreadCount {
-  const row = context.db
-    .select({ unread: count() })
-    .from(notifications)
-    .where(and(isOwnNotification(context), eq(notifications.read, false)))
-    .get();
-  return { unread: row?.unread ?? 0 };
+export function countUnread({ db, actor }: Context): UnreadCount {
+  return { unread: someUnread(db).all({ userId: actor.id }).length };
+}
+
+/** Every notification still to be written comes after this. */
+export function currentPosition({ db }: Context): number {
+  return lastSeq(db).get()?.seq ?? 0;
+}
+
+/** The newest unread notifications past a position, in the order that they were written. */
+export function listUnreadAfter(
+  { db, actor }: Context,
+  after: number,
+  limit: number,
+): NotificationRow[] {
+  return newestUnread(db).all({ userId: actor.id, after, limit }).reverse();
 }

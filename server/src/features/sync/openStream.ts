@@ -8,11 +8,14 @@ export function openStream(
   streams: Streams,
   listener: Omit<Stream, 'send' | 'close'>,
   response: Response,
-): void {
+): Stream {
   const heartbeat = setInterval(() => stream.send('heartbeat', {}), HEARTBEAT_MS);
   const stream: Stream = {
     ...listener,
-    send: (event, data) => response.write(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+    send(event, data, id) {
+      const idLine = id === undefined ? '' : `id: ${id}\n`;
+      response.write(`${idLine}event: ${event}\ndata: ${JSON.stringify(data)}\n\n`);
+    },
     close() {
       clearInterval(heartbeat);
       streams.remove(stream);
@@ -27,5 +30,5 @@ export function openStream(
   });
   response.on('close', stream.close);
   streams.add(stream);
-  stream.send('heartbeat', {});
+  return stream;
 }

@@ -7,17 +7,23 @@ import { changes } from '../../db/schema/activity';
 import { openItems, parties } from '../../db/schema/parties';
 import { products } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
+import { currentPosition, listUnreadAfter, toNotification } from '../notifications/queries';
 import { toParty } from '../parties/queries';
 import { toProduct } from '../products/queries';
 import { getProfile } from '../users/queries';
 
 const PAGE_SIZE = 1000;
+// About as many as a phone's tray keeps. The feed has the rest.
+const MOST_PUSHED = 50;
+
+// The user's view, then a position in the change feed, then one among the notifications.
+const CURSOR = /^(\w+)\.(\d{1,15})\.(\d{1,15})$/;
 
 type ChangeRow = typeof changes.$inferSelect;
 
 export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Changes {
   const view = fingerprintView(context);
-  const [, cursorView, cursorSeq] = /^(\w+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const [, cursorView, cursorSeq, notifiedSeq] = CURSOR.exec(cursor) ?? [];
   const after = cursorView === view ? Number(cursorSeq) : 0;
 
   const rows = context.db
@@ -29,13 +35,16 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
     .all();
   const records = loadRecords(context, rows);
   const presentIds = new Set(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
+  // A phone that has just signed in is not alerted to what came before.
+  const unseen = notifiedSeq ? listUnreadAfter(context, Number(notifiedSeq), MOST_PUSHED) : [];
 
   return {
     ...records,
+    notifications: unseen.map(toNotification),
     reset: cursor !== '' && cursorView !== view,
     profile: getProfile(context),
     removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
-    cursor: `${view}.${rows.at(-1)?.seq ?? after}`,
+    cursor: `${view}.${rows.at(-1)?.seq ?? after}.${currentPosition(context)}`,
     hasMore: rows.length === PAGE_SIZE,
   };
 }

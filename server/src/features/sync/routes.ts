@@ -9,6 +9,7 @@ import { validate } from '../../http/input';
 import type { Services } from '../../services';
 import { openStream } from './openStream';
 import { pullChanges } from './pullChanges';
+import { resumeStream } from './resumeStream';
 
 export function syncRouter(services: Services): Router {
   const router = Router();
@@ -22,14 +23,15 @@ export function syncRouter(services: Services): Router {
 
   router.get('/stream', async (request, response) => {
     const session = await requireSession(services, request);
-    const { company, actor } = contextOf(services, session);
+    const context = contextOf(services, session);
     // The phone may have hung up while its token was being checked.
     if (request.socket.destroyed) return;
-    openStream(
+    const stream = openStream(
       services.streams,
-      { companyId: company.id, userId: actor.id, sessionId: session.id },
+      { companyId: context.company.id, userId: context.actor.id, sessionId: session.id },
       response,
     );
+    resumeStream(context, stream, request.get('Last-Event-ID'));
   });
 
   return router;

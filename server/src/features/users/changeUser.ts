@@ -29,6 +29,6 @@ export function changeUser(context: Context, changes: UserChanges, id: string): 
 function signOutEverywhere(context: Context, userId: string): void {
   context.db.delete(sessions).where(eq(sessions.userId, userId)).run();
   context.afterCommit.push(({ streams }) =>
-    streams.closeWhere((stream) => stream.userId === userId),
+    streams.signOutWhere((stream) => stream.userId === userId),
   );
 }

@@ -14,9 +14,22 @@ export function inviteUser(context: Context, input: Invitation): User {
   for (const branchId of input.branchIds) requireBranch(context, branchId);
   requireFreeEmail(db, email);
 
+  sendInvitation(context, email);
   return db
     .insert(users)
     .values({ ...input, id: input.id ?? newId(), companyId: company.id, email, active: true })
     .returning()
     .get();
+}
+
+/** The mail only says where to go, so the invitation stands even if it cannot be sent. */
+function sendInvitation({ company, afterCommit }: Context, email: string): void {
+  const mail = {
+    to: email,
+    subject: 'دعوة إلى ميزان',
+    text: `دُعيت للانضمام إلى «${company.name}» في ميزان.\n\nافتح تطبيق ميزان وسجّل الدخول بهذا البريد:\n${email}\n\nإن لم تكن تعرف هذه المنشأة فتجاهل هذه الرسالة.`,
+  };
+  afterCommit.push(({ mailer, log }) => {
+    mailer.send(mail).catch((err: unknown) => log.warn({ err }, 'could not send an invitation'));
+  });
 }

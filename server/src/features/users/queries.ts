@@ -23,6 +23,11 @@ export function listUsers(context: Context, { search }: ListQuery): Page<User> {
   return singlePage(all.filter((user) => isFoundBy(search, user.displayName, user.email)));
 }
 
+export function getUser(context: Context, id: string): User {
+  requirePermission(context, canManageUsers);
+  return findUser(context, id);
+}
+
 export function findUser(context: Context, id: string): User {
   return requireInScope(context, context.db.select().from(users).where(eq(users.id, id)).get());
 }

@@ -69,3 +69,42 @@ test.each([{ active: false }, { role: 'manager' }])(
     });
   },
 );
+
+test('an invited person is told by email which company it is', async () => {
+  const shop = await openShop();
+
+  await invite(shop, 'Cashier@Example.com');
+
+  expect(shop.server.mails.at(-1)).toMatchObject({
+    to: 'cashier@example.com',
+    text: expect.stringContaining('متجر النخلة'),
+  });
+});
+
+test('an invitation stands when its email cannot be sent', async () => {
+  const shop = await openShop();
+  shop.server.services.mailer.send = () => Promise.reject(new Error('The mail server is down'));
+
+  await expect(invite(shop, 'cashier@example.com')).resolves.toMatchObject({ active: true });
+});
+
+test('a reactivated user signs in to the company again', async () => {
+  const shop = await openShop();
+  const { user } = await shop.hire('staff');
+  await shop.patch(`/users/${user.id}`, { active: false });
+
+  await shop.patch(`/users/${user.id}`, { active: true });
+
+  expect((await shop.server.signIn(user.email)).profile.user.id).toBe(user.id);
+});
+
+test('someone who has since joined another company cannot be reactivated', async () => {
+  const shop = await openShop();
+  const { user } = await shop.hire('staff');
+  await shop.patch(`/users/${user.id}`, { active: false });
+  await invite(await openShop({ server: shop.server }), user.email);
+
+  await expect(shop.patch(`/users/${user.id}`, { active: true })).rejects.toMatchObject({
+    code: 'emailTaken',
+  });
+});
