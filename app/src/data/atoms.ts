@@ -6,13 +6,18 @@ import type { Digits } from '../device/Device';
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   digits: Digits | 'device';
+  lockEnabled: boolean;
   /** Where this phone last made a record, which is where it most likely stands. */
   lastBranchId?: string;
   /** What this phone prints invoices on. */
   paperSize?: 'a4' | 'receipt';
 }
 
-export const preferencesAtom = atom<Preferences>({ theme: 'system', digits: 'device' });
+export const preferencesAtom = atom<Preferences>({
+  theme: 'system',
+  digits: 'device',
+  lockEnabled: false,
+});
 export const tokenAtom = atom<string | null>(null);
 export const profileAtom = atom<Profile | null>(null);
 export const isOfflineAtom = atom(false);

@@ -5,6 +5,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '../data/phone';
 import { workspaceAtom } from '../data/workspace';
+import { AppLock } from '../features/lock/AppLock';
 import { ColorsContext, themeAtom, useIsDark } from '../ui/theme';
 import { darkColors, lightColors, type Colors } from '../ui/tokens';
 import { MemberStack } from './MemberStack';
@@ -38,20 +39,22 @@ export function Root(): ReactNode {
   return (
     <ColorsContext value={colors}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <NavigationContainer
-        key={workspace?.token}
-        direction="rtl"
-        theme={navigationTheme(colors, isDark)}
-        onReady={device.hideSplash}
-      >
-        {workspace ? (
-          <QueryClientProvider client={workspace.queryClient}>
-            <MemberStack />
-          </QueryClientProvider>
-        ) : (
-          <WelcomeStack />
-        )}
-      </NavigationContainer>
+      <AppLock>
+        <NavigationContainer
+          key={workspace?.token}
+          direction="rtl"
+          theme={navigationTheme(colors, isDark)}
+          onReady={device.hideSplash}
+        >
+          {workspace ? (
+            <QueryClientProvider client={workspace.queryClient}>
+              <MemberStack />
+            </QueryClientProvider>
+          ) : (
+            <WelcomeStack />
+          )}
+        </NavigationContainer>
+      </AppLock>
     </ColorsContext>
   );
 }

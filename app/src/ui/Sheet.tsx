@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BehindLock, useIsCovered } from './BehindLock';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
 import { common } from './strings';
@@ -22,6 +23,7 @@ interface Props {
 export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
 
   return (
     <Modal
@@ -29,40 +31,42 @@ export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={() => isCovered || onClose()}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.backdrop,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + space.xxl },
-        ]}
-      >
-        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          aria-modal
-          style={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface }]}
+      <BehindLock>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.backdrop,
+            { backgroundColor: colors.scrim, paddingTop: insets.top + space.xxl },
+          ]}
         >
-          <Row style={styles.header}>
-            <Column fills>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            </Column>
-            <IconButton label={common.close} glyph={X} color="muted" onPress={onClose} />
-          </Row>
-          {isTall ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
-            >
-              {children}
-            </ScrollView>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+          <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            aria-modal
+            style={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface }]}
+          >
+            <Row style={styles.header}>
+              <Column fills>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              </Column>
+              <IconButton label={common.close} glyph={X} color="muted" onPress={onClose} />
+            </Row>
+            {isTall ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </BehindLock>
     </Modal>
   );
 }
