@@ -5,33 +5,39 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { ChoiceField, MultiChoiceField } from '../../ui/forms/ChoiceField';
 import { FormScreen } from '../../ui/forms/FormScreen';
+import { SwitchField } from '../../ui/forms/SwitchField';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { namedOptions, optionsOf } from '../../ui/options';
 import { common } from '../../ui/strings';
-import { useSaveUser } from './queries';
+import { useUserActions } from './queries';
 import { roleNames, strings } from './strings';
 
 export function UserEditorScreen({ navigation, route }: ScreenProps<'UserEditor'>): ReactNode {
   const { user } = route.params;
   const branches = useOwnBranches();
   const defaultBranchId = useDefaultBranchId();
-  const saveUser = useSaveUser(user?.id);
+  const { invite, change } = useUserActions();
   const editor = useEditor(invitationSchema, {
     displayName: user?.displayName ?? '',
     email: user?.email ?? '',
     role: user?.role === 'manager' ? 'manager' : 'staff',
     branchIds: user?.branchIds ?? [defaultBranchId],
+    isSupportAgent: user?.isSupportAgent ?? false,
   });
   const { control } = editor;
 
-  const save = editor.submit(async (input) => {
-    await saveUser(input);
+  const save = editor.submit(async ({ email, ...details }) => {
+    await (user ? change(user.id, details) : invite({ email, ...details }));
     navigation.goBack();
   });
 
   return (
-    <FormScreen editor={editor} onSave={save}>
+    <FormScreen
+      editor={editor}
+      onSave={save}
+      saveLabel={user ? common.save : strings.sendInvitation}
+    >
       <Card>
         <TextField control={control} name="displayName" label={common.name} />
         <TextField
@@ -56,6 +62,12 @@ export function UserEditorScreen({ navigation, route }: ScreenProps<'UserEditor'
           name="branchIds"
           label={strings.branches}
           options={namedOptions(branches)}
+        />
+        <SwitchField
+          control={control}
+          name="isSupportAgent"
+          label={strings.supportAgent}
+          hint={strings.supportHint}
         />
       </Card>
     </FormScreen>

@@ -6,8 +6,9 @@ import { leftToRight } from '../../ui/format';
 import { List } from '../../ui/lists/List';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useHeaderButton } from '../../ui/useHeaderButton';
+import { chipOf } from './chip';
 import { useUsers } from './queries';
-import { roleNames, strings } from './strings';
+import { strings } from './strings';
 
 export function UserListScreen({ navigation }: ScreenProps<'Users'>): ReactNode {
   useHeaderButton({
@@ -23,16 +24,11 @@ export function UserListScreen({ navigation }: ScreenProps<'Users'>): ReactNode 
       renderItem={(user) => (
         <ListRow
           glyph={UserRound}
+          tone={user.active ? 'accent' : 'muted'}
           title={user.displayName}
           details={[leftToRight(user.email)]}
-          chip={
-            user.active
-              ? { label: roleNames[user.role], tone: 'muted' }
-              : { label: strings.inactive, tone: 'danger' }
-          }
-          onPress={
-            user.role === 'owner' ? undefined : () => navigation.navigate('UserEditor', { user })
-          }
+          chip={chipOf(user)}
+          onPress={() => navigation.navigate('User', { id: user.id })}
         />
       )}
     />

@@ -1,7 +1,10 @@
 import { Stack } from '../../navigation/routes';
+import { OwnNameScreen } from './OwnNameScreen';
 import { strings } from './strings';
+import { UserDeactivationScreen } from './UserDeactivationScreen';
 import { UserEditorScreen } from './UserEditorScreen';
 import { UserListScreen } from './UserListScreen';
+import { UserScreen } from './UserScreen';
 
 export const userScreens = (
   <Stack.Group>
@@ -11,5 +14,12 @@ export const userScreens = (
       component={UserEditorScreen}
       options={({ route }) => ({ title: route.params.user ? strings.editUser : strings.invite })}
     />
+    <Stack.Screen name="User" component={UserScreen} options={{ title: strings.user }} />
+    <Stack.Screen
+      name="UserDeactivation"
+      component={UserDeactivationScreen}
+      options={{ title: strings.deactivate }}
+    />
+    <Stack.Screen name="OwnName" component={OwnNameScreen} options={{ title: strings.ownName }} />
   </Stack.Group>
 );

@@ -1,0 +1,80 @@
+import { see, seeNo, setSwitch, tap, type } from '@mizan/tests/gestures';
+import { openApp } from '@mizan/tests/phone';
+import { openShop } from '@mizan/tests/shop';
+
+async function openCashier() {
+  const shop = await openShop();
+  const cashier = await shop.hire('staff', { displayName: 'أمين الصندوق' });
+  await openApp(shop);
+  await tap('المزيد', 'المستخدمون', 'أمين الصندوق');
+  return { shop, cashier };
+}
+
+test('the owner invites a support agent', async () => {
+  const shop = await openShop();
+  await openApp(shop);
+
+  await tap('المزيد', 'المستخدمون', 'دعوة مستخدم');
+  await type('الاسم', 'فني الأجهزة');
+  await type('البريد الإلكتروني', 'support@example.com');
+  await setSwitch('مسؤول دعم فني', true);
+  await tap('إرسال الدعوة');
+  await see('فني الأجهزة');
+
+  expect((await shop.get('/users')).items[1]).toMatchObject({
+    role: 'staff',
+    isSupportAgent: true,
+  });
+});
+
+test('deactivating shows the open work, and hands it to whoever is picked', async () => {
+  const { shop, cashier } = await openCashier();
+  const manager = await shop.hire('manager', { displayName: 'مدير الفرع' });
+  const task = await shop.post('/tasks', { title: 'ترتيب الرفوف', assigneeId: cashier.user.id });
+
+  await tap('إيقاف المستخدم');
+  await see('ترتيب الرفوف');
+  await tap('تُسند أعماله إلى', 'مدير الفرع', 'إسناد الأعمال وإيقافه');
+
+  expect(await see('موقوف')).toBeVisible();
+  expect((await shop.get(`/tasks/${task.id}`)).assigneeId).toBe(manager.user.id);
+});
+
+test("the owner signs a user's phone out", async () => {
+  const { cashier } = await openCashier();
+
+  await tap('إخراج جهاز بلا اسم');
+  await see('ليس مسجِّلًا دخوله على أي جهاز.');
+
+  await expect(cashier.get('/products')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a deactivated user is signed out while the app is open', async () => {
+  const shop = await openShop();
+  const cashier = await shop.hire('staff');
+  await openApp(cashier);
+
+  await shop.patch(`/users/${cashier.user.id}`, { active: false });
+
+  expect(await see('أرسل الرمز')).toBeVisible();
+});
+
+test("after handing ownership over, the owner's settings are gone", async () => {
+  await openCashier();
+
+  await tap('نقل الملكية إليه');
+
+  expect(await see('مدير')).toBeVisible();
+  await seeNo('المستخدمون');
+});
+
+test('the owner changes their own name', async () => {
+  const shop = await openShop();
+  await openApp(shop);
+
+  await tap('المزيد', 'المالك', 'تعديل');
+  await type('الاسم', 'صاحب المتجر');
+  await tap('حفظ');
+
+  expect(await see('صاحب المتجر')).toBeVisible();
+});
