@@ -6,32 +6,24 @@ import { Provider } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { openPhone, PhoneContext, type Phone } from './data/phone';
-import { resumeSession } from './data/session';
-import { workspaceAtom } from './data/workspace';
+import { holdPhone } from './data/holdPhone';
+import { PhoneContext, type Phone } from './data/phone';
 import type { Device } from './device/Device';
 import { Root } from './navigation/Root';
 
-async function start(device: Device): Promise<Phone> {
-  const [phone] = await Promise.all([
-    openPhone(device),
-    loadAsync({
-      IBMPlexSansArabic_400Regular,
-      IBMPlexSansArabic_500Medium,
-      IBMPlexSansArabic_600SemiBold,
-    }),
-  ]);
-  await resumeSession(phone);
-  return phone;
-}
+const fonts = {
+  IBMPlexSansArabic_400Regular,
+  IBMPlexSansArabic_500Medium,
+  IBMPlexSansArabic_600SemiBold,
+};
 
 export function App({ device }: { device: Device }): ReactNode {
   const [phone, setPhone] = useState<Phone>();
 
   useEffect(() => {
-    const starting = start(device);
-    void starting.then(setPhone);
-    return () => void starting.then(({ store }) => store.get(workspaceAtom)?.close());
+    const { opening, release } = holdPhone(device);
+    void Promise.all([opening, loadAsync(fonts)]).then(([opened]) => setPhone(opened));
+    return release;
   }, [device]);
 
   if (!phone) return null;

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { listenToServer } from './eventStream';
 import { useDevice } from './phone';
 import { useWorkspace } from './workspace';
@@ -14,9 +13,9 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     const refresh = (): void => void workspace.refresh();
     const poll = setInterval(refresh, POLL_MS);
-    const stopListening = listenToServer(device, workspace.token, refresh);
+    const stopListening = listenToServer(device, workspace);
     const stopWatchingNetwork = device.onNetworkChange(refresh);
-    const appState = AppState.addEventListener('change', (state) => {
+    const stopWatchingAppState = device.onAppStateChange((state) => {
       if (state === 'active') refresh();
     });
     void workspace.sync();
@@ -25,7 +24,7 @@ export function useLiveUpdates(): void {
       clearInterval(poll);
       stopListening();
       stopWatchingNetwork();
-      appState.remove();
+      stopWatchingAppState();
     };
   }, [device, workspace]);
 }

@@ -3,10 +3,12 @@ import type { User } from '@mizan/domain/api/users';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { createApiClient, type ApiClient } from './apiClient';
-import { branchFilterAtom, isOfflineAtom, profileAtom } from './atoms';
+import { branchFilterAtom, isOfflineAtom, preferencesAtom, profileAtom } from './atoms';
+import { digitsOf, noticeInDigits } from './digits';
 import type { LocalDatabase } from './localDatabase';
 import { createOutbox, type Outbox } from './outbox';
 import type { Phone } from './phone';
+import { createPushQueue } from './pushQueue';
 import { LOCAL, openQueryCache, SERVER } from './queryCache';
 import { pathOfKind } from './queuedRecords';
 import { syncOnce, type SyncParts } from './sync';
@@ -27,6 +29,8 @@ export interface Workspace extends LocalData {
   sync(): Promise<boolean>;
   /** Syncs, and reloads what is on screen. */
   refresh(): Promise<void>;
+  /** Settles once every notification pulled so far has been handed to the system. */
+  pushesSent(): Promise<unknown>;
   close(): void;
 }
 
@@ -53,6 +57,7 @@ export async function openWorkspace(
   const queryClient = await openQueryCache(database, lifetime.signal);
   const reload = (source: string): Promise<void> =>
     queryClient.invalidateQueries({ queryKey: [source] });
+  const pushes = createPushQueue(device.notifications, lifetime.signal);
 
   function onReachable(isReachable: boolean): void {
     const isBack = isReachable && store.get(isOfflineAtom);
@@ -68,7 +73,11 @@ export async function openWorkspace(
     watchers: new Map(),
     onPosted: ({ kind, body }, answer) =>
       queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer),
-    onPulled: (changes) => takeProfile(phone, queryClient, changes),
+    onPulled(changes) {
+      takeProfile(phone, queryClient, changes);
+      const digits = digitsOf(store.get(preferencesAtom), device);
+      for (const each of changes.notifications) pushes.add(noticeInDigits(each, digits));
+    },
   };
   const sync = createSyncLoop(() => syncOnce(parts).finally(() => reload(LOCAL)), lifetime.signal);
 
@@ -80,6 +89,7 @@ export async function openWorkspace(
     async refresh() {
       await Promise.all([sync(), reload(SERVER)]);
     },
+    pushesSent: pushes.settled,
     close: () => lifetime.abort(),
   };
 }

@@ -24,6 +24,6 @@ export interface Notifications extends PushSender {
   askPermission(): Promise<void>;
   isAllowed(): Promise<boolean>;
   openSettings(): Promise<void>;
-  /** Also told of the tap that started the app. Answers with a function that stops listening. */
+  /** Also told of a tap that came while nobody listened. Answers with a function that stops. */
   onTap(listener: (tapped: TappedPush) => void): () => void;
 }

@@ -12,6 +12,11 @@ export function useUnreadCount(): number {
 
 export function useMarkRead(): (id: string) => void {
   const send = useSend();
-  // With no connection the row simply stays unread.
+  // With no connection the row simply stays unread, and a reminder has no row.
   return (id) => void send('POST', `/notifications/${id}/read`).catch(() => undefined);
+}
+
+export function useMarkAllRead(): () => Promise<UnreadCount> {
+  const send = useSend();
+  return () => send('POST', '/notifications/read');
 }
