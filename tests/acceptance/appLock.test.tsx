@@ -3,7 +3,7 @@ import { openAppWithLock } from '@mizan/tests/lock';
 import { openShop } from '@mizan/tests/shop';
 import { screen } from '@testing-library/react-native';
 
-test('9. after three minutes in the background the app is locked, and the passcode opens it when biometrics fail', async () => {
+test('after three minutes in the background the app is locked, and the passcode opens it when biometrics fail', async () => {
   const phone = await openAppWithLock(await openShop());
 
   phone.leaveForMinutes(3);

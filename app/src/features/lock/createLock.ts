@@ -1,5 +1,4 @@
-import type { AppStateStatus } from 'react-native';
-import type { Device } from '../../device/Device';
+import type { AppState, Device } from '../../device/Device';
 
 /** `covered` hides the app while it is out of use, and lifts by itself on a quick return. */
 export type LockState = 'open' | 'covered' | 'locked';
@@ -31,7 +30,7 @@ export function createLock(
   onChange: (state: LockState) => void,
 ): Lock {
   let state = initial;
-  let appState: AppStateStatus = 'active';
+  let appState: AppState = 'active';
   let leftAt: Moment | undefined;
   let isAsking = false;
 
