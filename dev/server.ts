@@ -4,7 +4,8 @@ import { createDevServer } from './createDevServer';
 
 const app = createDevServer(path.join(__dirname, '../.data'), {
   async send({ to, text }) {
-    console.log(`Sign-in code for ${to}: ${/\d{6}/.exec(text)?.[0]}`);
+    const code = /^\d{6}$/m.exec(text)?.[0];
+    console.log(code ? `Sign-in code for ${to}: ${code}` : `Invitation for ${to}`);
   },
 });
 

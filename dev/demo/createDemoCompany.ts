@@ -1,6 +1,7 @@
 import type { Services } from '../../server/src/services';
 import { stockTheShelves } from './catalogue';
 import { fillInCompanyDetails } from './companyDetails';
+import { readOldNotifications } from './notifications';
 import { sellAndCollect } from './sales';
 import { sendDatesToSecondBranch } from './stock';
 import { foundDemoCompany } from './team';
@@ -13,5 +14,6 @@ export function createDemoCompany(services: Services): void {
     const catalogue = stockTheShelves(demo);
     sellAndCollect(demo, catalogue);
     sendDatesToSecondBranch(demo, catalogue);
+    readOldNotifications(demo);
   });
 }

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Device } from '../../app/src/device/Device';
+import { createFakeSecurity } from '../device/createFakeSecurity';
 import { createStandInDevice } from '../device/createStandInDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
@@ -15,6 +16,10 @@ export function createBrowserDevice(serverUrl: string): Device {
       DatePicker: BrowserDatePicker,
     }),
     files: browserFiles,
+    security: {
+      ...createFakeSecurity(),
+      authenticate: async () => window.confirm('هل طابقت البصمة؟'),
+    },
     printer: browserPrinter,
     openUrl: async (url) => void window.open(url),
     secureStorage: {

@@ -7,12 +7,14 @@ import { startSession } from '../../app/src/data/session';
 import { workspaceAtom } from '../../app/src/data/workspace';
 import { createSqlDriver } from '../../dev/createSqlDriver';
 import { createStandInDevice } from '../../dev/device/createStandInDevice';
+import { createAppState } from './appState';
 import { see } from './gestures';
 import { createNetwork } from './network';
 
 /** A phone with the app installed but not open. It says yes to every dialog unless told otherwise. */
 export function createPhone(server, parts = {}) {
   const network = createNetwork();
+  const appState = createAppState();
   const driver = createSqlDriver();
   const device = {
     ...createStandInDevice({
@@ -24,6 +26,7 @@ export function createPhone(server, parts = {}) {
     }),
     now: server.now,
     onNetworkChange: network.onChange,
+    onAppStateChange: appState.onChange,
     ...parts,
   };
 
@@ -31,6 +34,7 @@ export function createPhone(server, parts = {}) {
   return {
     device,
     network,
+    appState,
     launch,
     restart() {
       screen.unmount();

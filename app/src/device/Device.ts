@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { AppStateStatus } from 'react-native';
 import type { Files } from './Files';
 import type { Notifications } from './Notifications';
 import type { Printer } from './Printer';
@@ -34,6 +33,8 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+export type AppState = 'active' | 'inactive' | 'background' | 'unknown' | 'extension';
+
 export type Digits = 'arabic' | 'latin';
 
 /** Everything that the app needs from the phone it runs on. */
@@ -47,7 +48,7 @@ export interface Device {
   secureStorage: SecureStorage;
   /** Answers with a function that stops listening. */
   onNetworkChange(listener: () => void): () => void;
-  onAppStateChange(listener: (state: AppStateStatus) => void): () => void;
+  onAppStateChange(listener: (state: AppState) => void): () => void;
   notifications: Notifications;
   security: Security;
   confirm(question: Question): Promise<boolean>;

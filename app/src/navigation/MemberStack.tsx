@@ -3,6 +3,7 @@ import { useLiveUpdates } from '../data/useLiveUpdates';
 import { branchScreens } from '../features/branches/screens';
 import { companyScreens } from '../features/company/screens';
 import { invoiceScreens } from '../features/invoices/screens';
+import { lockScreens } from '../features/lock/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { partyScreens } from '../features/parties/screens';
@@ -23,6 +24,7 @@ export function MemberStack(): ReactNode {
       {branchScreens}
       {companyScreens}
       {invoiceScreens}
+      {lockScreens}
       {notificationScreens}
       {outboxScreens}
       {partyScreens}

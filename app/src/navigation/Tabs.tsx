@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
 import { SalesTab } from '../features/invoices/InvoiceListScreen';
 import { Bell } from '../features/notifications/Bell';
+import { useSystemNotifications } from '../features/notifications/useSystemNotifications';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { Icon, type Glyph } from '../ui/Icon';
 import { useColors } from '../ui/theme';
@@ -29,6 +30,7 @@ const BAR_HEIGHT = 60;
 function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const colors = useColors();
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useSystemNotifications();
 
   return (
     <>

@@ -13,6 +13,7 @@ const screenOf = {
   party: 'Party',
   product: 'Product',
   stockTransfer: 'StockTransfer',
+  user: 'User',
   voucher: 'Voucher',
   event: 'Event',
   hrAction: 'HrAction',

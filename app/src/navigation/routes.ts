@@ -112,7 +112,11 @@ export type Routes = {
   Branches: undefined;
   BranchEditor: { branch?: Branch };
   Users: undefined;
+  User: { id: string };
   UserEditor: { user?: User };
+  UserDeactivation: { user: User };
+  OwnName: undefined;
+  LockSetting: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -15,6 +15,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { preferencesAtom } from '../data/atoms';
+import { digitsOf } from '../data/digits';
 import { useDevice } from '../data/phone';
 import { useProfile } from '../data/profile';
 import type { Digits } from '../device/Device';
@@ -92,8 +93,6 @@ function countInWords(count: number, numeral: string, forms: PluralForms): strin
 
 export function useFormat(): Format {
   const { company } = useProfile();
-  const deviceDigits = useDevice().digits;
-  const chosenDigits = useAtomValue(preferencesAtom).digits;
-  const digits = chosenDigits === 'device' ? deviceDigits : chosenDigits;
+  const digits = digitsOf(useAtomValue(preferencesAtom), useDevice());
   return useMemo(() => createFormat(company, digits), [company, digits]);
 }

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import type { Profile } from './auth';
 import { exactly, text } from './fields';
+import type { Notification } from './notifications';
 import type { OpenItem } from './openItems';
 import type { Party } from './parties';
 import type { Product } from './products';
@@ -15,6 +16,8 @@ export interface Changes {
   products: Product[];
   parties: Party[];
   openItems: OpenItem[];
+  /** The user's unread notifications since the cursor. A first pull has none. */
+  notifications: Notification[];
   /** Records that were deleted, and open items that are now settled. */
   removedIds: string[];
   cursor: string;

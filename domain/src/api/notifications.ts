@@ -11,6 +11,7 @@ export type RefType =
   | 'party'
   | 'product'
   | 'stockTransfer'
+  | 'user'
   | 'voucher'
   | 'event'
   | 'hrAction'

@@ -1,8 +1,10 @@
+import { canManageUsers } from '@mizan/domain/permissions';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { usePhone } from '../../data/phone';
 import { useProfile } from '../../data/profile';
 import { signOut } from '../../data/session';
+import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { RowGroup } from '../../ui/Card';
 import { leftToRight } from '../../ui/format';
@@ -24,6 +26,7 @@ const signOutQuestion = {
 };
 
 export function MoreScreen(): ReactNode {
+  const { navigate } = useAppNavigation();
   const phone = usePhone();
   const { user } = useProfile();
   return (
@@ -34,6 +37,7 @@ export function MoreScreen(): ReactNode {
           title={user.displayName}
           details={[leftToRight(user.email)]}
           chip={{ label: roleNames[user.role], tone: 'accent' }}
+          onPress={canManageUsers(user) ? () => navigate('User', { id: user.id }) : undefined}
         />
       </RowGroup>
       <TradeMenu />

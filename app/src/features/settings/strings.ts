@@ -19,6 +19,7 @@ export const strings = {
 
   thisPhone: 'هذا الجهاز',
   appearance: 'المظهر والأرقام',
+  appLock: 'قفل التطبيق',
   outbox: 'قائمة الإرسال',
 
   theme: 'المظهر',
