@@ -5,6 +5,8 @@ import { linesOf, type DocumentLine, type DocumentSummary, type TradeDocument } 
 import { choice, exactly, flag, id, integer, quantity, requiredText } from './fields';
 import type { Settlement } from './vouchers';
 
+export type ReturnKind = 'creditNote' | 'supplierReturn';
+
 export const returnLineSchema = exactly({
   /** The line's position in the invoice or bill. */
   position: integer(0, limits.lines).required('required'),

@@ -8,24 +8,31 @@ import { useFormat } from '../../ui/format';
 import { common, methodNames } from '../../ui/strings';
 import { strings } from './strings';
 
-export function DocumentFacts({ document }: { document: TradeDocument }): ReactNode {
+interface Props {
+  document: TradeDocument;
+  /** Facts that only this kind of document has. */
+  children?: ReactNode;
+}
+
+export function DocumentFacts({ document, children }: Props): ReactNode {
   const format = useFormat();
   const branchName = useBranchName();
-  const { at, dueDate, branchId, payments, note, postedLate } = document;
+  const { at, dueDate, branchId, payments, note, postedLate, originalId } = document;
 
   return (
     <Card>
       {postedLate && <Banner tone="info" text={strings.postedLate} />}
+      {children}
       <Fact label={common.date} value={format.moment(at)} />
       <Fact label={strings.dueDate} value={dueDate && format.day(dueDate)} />
       <Fact label={common.branch} value={branchName(branchId)} />
       <Fact
-        label={common.method}
+        label={originalId ? strings.refundMethod : common.method}
         value={payments
           .map(({ method, amount }) => `${methodNames[method]} ${format.amount(amount)}`)
           .join('، ')}
       />
-      <Fact label={common.note} value={note} />
+      <Fact label={originalId ? strings.reason : common.note} value={note} />
     </Card>
   );
 }

@@ -9,14 +9,19 @@ import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
 import { strings } from './strings';
 
+interface ShownLine extends Pick<DocumentLine, 'name' | 'unit' | 'qty' | 'unitPrice' | 'discount'> {
+  returnedQty?: number;
+}
+
 interface Props {
-  lines: Pick<DocumentLine, 'name' | 'unit' | 'qty' | 'unitPrice' | 'discount'>[];
+  lines: ShownLine[];
   totals: Totals;
   /** Left out for a draft, which nobody owes yet. */
   paid?: number;
+  paidLabel?: string;
 }
 
-export function DocumentLines({ lines, totals, paid }: Props): ReactNode {
+export function DocumentLines({ lines, totals, paid, paidLabel = strings.paid }: Props): ReactNode {
   const format = useFormat();
   return (
     <>
@@ -28,6 +33,7 @@ export function DocumentLines({ lines, totals, paid }: Props): ReactNode {
             details={[
               `${format.quantity(line.qty)} ${line.unit} × ${format.amount(line.unitPrice)}`,
               line.discount > 0 && strings.discountOf(format.amount(line.discount)),
+              line.returnedQty ? strings.returnedOf(format.quantity(line.returnedQty)) : null,
             ]}
             amount={lineAmount(line)}
           />
@@ -40,7 +46,7 @@ export function DocumentLines({ lines, totals, paid }: Props): ReactNode {
         <Fact label={strings.total} value={<Amount value={totals.total} />} />
         {paid !== undefined && paid < totals.total && (
           <>
-            <Fact label={strings.paid} value={format.money(paid)} />
+            <Fact label={paidLabel} value={format.money(paid)} />
             <Fact
               label={strings.outstanding}
               value={<Amount value={totals.total - paid} color="warning" />}

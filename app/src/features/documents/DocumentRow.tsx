@@ -2,7 +2,7 @@ import type { DocumentSummary } from '@mizan/domain/api/documents';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
-import { statusChip } from './naming';
+import { isPurchase, statusChip } from './naming';
 import { strings } from './strings';
 
 export function DocumentRow({
@@ -16,7 +16,7 @@ export function DocumentRow({
   const { party, number, date, total } = document;
   return (
     <ListRow
-      title={party?.name ?? strings.cashSale}
+      title={party?.name ?? (isPurchase(document) ? strings.cashPurchase : strings.cashSale)}
       details={[number !== null && strings.numbered(format.digits(number)), format.day(date)]}
       amount={total}
       chip={statusChip(document)}

@@ -18,17 +18,22 @@ import { strings } from './strings';
 
 interface Props {
   index: number;
+  opensPrice: boolean;
   onRemove(index: number): void;
 }
 
 /** Watches only its own line, so typing in one row renders no other. */
-export const LineEditor = memo(function LineEditor({ index, onRemove }: Props): ReactNode {
+export const LineEditor = memo(function LineEditor({
+  index,
+  opensPrice,
+  onRemove,
+}: Props): ReactNode {
   const format = useFormat();
   const { control } = useFormContext<DocumentForm>();
   const line = useWatch({ control, name: `lines.${index}` });
   const qty = useController({ control, name: `lines.${index}.qty` });
   const problems = useFormState({ control, name: `lines.${index}` }).errors.lines?.[index];
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(opensPrice);
   const priced = pricedLine(line);
   const showsPrice = isOpen || Boolean(problems?.unitPrice ?? problems?.discount);
 

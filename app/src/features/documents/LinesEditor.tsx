@@ -11,7 +11,13 @@ import { toFormLine, type DocumentForm } from './documentForm';
 import { LineEditor } from './LineEditor';
 import { strings } from './strings';
 
-export function LinesEditor({ priceOf }: { priceOf(product: Product): number }): ReactNode {
+interface Props {
+  priceOf(product: Product): number;
+  /** For a bill, whose prices are copied from the supplier's paper line by line. */
+  opensPrices?: boolean;
+}
+
+export function LinesEditor({ priceOf, opensPrices = false }: Props): ReactNode {
   const { control, getValues, setValue } = useFormContext<DocumentForm>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const [isPicking, setIsPicking] = useState(false);
@@ -33,7 +39,7 @@ export function LinesEditor({ priceOf }: { priceOf(product: Product): number }):
     <Section title={strings.lines}>
       <RowGroup>
         {fields.map((field, index) => (
-          <LineEditor key={field.id} index={index} onRemove={remove} />
+          <LineEditor key={field.id} index={index} opensPrice={opensPrices} onRemove={remove} />
         ))}
       </RowGroup>
       <Button

@@ -14,10 +14,19 @@ import { strings } from './strings';
 interface Props extends NumberBinding {
   /** The product's name, which tells a screen reader one line's buttons from another's. */
   name: string;
-  onRemove(): void;
+  /** Where the plus button stops. */
+  max?: number;
+  /** Without it, the minus button goes down to zero. */
+  onRemove?: () => void;
 }
 
-export function QuantityStepper({ name, value, onChange, onRemove }: Props): ReactNode {
+export function QuantityStepper({
+  name,
+  value,
+  onChange,
+  max = Infinity,
+  onRemove,
+}: Props): ReactNode {
   const colors = useColors();
   const { input } = useTypedNumber({ value, onChange }, QUANTITY_DECIMALS);
   const qty = value || 0;
@@ -27,14 +36,14 @@ export function QuantityStepper({ name, value, onChange, onRemove }: Props): Rea
       <IconButton
         label={strings.moreOf(name)}
         glyph={Plus}
-        onPress={() => onChange(qty + ONE_UNIT)}
+        onPress={() => onChange(Math.min(qty + ONE_UNIT, max))}
       />
       <Input {...input} aria-label={strings.quantityOf(name)} style={styles.input} />
-      {qty > ONE_UNIT ? (
+      {qty > ONE_UNIT || !onRemove ? (
         <IconButton
           label={strings.lessOf(name)}
           glyph={Minus}
-          onPress={() => onChange(qty - ONE_UNIT)}
+          onPress={() => onChange(Math.max(qty - ONE_UNIT, 0))}
         />
       ) : (
         <IconButton

@@ -11,6 +11,9 @@ import { recordTitle } from './naming';
 
 const refTypeOf: Partial<Record<OpenItemKind, RefType>> = {
   invoice: 'invoice',
+  creditNote: 'creditNote',
+  bill: 'bill',
+  supplierReturn: 'supplierReturn',
   receipt: 'voucher',
   payment: 'voucher',
 };

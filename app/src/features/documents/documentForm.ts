@@ -1,4 +1,5 @@
 import { paymentMethods, type PaymentMethod } from '@mizan/domain/accounts';
+import { supplierFields } from '@mizan/domain/api/bills';
 import type { Company } from '@mizan/domain/api/companies';
 import {
   documentInputSchema,
@@ -11,7 +12,13 @@ import {
 import { amount, choice, exactly, flag, name, rate, requiredId } from '@mizan/domain/api/fields';
 import type { Product } from '@mizan/domain/api/products';
 import { sumOf } from '@mizan/domain/money';
-import { calculateTotals, lineAmount, taxCategories, type Totals } from '@mizan/domain/totals';
+import {
+  calculateTotals,
+  lineAmount,
+  taxCategories,
+  taxedAmount,
+  type Totals,
+} from '@mizan/domain/totals';
 import type { InferType } from 'yup';
 import { newId } from '../../data/ids';
 
@@ -32,6 +39,7 @@ export const documentFormSchema = documentInputSchema.omit(['payments']).shape({
   lines: linesOf(formLineSchema),
   vatRate: rate.required('required'),
   pricesIncludeVat: flag.required(),
+  printedVat: supplierFields.printedVat,
   /** A method pays the whole total. Null until the user chooses. */
   paidBy: choice([...paymentMethods, 'credit', 'split'])
     .nullable()
@@ -59,12 +67,19 @@ export function pricedLine(line: FormLine): FormLine & { discount: number } {
   return isPossible ? { ...line, discount } : { ...line, qty: 0, unitPrice: 0, discount: 0 };
 }
 
-export function totalsOf({
-  lines,
-  vatRate,
-  pricesIncludeVat,
-}: Pick<DocumentForm, 'lines' | 'vatRate' | 'pricesIncludeVat'>): Totals {
-  return calculateTotals(lines.map(pricedLine), vatRate > 0 ? vatRate : 0, pricesIncludeVat);
+/** Printed VAT that is half-typed or impossible gives way to the calculated one. */
+export function totalsOf(
+  form: Pick<DocumentForm, 'lines' | 'vatRate' | 'pricesIncludeVat' | 'printedVat'>,
+): Totals {
+  const { vatRate, pricesIncludeVat, printedVat = null } = form;
+  const lines = form.lines.map(pricedLine);
+  const fits = printedVat !== null && printedVat >= 0 && printedVat <= sumOf(lines, taxedAmount);
+  return calculateTotals(
+    lines,
+    vatRate > 0 ? vatRate : 0,
+    pricesIncludeVat,
+    fits ? printedVat : null,
+  );
 }
 
 /** Until the user says otherwise, a party buys on credit and a passer-by pays cash. */
@@ -109,7 +124,7 @@ export function toDocumentInput(
 }
 
 export function toDocumentForm(
-  input: Partial<DocumentInput> & { branchId: string },
+  input: Partial<DocumentInput> & Pick<DocumentForm, 'branchId' | 'printedVat'>,
   lines: FormLine[],
   company: Company,
 ): DocumentForm {
@@ -122,7 +137,7 @@ export function toDocumentForm(
     payments = [],
   } = input;
   const { vatRate = company.vatRate, pricesIncludeVat = company.pricesIncludeVat } = input;
-  const { total } = totalsOf({ lines, vatRate, pricesIncludeVat });
+  const { total } = totalsOf({ lines, vatRate, pricesIncludeVat, printedVat: input.printedVat });
   const paidWith = (method: PaymentMethod): number =>
     sumOf(payments, (payment) => (payment.method === method ? payment.amount : 0));
   const inFull = payments.find((payment) => payment.amount === total);

@@ -2,7 +2,7 @@ import type { DocumentSummary } from '@mizan/domain/api/documents';
 import type { OpenItem } from '@mizan/domain/api/openItems';
 import type { ChipLook } from '../../ui/Chip';
 import type { Format } from '../../ui/format';
-import { recordKindNames, statusChips, strings } from './strings';
+import { recordKindNames, returnChips, statusChips, strings } from './strings';
 
 /** Such as فاتورة رقم ١٢. */
 export function recordTitle(
@@ -13,6 +13,12 @@ export function recordTitle(
   return number === null ? name : `${name} ${strings.numbered(format.digits(number))}`;
 }
 
-export function statusChip({ status, heldForOwner }: DocumentSummary): ChipLook {
+export function isPurchase({ kind }: Pick<DocumentSummary, 'kind'>): boolean {
+  return kind === 'bill' || kind === 'supplierReturn';
+}
+
+export function statusChip({ kind, status, heldForOwner }: DocumentSummary): ChipLook {
+  if (kind === 'creditNote' || kind === 'supplierReturn')
+    return returnChips[status === 'paid' ? 'settled' : 'open'];
   return statusChips[heldForOwner ? 'held' : status];
 }

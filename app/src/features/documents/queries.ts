@@ -1,7 +1,32 @@
-import type { LineInput } from '@mizan/domain/api/documents';
-import { useLocalRecord, type Loading } from '../../data/reads';
+import type { DocumentQuery, DocumentSummary, LineInput } from '@mizan/domain/api/documents';
+import type { DocumentKind } from '@mizan/domain/documentStatus';
+import { useLocalRecord, useServerList, type Loading, type LoadingList } from '../../data/reads';
 import { findProducts } from '../../data/replica/products';
+import { useSend } from '../../data/writes';
 import { toFormLine, type FormLine } from './documentForm';
+
+const pathOfKind: Record<DocumentKind, string> = {
+  invoice: '/invoices',
+  creditNote: '/credit-notes',
+  bill: '/bills',
+  supplierReturn: '/supplier-returns',
+};
+
+export function pathOf({ kind, id }: Pick<DocumentSummary, 'kind' | 'id'>): string {
+  return `${pathOfKind[kind]}/${id}`;
+}
+
+export function useDocuments(
+  kind: DocumentKind,
+  query: DocumentQuery,
+): LoadingList<DocumentSummary> {
+  return useServerList(pathOfKind[kind], query);
+}
+
+export function useDeleteDraft(draft: DocumentSummary): () => Promise<unknown> {
+  const send = useSend();
+  return () => send('DELETE', pathOf(draft));
+}
 
 /** A saved document's lines with their products' names. Null while the replica lacks any of them. */
 export function useFormLines(lines: LineInput[]): Loading<FormLine[] | null> {

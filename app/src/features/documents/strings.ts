@@ -1,5 +1,5 @@
 import type { OpenItemKind } from '@mizan/domain/api/openItems';
-import type { DocumentStatus } from '@mizan/domain/documentStatus';
+import type { DocumentKind, DocumentStatus } from '@mizan/domain/documentStatus';
 import type { ChipLook } from '../../ui/Chip';
 
 export const strings = {
@@ -18,6 +18,7 @@ export const strings = {
   vatWithin: (amount: string) => `منها ضريبة ${amount}`,
   total: 'الإجمالي',
   paid: 'المدفوع',
+  paidAndReturned: 'المدفوع والمرتجع',
   outstanding: 'المتبقي',
   payment: 'الدفع',
   onCredit: 'آجل',
@@ -29,7 +30,16 @@ export const strings = {
   vatRate: 'نسبة الضريبة',
   pricesIncludeVat: 'الأسعار شاملة الضريبة',
   cashSale: 'بيع نقدي',
+  cashPurchase: 'شراء نقدي',
+  keepDraft: 'حفظ مسودة',
+  deleteDraft: 'حذف المسودة؟',
+  anyStatus: 'كل الحالات',
+  unpaid: 'غير مسددة',
   numbered: (number: string) => `رقم ${number}`,
+  returns: 'المرتجعات',
+  returnedOf: (qty: string) => `أُرجع ${qty}`,
+  reason: 'السبب',
+  refundMethod: 'طريقة رد المبلغ',
   settlements: 'السداد',
   postedLate: 'وصل بعد إقفال فترته، فسُجّل في أول يوم مفتوح.',
 };
@@ -42,6 +52,18 @@ export const statusChips: Record<DocumentStatus | 'held', ChipLook> = {
   partPaid: { label: 'مدفوعة جزئيًا', tone: 'warning' },
   paid: { label: 'مدفوعة', tone: 'accent' },
   void: { label: 'ملغاة', tone: 'danger' },
+};
+
+export const returnChips: Record<'open' | 'settled', ChipLook> = {
+  open: { label: 'رصيد قائم', tone: 'info' },
+  settled: { label: 'تمت تسويته', tone: 'accent' },
+};
+
+export const settleLabels: Record<DocumentKind, string> = {
+  invoice: 'تحصيل',
+  creditNote: 'رد المبلغ',
+  bill: 'سداد',
+  supplierReturn: 'استرداد المبلغ',
 };
 
 export const recordKindNames: Record<OpenItemKind, string> = {

@@ -4,9 +4,9 @@ import { totalsOf, type DocumentForm } from './documentForm';
 
 export function useFormTotals(): Totals {
   const { control } = useFormContext<DocumentForm>();
-  const [lines, vatRate, pricesIncludeVat] = useWatch({
+  const [lines, vatRate, pricesIncludeVat, printedVat] = useWatch({
     control,
-    name: ['lines', 'vatRate', 'pricesIncludeVat'],
+    name: ['lines', 'vatRate', 'pricesIncludeVat', 'printedVat'],
   });
-  return totalsOf({ lines, vatRate, pricesIncludeVat });
+  return totalsOf({ lines, vatRate, pricesIncludeVat, printedVat });
 }

@@ -67,7 +67,7 @@ function InvoiceEditor({
       <LinesEditor priceOf={(product) => product.price} />
       <PaymentEditor whenCash={<ChangeDue />} />
       <DocumentOptions />
-      <Button look="plain" label={strings.keepDraft} onPress={keepDraft} />
+      <Button look="plain" label={documentStrings.keepDraft} onPress={keepDraft} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Payment } from '@mizan/domain/api/documents';
-import type { ReturnableDocument, ReturnInput } from '@mizan/domain/api/returns';
+import type { ReturnableDocument, ReturnInput, ReturnKind } from '@mizan/domain/api/returns';
 import { Refusal } from '@mizan/domain/refusals';
 import { calculateReturn, excessOf, refundAsPaid } from '@mizan/domain/returns';
 import { dateRecord } from '../../books/dating';
@@ -8,7 +8,6 @@ import { newId } from '../../db/ids';
 import { requireOpenBranch } from '../../db/scope';
 import { describeCompany, type NewDocument, type NewLine } from '../documents/composeDocument';
 import { findReturnableLines, findReturns, type CostedLine } from '../documents/queries';
-import type { ReturnKind } from './queries';
 
 export interface NewReturn extends NewDocument {
   originalId: string;

@@ -1,9 +1,7 @@
-import type { ReturnNote } from '@mizan/domain/api/returns';
+import type { ReturnKind, ReturnNote } from '@mizan/domain/api/returns';
 import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
 import { findDocument, getDocument, toSummary } from '../documents/queries';
-
-export type ReturnKind = 'creditNote' | 'supplierReturn';
 
 const originalKindOf = { creditNote: 'invoice', supplierReturn: 'bill' } as const;
 
