@@ -1,6 +1,7 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/Icon';
@@ -43,6 +44,11 @@ export function CreateButton({ above }: { above: number }): ReactNode {
             glyph={ArrowDownToLine}
             title={strings.receipt}
             onPress={closeAnd(() => navigation.navigate('VoucherEditor', {}))}
+          />
+          <ListRow
+            glyph={ShoppingCart}
+            title={strings.bill}
+            onPress={closeAnd(() => navigation.navigate('BillEditor', {}))}
           />
         </Sheet>
       )}

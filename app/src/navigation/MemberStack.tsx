@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLiveUpdates } from '../data/useLiveUpdates';
+import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { companyScreens } from '../features/company/screens';
 import { invoiceScreens } from '../features/invoices/screens';
@@ -8,6 +9,7 @@ import { notificationScreens } from '../features/notifications/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { partyScreens } from '../features/parties/screens';
 import { productScreens } from '../features/products/screens';
+import { returnScreens } from '../features/returns/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { stockScreens } from '../features/stock/screens';
 import { userScreens } from '../features/users/screens';
@@ -21,6 +23,7 @@ export function MemberStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       {tabsScreen}
+      {billScreens}
       {branchScreens}
       {companyScreens}
       {invoiceScreens}
@@ -29,6 +32,7 @@ export function MemberStack(): ReactNode {
       {outboxScreens}
       {partyScreens}
       {productScreens}
+      {returnScreens}
       {settingsScreens}
       {stockScreens}
       {userScreens}

@@ -9,5 +9,6 @@ export const tabTitles: Record<keyof TabRoutes, string> = {
 export const strings = {
   create: 'جديد',
   invoice: 'فاتورة',
+  bill: 'فاتورة مشتريات',
   receipt: 'سند قبض',
 };

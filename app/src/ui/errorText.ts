@@ -30,6 +30,7 @@ const fieldProblems: Record<string, string> = {
   secretTooShort: 'المفتاح قصير. انسخه كاملًا من متجرك.',
   notJson: 'المحتوى ليس بصيغة JSON.',
   noLines: 'أضف صنفًا واحدًا على الأقل.',
+  nothingReturned: 'حدّد كمية صنف واحد على الأقل.',
   discountTooLarge: 'الخصم أكبر من قيمة البند.',
 };
 

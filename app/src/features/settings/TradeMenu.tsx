@@ -1,4 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
@@ -15,6 +18,17 @@ export function TradeMenu(): ReactNode {
         glyph={Users}
         title={strings.customers}
         onPress={() => navigate('Parties', { kind: 'customer' })}
+      />
+      <ListRow glyph={ShoppingCart} title={strings.bills} onPress={() => navigate('Bills', {})} />
+      <ListRow
+        glyph={Redo2}
+        title={strings.creditNotes}
+        onPress={() => navigate('CreditNotes', {})}
+      />
+      <ListRow
+        glyph={PackageMinus}
+        title={strings.supplierReturns}
+        onPress={() => navigate('SupplierReturns', {})}
       />
     </RowGroup>
   );

@@ -4,6 +4,9 @@ export const strings = {
   trade: 'البيع والشراء',
   products: 'الأصناف والمخزون',
   customers: 'العملاء',
+  bills: 'فواتير المشتريات',
+  creditNotes: 'مرتجعات المبيعات',
+  supplierReturns: 'مرتجعات المشتريات',
 
   stock: 'متابعة المخزون',
   lowStock: 'المخزون المنخفض',
