@@ -39,10 +39,6 @@ export function countDays({ from, to }: Period): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
-export function eachDay(period: Period): Day[] {
-  return Array.from({ length: countDays(period) }, (_, index) => shiftDay(period.from, index));
-}
-
 /** The first day of the month that lies so many months from this day's. */
 export function shiftToMonth(day: Day, months: number): Day {
   const first = new Date(`${monthOf(day)}-01`);
@@ -50,14 +46,10 @@ export function shiftToMonth(day: Day, months: number): Day {
   return first.toISOString().slice(0, 10);
 }
 
-export function monthAround(day: Day): Period {
-  return { from: shiftToMonth(day, 0), to: shiftDay(shiftToMonth(day, 1), -1) };
-}
-
 /** Sunday to Saturday. */
 export function weekAround(day: Day): Day[] {
   const sunday = shiftDay(day, -new Date(day).getUTCDay());
-  return eachDay({ from: sunday, to: shiftDay(sunday, 6) });
+  return Array.from({ length: 7 }, (_, days) => shiftDay(sunday, days));
 }
 
 /** Whole weeks, so the first and the last may reach into the months on either side. */

@@ -46,7 +46,7 @@ export interface CalendarEvent {
 }
 
 export interface CalendarMonth {
-  /** How many events touch each day. Days with none are left out. */
+  /** How many events touch each day of the month's weeks. Days with none are left out. */
   eventCounts: Record<Day, number>;
 }
 

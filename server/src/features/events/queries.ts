@@ -6,13 +6,7 @@ import type {
   EventReminder,
 } from '@mizan/domain/api/events';
 import type { Page } from '@mizan/domain/api/paging';
-import {
-  eachDay,
-  instantOf,
-  monthAround,
-  periodOfEvent,
-  shiftMinutes,
-} from '@mizan/domain/calendar';
+import { instantOf, periodOfEvent, shiftMinutes, weeksOfMonth } from '@mizan/domain/calendar';
 import { shiftDay, type Period } from '@mizan/domain/days';
 import { limits } from '@mizan/domain/limits';
 import { canSeeAllBranches } from '@mizan/domain/permissions';
@@ -59,16 +53,17 @@ export function listNextEvents(context: Context, branchId?: string): CalendarEve
 }
 
 export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): CalendarMonth {
-  const month = monthAround(monthOf);
+  const days = weeksOfMonth(monthOf).flat();
+  const shown = { from: days[0], to: days.at(-1) };
   const periods = context.db
     .select({ start: events.start, end: events.end })
     .from(events)
-    .where(and(isOnCalendar(context), visibleTo(context), touches(context, month)))
+    .where(and(isOnCalendar(context), visibleTo(context), touches(context, shown)))
     .all()
     .map((event) => periodOfEvent(event, context.company.timeZone));
 
   const eventCounts: CalendarMonth['eventCounts'] = {};
-  for (const day of eachDay(month)) {
+  for (const day of days) {
     const count = periods.filter(({ from, to }) => from <= day && day <= to).length;
     if (count > 0) eventCounts[day] = count;
   }

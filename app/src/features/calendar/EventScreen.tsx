@@ -1,0 +1,91 @@
+import type { CalendarEvent } from '@mizan/domain/api/events';
+import { canEditEvent } from '@mizan/domain/permissions';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useBranchName, useProfile } from '../../data/profile';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { ActionButton } from '../../ui/ActionButton';
+import { RowGroup } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/lists/ListRow';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { common } from '../../ui/strings';
+import { TitleCard } from '../../ui/TitleCard';
+import { useHeaderButton } from '../../ui/useHeaderButton';
+import { useColleagueName } from '../colleagues/queries';
+import { useDeleteEvent, useEvent } from './queries';
+import { reminderText } from './reminderText';
+import { strings } from './strings';
+
+const WITH_WEEKDAY = 'EEEE d MMMM yyyy، h:mm a';
+const deletion = {
+  title: strings.deleteTitle,
+  message: strings.deleteMessage,
+  confirmLabel: common.delete,
+  isDestructive: true,
+};
+
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
+  return (
+    <Loaded from={useEvent(route.params.id)}>{(event) => <EventDetail event={event} />}</Loaded>
+  );
+}
+
+function EventDetail({ event }: { event: CalendarEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const branchName = useBranchName();
+  const nameOf = useColleagueName();
+  const deleteEvent = useDeleteEvent(event.id);
+  const isEditable = canEditEvent(useProfile().user, event) && !event.deleted;
+
+  useHeaderButton(
+    isEditable && {
+      label: common.edit,
+      glyph: Pencil,
+      onPress: () => navigation.navigate('EventEditor', { event }),
+    },
+  );
+
+  async function deleteAndLeave(): Promise<void> {
+    await deleteEvent();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <TitleCard
+        title={event.title}
+        chip={event.deleted ? { label: strings.deleted, tone: 'danger' } : undefined}
+      >
+        <Fact label={strings.start} value={format.moment(event.start, WITH_WEEKDAY)} />
+        <Fact label={strings.end} value={format.moment(event.end, WITH_WEEKDAY)} />
+        <Fact
+          label={common.branch}
+          value={event.branchId ? branchName(event.branchId) : common.allBranches}
+        />
+        <Fact
+          label={strings.reminder}
+          value={!event.deleted && reminderText(event.reminderMin, format)}
+        />
+        <Fact label={strings.createdBy} value={nameOf(event.createdBy)} />
+      </TitleCard>
+      <RowGroup title={strings.attendees}>
+        {event.attendeeIds.map((id) => (
+          <ListRow key={id} glyph={UserRound} title={nameOf(id)} />
+        ))}
+      </RowGroup>
+      {isEditable && (
+        <ActionButton
+          look="danger"
+          label={strings.deleteEvent}
+          question={deletion}
+          action={deleteAndLeave}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LeaveRequest } from '@mizan/domain/api/leaveRequests';
+import { countDays } from '@mizan/domain/calendar';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/routes';
+import type { ChipLook } from '../../ui/Chip';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/lists/ListRow';
+import { strings, typeNames } from './strings';
+
+export function LeaveRow({ request, chip }: { request: LeaveRequest; chip?: ChipLook }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const { id, from, to } = request;
+  return (
+    <ListRow
+      title={request.userName}
+      details={[
+        typeNames[request.type],
+        format.count(countDays(request), strings.days),
+        from === to
+          ? format.day(from)
+          : strings.between(format.day(from, 'd MMMM'), format.day(to)),
+      ]}
+      chip={chip}
+      onPress={() => navigation.navigate('LeaveRequest', { id })}
+    />
+  );
+}

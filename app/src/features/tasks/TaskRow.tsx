@@ -1,0 +1,33 @@
+import type { Task, TaskStatus } from '@mizan/domain/api/tasks';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/routes';
+import type { ChipLook } from '../../ui/Chip';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/lists/ListRow';
+import type { Tone } from '../../ui/tokens';
+import { useColleagueName } from '../colleagues/queries';
+import { statusNames, strings } from './strings';
+
+const tones: Record<TaskStatus, Tone> = { open: 'muted', inProgress: 'info', done: 'accent' };
+
+export function taskChip({ isOverdue, status }: Task): ChipLook {
+  if (isOverdue) return { label: statusNames.overdue, tone: 'danger' };
+  return { label: statusNames[status], tone: tones[status] };
+}
+
+export function TaskRow({ task }: { task: Task }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const nameOf = useColleagueName();
+  return (
+    <ListRow
+      title={task.title}
+      details={[
+        nameOf(task.assigneeId),
+        task.dueAt && strings.due(format.day(task.dueAt, 'd MMMM')),
+      ]}
+      chip={taskChip(task)}
+      onPress={() => navigation.navigate('Task', { id: task.id })}
+    />
+  );
+}
