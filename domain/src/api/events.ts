@@ -3,6 +3,7 @@ import { minutesBetween } from '../calendar';
 import type { Day } from '../days';
 import { limits } from '../limits';
 import { day, exactly, id, instant, integer, name, requiredId } from './fields';
+import type { Notice } from './notifications';
 import { listQuerySchema } from './paging';
 
 export const eventInputSchema = exactly({
@@ -50,9 +51,8 @@ export interface CalendarMonth {
   eventCounts: Record<Day, number>;
 }
 
-export interface EventReminder {
-  eventId: string;
-  title: string;
-  start: string;
-  remindAt: string;
+export interface EventReminder extends Notice {
+  id: string;
+  /** The instant at which the phone shows it. */
+  at: string;
 }

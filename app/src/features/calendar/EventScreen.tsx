@@ -1,4 +1,5 @@
 import type { CalendarEvent } from '@mizan/domain/api/events';
+import { dayOf } from '@mizan/domain/days';
 import { canEditEvent } from '@mizan/domain/permissions';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -6,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useBranchName, useProfile } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
@@ -40,7 +42,9 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactNode {
   const branchName = useBranchName();
   const nameOf = useColleagueName();
   const deleteEvent = useDeleteEvent(event.id);
-  const isEditable = canEditEvent(useProfile().user, event) && !event.deleted;
+  const { user, company } = useProfile();
+  const day = dayOf(new Date(event.start), company.timeZone);
+  const isEditable = canEditEvent(user, event) && !event.deleted;
 
   useHeaderButton(
     isEditable && {
@@ -72,6 +76,11 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactNode {
           value={!event.deleted && reminderText(event.reminderMin, format)}
         />
         <Fact label={strings.createdBy} value={nameOf(event.createdBy)} />
+        <Button
+          look="secondary"
+          label={strings.showInCalendar}
+          onPress={() => navigation.push('Calendar', { day })}
+        />
       </TitleCard>
       <RowGroup title={strings.attendees}>
         {event.attendeeIds.map((id) => (

@@ -30,6 +30,7 @@ export const strings = {
   atStart: 'عند البداية',
   before: (length: string) => `قبل ${length}`,
   createdBy: 'أنشأه',
+  showInCalendar: 'اعرض في التقويم',
   deleted: 'أُلغي',
   deleteEvent: 'حذف الموعد',
   deleteTitle: 'حذف الموعد؟',

@@ -3,13 +3,16 @@ import { canManagePeople, hasSupervisor } from '@mizan/domain/permissions';
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../data/profile';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { useSettled } from '../../ui/lists/useSettled';
 import { common } from '../../ui/strings';
+import { space } from '../../ui/tokens';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { LeaveRow } from './LeaveRow';
 import { useLeaveRequests } from './queries';
@@ -55,6 +58,7 @@ export function LeaveListScreen({ navigation }: ScreenProps<'LeaveRequests'>): R
           )}
         </ListControls>
       }
+      header={canManagePeople(user) ? <QueueLink /> : undefined}
       isFiltered={Boolean(search ?? status ?? userId)}
       empty={{
         glyph: TreePalm,
@@ -66,3 +70,21 @@ export function LeaveListScreen({ navigation }: ScreenProps<'LeaveRequests'>): R
     />
   );
 }
+
+function QueueLink(): ReactNode {
+  const navigation = useAppNavigation();
+  if (!useLeaveRequests({ toDecide: 'true' }).data?.length) return null;
+  return (
+    <View style={styles.queueLink}>
+      <Banner
+        tone="warning"
+        text={strings.queue}
+        onPress={() => navigation.navigate('LeaveQueue')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  queueLink: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -14,7 +14,7 @@ export function LeaveQueueScreen({ navigation }: ScreenProps<'LeaveQueue'>): Rea
         glyph: CheckCheck,
         title: strings.queueEmpty,
         hint: strings.queueEmptyHint,
-        nextStep: { label: strings.all, onPress: () => navigation.replace('LeaveRequests') },
+        nextStep: { label: strings.all, onPress: () => navigation.popTo('LeaveRequests') },
       }}
       renderItem={(request) => <LeaveToDecide request={request} />}
     />

@@ -1,4 +1,5 @@
 import type { CalendarEvent } from '@mizan/domain/api/events';
+import type { Notice } from '@mizan/domain/api/notifications';
 import { exceptActor } from '../../changes/audience';
 import { momentText } from '../../changes/dateText';
 import type { AddressedNotice } from '../../changes/notify';
@@ -41,9 +42,17 @@ export function eventDeleted(context: Context, event: CalendarEvent): AddressedN
   };
 }
 
+/** Shown by each attendee's own phone, when its time comes. */
+export function eventIsNear(
+  context: Context,
+  event: Pick<CalendarEvent, 'id' | 'title' | 'start'>,
+): Notice {
+  return { ...about(context, event), type: 'eventIsNear', title: `تذكير: ${event.title}` };
+}
+
 function about(
   { company }: Context,
-  event: CalendarEvent,
+  event: Pick<CalendarEvent, 'id' | 'start'>,
 ): Pick<AddressedNotice, 'body' | 'refType' | 'refId'> {
   return { body: momentText(event.start, company.timeZone), refType: 'event', refId: event.id };
 }

@@ -3,16 +3,15 @@ import type {
   CalendarMonth,
   CalendarQuery,
   EventQuery,
-  EventReminder,
 } from '@mizan/domain/api/events';
 import type { Page } from '@mizan/domain/api/paging';
 import { instantOf, periodOfEvent, shiftMinutes, weeksOfMonth } from '@mizan/domain/calendar';
 import { shiftDay, type Period } from '@mizan/domain/days';
 import { limits } from '@mizan/domain/limits';
 import { canSeeAllBranches } from '@mizan/domain/permissions';
-import { and, eq, gt, gte, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lt, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { pageBy, singlePage } from '../../db/paging';
+import { pageBy } from '../../db/paging';
 import { events } from '../../db/schema/events';
 import { matchesSearch, type Condition } from '../../db/sql';
 import { holds, requireVisible } from '../../db/visibility';
@@ -70,37 +69,21 @@ export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): 
   return { eventCounts };
 }
 
-/** The actor's next reminders, soonest first: all that their phone should have scheduled. */
-export function listReminders(context: Context): Page<EventReminder> {
-  const now = context.now.toISOString();
-  const remindAt = sql<string>`strftime('%Y-%m-%dT%H:%M:%fZ', ${events.start}, -${events.reminderMin} || ' minutes')`;
-  const reminders = context.db
-    .select({ eventId: events.id, title: events.title, start: events.start, remindAt })
-    .from(events)
-    .where(
-      and(isOnCalendar(context), gt(events.start, now), isAttended(context), gt(remindAt, now)),
-    )
-    .orderBy(remindAt)
-    .limit(limits.eventReminders)
-    .all();
-  return singlePage(reminders);
-}
-
 function isOnCalendar({ company }: Context): Condition {
   return and(eq(events.companyId, company.id), eq(events.deleted, false));
 }
 
 function visibleTo(context: Context): Condition {
   if (canSeeAllBranches(context.actor)) return undefined;
-  return or(isFor(context.actor.branchIds), isAttended(context));
+  return or(isFor(context.actor.branchIds), isAttendedBy(context.actor.id));
 }
 
 function isFor(branchIds: string[]): Condition {
   return or(isNull(events.branchId), inArray(events.branchId, branchIds));
 }
 
-function isAttended({ actor }: Context): Condition {
-  return sql`${actor.id} in (select value from json_each(${events.attendeeIds}))`;
+export function isAttendedBy(userId: string | Placeholder): Condition {
+  return sql`${userId} in (select value from json_each(${events.attendeeIds}))`;
 }
 
 function touches({ company, now }: Context, { from, to }: Partial<Period>): Condition {

@@ -6,12 +6,11 @@ import {
 } from '@mizan/domain/api/events';
 import { noInput } from '@mizan/domain/api/fields';
 import { route } from '../../http/route';
-import { getCalendarMonth, getEvent, listEvents, listReminders } from './queries';
+import { getCalendarMonth, getEvent, listEvents } from './queries';
 import { addEvent, changeEvent, deleteEvent } from './saveEvent';
 
 export const eventRoutes = [
   route.get('/calendar', calendarQuerySchema, getCalendarMonth),
-  route.get('/event-reminders', noInput, listReminders),
   route.get('/events', eventQuerySchema, listEvents),
   route.get('/events/:id', noInput, (context, _input, id) => getEvent(context, id)),
   route.create('/events', eventInputSchema, addEvent),
