@@ -1,4 +1,5 @@
 import { dayOf, localTimeOf, monthOf, shiftDay, type Day, type Period } from './days';
+import { daysBetween } from './periods';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -36,7 +37,7 @@ export function periodOfEvent(event: { start: string; end: string }, timeZone: s
 }
 
 export function countDays({ from, to }: Period): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  return daysBetween(from, to) + 1;
 }
 
 /** The first day of the month that lies so many months from this day's. */

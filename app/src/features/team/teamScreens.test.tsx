@@ -29,7 +29,7 @@ test('a comment that could not be sent stays in its field', async () => {
   await tap('الفريق', 'جرد الرفوف');
   await type('اكتب تعليقًا', 'بقي الرف الأخير');
 
-  network.goOffline();
+  network.disconnect();
   await tap('إرسال');
 
   expect(await see(/^تعذّر الوصول إلى الخادم/)).toBeVisible();

@@ -8,6 +8,7 @@ import type { Page } from '@mizan/domain/api/paging';
 import { instantOf, periodOfEvent, shiftMinutes, weeksOfMonth } from '@mizan/domain/calendar';
 import { shiftDay, type Period } from '@mizan/domain/days';
 import { limits } from '@mizan/domain/limits';
+import { isWithin } from '@mizan/domain/periods';
 import { canSeeAllBranches } from '@mizan/domain/permissions';
 import { and, eq, gt, gte, inArray, isNull, lt, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -63,7 +64,7 @@ export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): 
 
   const eventCounts: CalendarMonth['eventCounts'] = {};
   for (const day of days) {
-    const count = periods.filter(({ from, to }) => from <= day && day <= to).length;
+    const count = periods.filter((period) => isWithin(day, period)).length;
     if (count > 0) eventCounts[day] = count;
   }
   return { eventCounts };
