@@ -5,6 +5,7 @@ import { readOldNotifications } from './notifications';
 import { sellAndCollect } from './sales';
 import { sendDatesToSecondBranch } from './stock';
 import { foundDemoCompany } from './team';
+import { workTogether } from './teamwork';
 
 /** Ten weeks in the life of a two-branch shop, made with the product's own commands. */
 export function createDemoCompany(services: Services): void {
@@ -14,6 +15,7 @@ export function createDemoCompany(services: Services): void {
     const catalogue = stockTheShelves(demo);
     sellAndCollect(demo, catalogue);
     sendDatesToSecondBranch(demo, catalogue);
+    workTogether(demo);
     readOldNotifications(demo);
   });
 }

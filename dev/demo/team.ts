@@ -10,6 +10,7 @@ export const demoEmails = {
   owner: 'owner@example.com',
   manager: 'manager@example.com',
   cashier: 'cashier@example.com',
+  support: 'support@example.com',
 };
 
 export const DAYS_OF_TRADING = 70;

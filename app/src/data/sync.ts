@@ -13,7 +13,7 @@ export interface SyncParts {
   /** By entry key, the screens that are waiting for the server's answer. */
   watchers: Map<string, (refusal?: Refusal) => void>;
   onPosted(entry: OutboxEntry, answer: object): void;
-  onPulled(changes: Changes): void;
+  onPulled(changes: Changes): Promise<void>;
 }
 
 /**
@@ -39,7 +39,7 @@ async function pull({ api, database, onPulled }: SyncParts): Promise<void> {
   do {
     changes = await api.get('/changes', { cursor: await readCursor(database) });
     await applyChanges(database, changes);
-    onPulled(changes);
+    await onPulled(changes);
   } while (changes.hasMore);
 }
 

@@ -11,6 +11,7 @@ import type { Phone } from './phone';
 import { createPushQueue } from './pushQueue';
 import { LOCAL, openQueryCache, SERVER } from './queryCache';
 import { pathOfKind } from './queuedRecords';
+import { createReminderKeeper } from './reminders';
 import { syncOnce, type SyncParts } from './sync';
 import { createSyncLoop } from './syncLoop';
 
@@ -57,6 +58,7 @@ export async function openWorkspace(
   const queryClient = await openQueryCache(database, lifetime.signal);
   const reload = (source: string): Promise<void> =>
     queryClient.invalidateQueries({ queryKey: [source] });
+  const keepReminders = createReminderKeeper(device.notifications, lifetime.signal);
   const pushes = createPushQueue(device.notifications, lifetime.signal);
 
   function onReachable(isReachable: boolean): void {
@@ -73,10 +75,11 @@ export async function openWorkspace(
     watchers: new Map(),
     onPosted: ({ kind, body }, answer) =>
       queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer),
-    onPulled(changes) {
+    async onPulled(changes) {
       takeProfile(phone, queryClient, changes);
       const digits = digitsOf(store.get(preferencesAtom), device);
       for (const each of changes.notifications) pushes.add(noticeInDigits(each, digits));
+      await keepReminders(changes.reminders.map((each) => noticeInDigits(each, digits)));
     },
   };
   const sync = createSyncLoop(() => syncOnce(parts).finally(() => reload(LOCAL)), lifetime.signal);

@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { useLiveUpdates } from '../data/useLiveUpdates';
 import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
+import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { hrActionScreens } from '../features/hrActions/screens';
 import { invoiceScreens } from '../features/invoices/screens';
+import { leaveScreens } from '../features/leave/screens';
 import { lockScreens } from '../features/lock/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { outboxScreens } from '../features/outbox/screens';
@@ -12,6 +15,8 @@ import { productScreens } from '../features/products/screens';
 import { returnScreens } from '../features/returns/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { stockScreens } from '../features/stock/screens';
+import { taskScreens } from '../features/tasks/screens';
+import { ticketScreens } from '../features/tickets/screens';
 import { userScreens } from '../features/users/screens';
 import { voucherScreens } from '../features/vouchers/screens';
 import { Stack } from './routes';
@@ -25,8 +30,11 @@ export function MemberStack(): ReactNode {
       {tabsScreen}
       {billScreens}
       {branchScreens}
+      {calendarScreens}
       {companyScreens}
+      {hrActionScreens}
       {invoiceScreens}
+      {leaveScreens}
       {lockScreens}
       {notificationScreens}
       {outboxScreens}
@@ -35,6 +43,8 @@ export function MemberStack(): ReactNode {
       {returnScreens}
       {settingsScreens}
       {stockScreens}
+      {taskScreens}
+      {ticketScreens}
       {userScreens}
       {voucherScreens}
     </Stack.Navigator>

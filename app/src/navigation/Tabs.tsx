@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
@@ -9,6 +10,7 @@ import { SalesTab } from '../features/invoices/InvoiceListScreen';
 import { Bell } from '../features/notifications/Bell';
 import { useSystemNotifications } from '../features/notifications/useSystemNotifications';
 import { MoreScreen } from '../features/settings/MoreScreen';
+import { TeamScreen } from '../features/team/TeamScreen';
 import { Icon, type Glyph } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { typography } from '../ui/tokens';
@@ -21,6 +23,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const glyphs: Record<keyof TabRoutes, Glyph> = {
   Home: House,
   Sales: ReceiptText,
+  Team: UsersRound,
   More: LayoutGrid,
 };
 
@@ -52,6 +55,7 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
       >
         <Tab.Screen name="Home" component={DashboardScreen} />
         <Tab.Screen name="Sales" component={SalesTab} />
+        <Tab.Screen name="Team" component={TeamScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>
       <CreateButton above={height} />

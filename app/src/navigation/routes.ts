@@ -30,6 +30,7 @@ export interface DocumentFilters {
 export type TabRoutes = {
   Home: undefined;
   Sales: undefined;
+  Team: undefined;
   More: undefined;
 };
 

@@ -3,6 +3,7 @@ import type { TabRoutes } from './routes';
 export const tabTitles: Record<keyof TabRoutes, string> = {
   Home: 'الرئيسية',
   Sales: 'المبيعات',
+  Team: 'الفريق',
   More: 'المزيد',
 };
 

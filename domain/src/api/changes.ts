@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import type { Profile } from './auth';
+import type { EventReminder } from './events';
 import { exactly, text } from './fields';
 import type { Notification } from './notifications';
 import type { OpenItem } from './openItems';
@@ -20,6 +21,8 @@ export interface Changes {
   notifications: Notification[];
   /** Records that were deleted, and open items that are now settled. */
   removedIds: string[];
+  /** The whole set, not what changed in it. */
+  reminders: EventReminder[];
   cursor: string;
   hasMore: boolean;
 }

@@ -73,7 +73,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
 }
 
 // A component of its own, so that the first keystroke does not render the whole form again.
-function DiscardGuard<Values extends FieldValues>({
+export function DiscardGuard<Values extends FieldValues>({
   editor,
 }: {
   editor: Editor<Values>;

@@ -7,6 +7,7 @@ import { changes } from '../../db/schema/activity';
 import { openItems, parties } from '../../db/schema/parties';
 import { products } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
+import { listReminders } from '../events/reminders';
 import { currentPosition, listUnreadAfter, toNotification } from '../notifications/queries';
 import { toParty } from '../parties/queries';
 import { toProduct } from '../products/queries';
@@ -43,6 +44,7 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
     notifications: unseen.map(toNotification),
     reset: cursor !== '' && cursorView !== view,
     profile: getProfile(context),
+    reminders: listReminders(context),
     removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
     cursor: `${view}.${rows.at(-1)?.seq ?? after}.${currentPosition(context)}`,
     hasMore: rows.length === PAGE_SIZE,
