@@ -22,7 +22,8 @@ import {
 // Prints each kind of paper to a PDF, and reads each QR back with pdftoppm and zbarimg.
 
 const FOLDER = 'screenshots/paper';
-const THERMAL_PRINTER_DPI = '203';
+// Coarser than a thermal printer, and it keeps the longest roll within what zbarimg opens.
+const DPI = '150';
 
 const onCredit = {
   party: cafe,
@@ -63,7 +64,7 @@ function readFont(weight: string): string {
 }
 
 function readQr(pdf: string): string {
-  execFileSync('pdftoppm', ['-png', '-singlefile', '-r', THERMAL_PRINTER_DPI, pdf, pdf]);
+  execFileSync('pdftoppm', ['-png', '-singlefile', '-r', DPI, pdf, pdf]);
   const options = ['--quiet', '--raw', '--nodbus', '-Sdisable', '-Sqrcode.enable'];
   return execFileSync('zbarimg', [...options, `${pdf}.png`], { encoding: 'utf8' }).trim();
 }
