@@ -3,7 +3,6 @@ import { taxCategories } from '@mizan/domain/totals';
 import type { Format } from '../../ui/format';
 import { common, methodNames } from '../../ui/strings';
 import { strings as words } from '../documents/strings';
-import { taxCategoryNames } from '../products/strings';
 import type { Issuer } from './issuer';
 import type { Content } from './markup';
 import { fact, sum } from './parts';
@@ -58,7 +57,7 @@ function netByCategory({ lines }: PrintedSale, format: Format): Content {
   if (lines.every((line) => line.taxCategory === 'standard')) return null;
   return taxCategories.map((category) => {
     const net = sumOf(lines, (line) => (line.taxCategory === category ? line.net : 0));
-    return net > 0 && sum(strings.ofWhich(taxCategoryNames[category]), format.money(net));
+    return net > 0 && sum(strings.ofWhich[category], format.money(net));
   });
 }
 

@@ -1,5 +1,4 @@
 import { sumOf } from '@mizan/domain/money';
-import { lineAmount } from '@mizan/domain/totals';
 import type { PageSize } from '../../device/Printer';
 import type { Format } from '../../ui/format';
 import { strings as words } from '../documents/strings';
@@ -19,7 +18,7 @@ export const ROLL_MILLIMETRES = 80;
 const ROLL = { width: 227, margin: 12 };
 const LINE_HEIGHT = 14;
 const QR_HEIGHT = 148;
-const RULES_AND_MARGINS = 110;
+const RULES_AND_MARGINS = 50;
 const LONGEST_PDF_PAGE = 14_400;
 const LETTERS_PER_LINE = 42;
 // iOS prints a page about a fifteenth larger than Android does.
@@ -33,7 +32,7 @@ export function saleReceipt(sale: PrintedSale, issuer: Issuer): Paper {
     ${warningLine(warning)}
     <section>${saleFacts(sale, issuer)}</section>
     ${sale.party && markup`<section><p>${strings.buyer}</p>${traderLines(sale.party)}</section>`}
-    <section>${sale.lines.map((line) => receiptLine(line, issuer.format))}</section>
+    <section>${sale.lines.map((line) => receiptLine(sale, line, issuer.format))}</section>
     <section>${saleTotals(sale, issuer.format)}${saleRemarks(sale)}</section>`;
 
   return {
@@ -43,7 +42,8 @@ export function saleReceipt(sale: PrintedSale, issuer: Issuer): Paper {
   };
 }
 
-function receiptLine(line: PrintedLine, format: Format): Markup {
+function receiptLine(sale: PrintedSale, line: PrintedLine, format: Format): Markup {
+  const amount = sale.pricesIncludeVat ? line.net + line.vat : line.net;
   const details = [
     `${format.quantity(line.qty)} × ${format.amount(line.unitPrice)}`,
     line.discount > 0 && words.discountOf(format.amount(line.discount)),
@@ -51,7 +51,7 @@ function receiptLine(line: PrintedLine, format: Format): Markup {
   ];
   return markup`<div class="line">
     <p><b>${userText(line.name)}</b> (${userText(line.unit)})</p>
-    ${sum(details.filter(Boolean).join('، '), format.amount(lineAmount(line)))}
+    ${sum(details.filter(Boolean).join('، '), format.amount(amount))}
   </div>`;
 }
 

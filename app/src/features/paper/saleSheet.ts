@@ -57,7 +57,7 @@ function linesTable(sale: PrintedSale, format: Format): Markup {
   const rows = sale.lines.map((line, index) => [
     figureCell(format.digits(index + 1)),
     markup`<td>${userText(line.name)}<p class="quiet small">${leftToRight(line.sku)}</p></td>`,
-    markup`<td><p class="figure">${format.quantity(line.qty)}</p><p class="quiet small">${line.unit}</p></td>`,
+    markup`<td><p class="figure">${format.quantity(line.qty)}</p><p class="quiet small unit">${line.unit}</p></td>`,
     figureCell(format.amount(line.unitPrice)),
     hasDiscount && figureCell(line.discount > 0 && format.amount(line.discount)),
     hasVat && [format.amount(line.net), rateOf(line), format.amount(line.vat)].map(figureCell),

@@ -26,7 +26,7 @@ export const strings = {
   prices: 'أسعار الوحدات',
   withVat: 'شاملة الضريبة',
   totalWithVat: 'الإجمالي مع الضريبة',
-  ofWhich: (category: string) => `منه: ${category}`,
+  ofWhich: { standard: 'منه خاضع للضريبة', zeroRated: 'منه بنسبة صفرية', exempt: 'منه معفى' },
   paidOrReturned: 'المدفوع والمرتجع',
   refunded: 'المبلغ المردود',
 

@@ -29,6 +29,7 @@ const sheet = `
   .quiet { color: ${colors.muted}; }
   .small { font-size: 8pt; line-height: 1.5; }
   .figure { white-space: nowrap; }
+  .unit { overflow-wrap: normal; }
   .fact bdi { white-space: pre-line; }
   .warning {
     padding: 5pt 10pt; border: 1pt solid; border-radius: 6pt;
@@ -36,6 +37,13 @@ const sheet = `
   }
   .qr { display: block; flex: none; width: 38mm; height: 38mm; }
 
+  @page sheet {
+    @bottom-center {
+      content: counter(page) ' / ' counter(pages);
+      font: 8pt Plex; direction: ltr; color: ${colors.muted};
+    }
+  }
+  .sheet { page: sheet; }
   .sheet > * + * { margin-top: 12pt; }
   .columns { display: flex; gap: 12pt; break-inside: avoid; }
   .columns > div { flex: 1; min-width: 0; }
@@ -62,6 +70,7 @@ const roll = `
   .roll, .roll * { color: #000; }
   .roll h1 { font-size: 11.5pt; }
   .roll h2 { font-size: 10pt; }
+  .roll header h2 { margin-top: 4pt; }
   .roll header { text-align: center; }
   .roll section { margin-top: 6pt; padding-top: 6pt; border-top: 0.75pt dashed; }
   .roll .line { break-inside: avoid; }

@@ -27,7 +27,7 @@ export function voucherSheet(voucher: PrintedVoucher, issuer: Issuer): Paper {
     ${sheetHeader(title, facts, markup`<div>${traderLines(companyAsTrader(company))}</div>`)}
     ${number === null && warningLine(strings.provisional)}
     ${reversedOn && warningLine(strings.reversed(format.day(reversedOn)))}
-    ${sum(common.amount, format.money(voucher.amount), 'grand')}
+    <section>${sum(common.amount, format.money(voucher.amount), 'grand')}</section>
     <section class="box">
       ${fact(type === 'receipt' ? strings.receivedFrom : strings.paidTo, voucher.partyName)}
       ${fact(common.method, methodNames[voucher.method])}
