@@ -1,12 +1,13 @@
 import type { Page } from '@mizan/domain/api/paging';
 import type { LowStock, StockQuery } from '@mizan/domain/api/stock';
-import { and, count, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { products, stockLevels } from '../../db/schema/products';
 import { requireBranch } from '../../db/scope';
 import { matchesSearch, type Condition } from '../../db/sql';
 import { listOwnBranches } from '../branches/queries';
+import { findProduct } from '../products/queries';
 
 /** The number of rows in the list: a product counts once for each branch where it is low. */
 export function countLowStock(context: Context, branchId?: string): number {
@@ -20,27 +21,33 @@ export function countLowStock(context: Context, branchId?: string): number {
 
 /** What ran low last comes first. */
 export function listLowStock(context: Context, query: StockQuery): Page<LowStock> {
-  const { seq, lowSince, productId, branchId, qty } = stockLevels;
-  const { sku, name, unit, reorderLevel } = products;
   const paging = pageBy(stockLevels, 'lowSince', 'desc', query);
-  const rows = context.db
-    .select({ seq, lowSince, item: { productId, branchId, qty, sku, name, unit, reorderLevel } })
+  const levels = context.db
+    .select()
     .from(stockLevels)
-    .innerJoin(products, eq(products.id, productId))
     .where(
       and(
         isLowIn(context, query.branchId),
-        matchesSearch(products.searchText, query.search),
+        productMatches(context, query.search),
         paging.afterCursor,
       ),
     )
     .orderBy(...paging.order)
     .limit(paging.limit)
-    .all();
-  return paging.toPage(
-    rows.map((row) => ({ ...row, lowSince: row.lowSince ?? '' })),
-    (row) => ({ ...row.item, id: String(row.seq) }),
-  );
+    .all()
+    .map((level) => ({ ...level, lowSince: level.lowSince ?? '' }));
+
+  return paging.toPage(levels, ({ seq, productId, branchId, qty }) => {
+    const { sku, name, unit, reorderLevel } = findProduct(context, productId);
+    return { id: String(seq), productId, branchId, qty, sku, name, unit, reorderLevel };
+  });
+}
+
+// Not a join, with which SQLite sorts every low row before it takes a page.
+function productMatches({ db }: Context, search: string | undefined): Condition {
+  const matches = matchesSearch(products.searchText, search);
+  const isThisProduct = eq(products.id, stockLevels.productId);
+  return matches && exists(db.select().from(products).where(and(isThisProduct, matches)));
 }
 
 function isLowIn(context: Context, branchId: string | undefined): Condition {
