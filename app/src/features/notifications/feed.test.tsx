@@ -41,3 +41,16 @@ test('with permission denied a banner leads to the settings, and goes once it is
   phone.appState.set('active');
   await seeNo(/إشعارات ميزان متوقفة/);
 });
+
+test("with Arabic-Indic digits chosen, the amount changes and the customer's name does not", async () => {
+  const shop = await openShop();
+  await shop.collect({ customer: await shop.addCustomer({ name: 'مقهى 24' }), amount: riyals(50) });
+  await openApp(shop);
+
+  await tap('المزيد', 'المظهر والأرقام', '١٢٣');
+  goBack();
+  await tap('الإشعارات');
+
+  expect(await see('سند قبض بمبلغ ٥٠٫٠٠ ر.س')).toBeVisible();
+  expect(await see(/من مقهى 24/)).toBeVisible();
+});
