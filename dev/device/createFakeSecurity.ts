@@ -19,6 +19,7 @@ export function createFakeSecurity(): FakeSecurity {
     hasBiometrics: async () => fake.biometrics !== 'notSet',
     authenticate: async () => fake.biometrics === 'matches' || fake.passcode === 'matches',
     hideInAppSwitcher: async (isHidden) => void (fake.isHiddenInAppSwitcher = isHidden),
+    blockBackButton: () => () => undefined,
     steadyTime: () => fake.steadyMs,
   };
   return fake;

@@ -1,6 +1,6 @@
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { Security } from './Security';
 
 const FULL_BLUR = 1;
@@ -28,6 +28,11 @@ export const nativeSecurity: Security = {
     return isHidden
       ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
       : ScreenCapture.disableAppSwitcherProtectionAsync();
+  },
+
+  blockBackButton() {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
   },
 
   steadyTime: () => performance.now(),

@@ -1,7 +1,7 @@
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import Scale from 'lucide-react-native/icons/scale';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhone } from '../../data/phone';
 import { signOut } from '../../data/session';
@@ -37,9 +37,8 @@ function WaysIn({ onUnlock }: { onUnlock(): void }): ReactNode {
   // The keyboard and Android's back button would still act on the hidden screen.
   useEffect(() => {
     Keyboard.dismiss();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => back.remove();
-  }, []);
+    return phone.device.security.blockBackButton();
+  }, [phone]);
 
   return (
     <Column gap="sm">
