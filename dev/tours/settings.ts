@@ -3,12 +3,17 @@ import { demoEmails } from '../demo/team';
 
 export async function tour({ page, signIn, tap, see, back, capture }: Tour): Promise<void> {
   await signIn(demoEmails.owner);
+  await tap('المزيد');
+  await tap('المظهر والأرقام');
+  await tap('١٢٣');
+  await capture('appearance');
+  await back();
+
   await tap('الإشعارات');
   await see(/بمبلغ/);
   await capture('notifications');
   await back();
 
-  await tap('المزيد');
   await tap('المستخدمون');
   await capture('users');
   await tap(/owner@/);
@@ -30,6 +35,11 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await tap('إعادة التفعيل');
   await see('نقل الملكية إليه');
   await back();
+  await back();
+
+  await tap('سجل العمليات');
+  await see('إيقاف مستخدم');
+  await capture('audit-log');
   await back();
 
   await tap('قفل التطبيق');

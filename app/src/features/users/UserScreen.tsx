@@ -81,16 +81,16 @@ function UserActions({ user }: { user: User }): ReactNode {
     );
   return (
     <Column gap="sm">
-      <ActionButton
-        look="secondary"
-        label={strings.handOver}
-        question={handOverQuestion(user.displayName)}
-        action={handOver}
-      />
       <Button
         look="danger"
         label={strings.deactivate}
         onPress={() => navigation.navigate('UserDeactivation', { user })}
+      />
+      <ActionButton
+        look="plain"
+        label={strings.handOver}
+        question={handOverQuestion(user.displayName)}
+        action={handOver}
       />
     </Column>
   );

@@ -35,6 +35,6 @@ export function useUserActions(): UserActions {
     change: (id, changes) => send('PATCH', `/users/${id}`, changes),
     reassignWork: (id, toUserId) => send('POST', `/users/${id}/reassign-work`, { toUserId }),
     handOverTo: (id) => send('POST', `/users/${id}/hand-over`),
-    signOutPhone: (phoneId) => send('DELETE', `/phones/${phoneId}`),
+    signOutPhone: (phoneId) => send('POST', `/phones/${phoneId}/sign-out`),
   };
 }

@@ -19,8 +19,8 @@ export const strings = {
   ownNameHint: 'يراه فريقك في المستندات والمهام والإشعارات.',
   handOver: 'نقل الملكية إليه',
 
-  phones: 'الأجهزة المسجَّل دخولها',
-  noPhones: 'ليس مسجِّلًا دخوله على أي جهاز.',
+  phones: 'الأجهزة',
+  noPhones: 'حسابه غير مفتوح على أي جهاز.',
   unnamedPhone: 'جهاز بلا اسم',
   thisPhone: 'هذا الجهاز',
   lastSync: (moment: string) => `آخر مزامنة: ${moment}`,

@@ -44,7 +44,7 @@ test("the owner signs a user's phone out", async () => {
   const { cashier } = await openCashier();
 
   await tap('إخراج جهاز بلا اسم');
-  await see('ليس مسجِّلًا دخوله على أي جهاز.');
+  await see('حسابه غير مفتوح على أي جهاز.');
 
   await expect(cashier.get('/products')).rejects.toMatchObject({ status: 401 });
 });
@@ -77,4 +77,14 @@ test('the owner changes their own name', async () => {
   await tap('حفظ');
 
   expect(await see('صاحب المتجر')).toBeVisible();
+});
+
+test('the audit log words a sale in Arabic, and its row opens the invoice', async () => {
+  const shop = await openShop();
+  await shop.sell();
+  await openApp(shop);
+
+  await tap('المزيد', 'سجل العمليات', 'إصدار فاتورة');
+
+  expect(await see('تحصيل')).toBeVisible();
 });

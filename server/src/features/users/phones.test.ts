@@ -30,7 +30,7 @@ test("signing a phone out refuses it, and not the user's other phone", async () 
   const [phone] = await phonesOf(shop, cashier);
   const otherPhone = await shop.server.signIn(cashier.user.email);
 
-  await shop.delete(`/phones/${phone.id}`);
+  await shop.post(`/phones/${phone.id}/sign-out`);
 
   await expect(cashier.get('/products')).rejects.toMatchObject({ status: 401 });
   await expect(otherPhone.get('/products')).resolves.toMatchObject({ items: [] });
@@ -42,7 +42,7 @@ test('signing a phone out tells its open stream, and closes it', async () => {
   const [phone] = await phonesOf(shop, cashier);
   const stream = await openStream(cashier);
 
-  await shop.delete(`/phones/${phone.id}`);
+  await shop.post(`/phones/${phone.id}/sign-out`);
 
   expect(await stream.next('signedOut')).toEqual({});
   expect(await stream.next('heartbeat')).toBeUndefined();
@@ -54,7 +54,7 @@ test("a manager can neither list nor sign out the owner's phones", async () => {
   const [phone] = await phonesOf(shop, shop);
 
   await expect(phonesOf(manager, shop)).rejects.toMatchObject({ status: 403 });
-  await expect(manager.delete(`/phones/${phone.id}`)).rejects.toMatchObject({ status: 403 });
+  await expect(manager.post(`/phones/${phone.id}/sign-out`)).rejects.toMatchObject({ status: 403 });
 });
 
 test("another company's phone cannot be signed out", async () => {
@@ -62,5 +62,5 @@ test("another company's phone cannot be signed out", async () => {
   const rival = await openShop({ server: shop.server });
   const [phone] = await phonesOf(shop, shop);
 
-  await expect(rival.delete(`/phones/${phone.id}`)).rejects.toMatchObject({ status: 404 });
+  await expect(rival.post(`/phones/${phone.id}/sign-out`)).rejects.toMatchObject({ status: 404 });
 });

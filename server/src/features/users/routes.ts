@@ -15,5 +15,5 @@ export const userRoutes = [
   route.get('/users/:id', noInput, (context, _input, id) => getUser(context, id)),
   route.post('/users/:id/hand-over', noInput, (context, _input, id) => handOver(context, id)),
   route.get('/users/:id/phones', noInput, (context, _input, id) => listPhones(context, id)),
-  route.delete('/phones/:id', noInput, (context, _input, id) => signOutPhone(context, id)),
+  route.post('/phones/:id/sign-out', noInput, (context, _input, id) => signOutPhone(context, id)),
 ];

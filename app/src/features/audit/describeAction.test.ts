@@ -1,0 +1,17 @@
+import { describeAction } from './describeAction';
+
+test.each([
+  ['POST /invoices', 'issued', 'إصدار فاتورة'],
+  ['POST /invoices', 'draft', 'حفظ مسودة فاتورة'],
+  ['POST /invoices/:id/returns', undefined, 'إصدار إشعار دائن'],
+  ['POST /bills/:id/void', undefined, 'إلغاء فاتورة مشتريات'],
+  ['PATCH /products/:id', 'archived', 'تعديل صنف'],
+  ['DELETE /products/:id', 'archived', 'أرشفة صنف'],
+  ['POST /leave-requests/:id/decision', 'rejected', 'رفض طلب إجازة'],
+])('%s with outcome %s reads %s', (action, outcome, title) => {
+  expect(describeAction({ action, outcome }).title).toBe(title);
+});
+
+test.each(['POST /rockets', 'POST /invoices/:id/launch'])('%s has no wording', (action) => {
+  expect(describeAction({ action }).title).toBeUndefined();
+});

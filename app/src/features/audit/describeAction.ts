@@ -1,0 +1,30 @@
+import type { AuditEntry } from '@mizan/domain/api/audit';
+import type { RefType } from '@mizan/domain/api/notifications';
+import { methodVerbs, outcomeVerbs, resources, stepVerbs } from './strings';
+
+interface Description {
+  /** Undefined for a route that is newer than this app. */
+  title?: string;
+  refType?: RefType;
+  isGone?: boolean;
+}
+
+/** Words a route such as `POST /bills/:id/void` from its resource, `bills`, and its step, `void`. */
+export function describeAction({
+  action,
+  outcome = '',
+}: Pick<AuditEntry, 'action' | 'outcome'>): Description {
+  const [method = '', path = ''] = action.split(' /');
+  const parts = path.split('/').filter((part) => !part.startsWith(':'));
+  const step = resources[parts.join('/')] ? undefined : parts.pop();
+  const resource = resources[parts.join('/')];
+  if (!resource) return {};
+
+  const usualVerb = step ? stepVerbs[step] : (methodVerbs[method] ?? resource.made);
+  const verb = outcomeVerbs[`${step ?? method} ${outcome}`] ?? usualVerb;
+  return {
+    title: verb && `${verb} ${resource.noun}`,
+    refType: resource.refType,
+    isGone: method === 'DELETE' && outcome !== 'archived',
+  };
+}

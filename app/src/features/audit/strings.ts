@@ -1,0 +1,83 @@
+import type { RefType } from '@mizan/domain/api/notifications';
+
+export const strings = {
+  title: 'سجل العمليات',
+  empty: 'لا عمليات بعد',
+  emptyHint: 'يُسجَّل هنا كل تغيير في المنشأة، ومن أجراه ومتى.',
+  otherChange: 'تغيير في البيانات',
+  numbered: (number: string) => `رقم ${number}`,
+  by: (name: string) => `بواسطة ${name}`,
+};
+
+interface Resource {
+  /** The verb for a POST to it. */
+  made: string;
+  noun: string;
+  refType?: RefType;
+}
+
+/** By a route's path, less its `:id`. */
+export const resources: Record<string, Resource> = {
+  allocations: { made: 'تخصيص', noun: 'رصيد' },
+  bills: { made: 'تسجيل', noun: 'فاتورة مشتريات', refType: 'bill' },
+  'bills/returns': { made: 'تسجيل', noun: 'مرتجع مشتريات', refType: 'supplierReturn' },
+  branches: { made: 'إضافة', noun: 'فرع' },
+  companies: { made: 'إنشاء', noun: 'المنشأة' },
+  company: { made: 'حفظ', noun: 'بيانات المنشأة' },
+  events: { made: 'إضافة', noun: 'موعد', refType: 'event' },
+  expenses: { made: 'تسجيل', noun: 'مصروف', refType: 'expense' },
+  'hr-actions': { made: 'إصدار', noun: 'إنذار أو ترقية', refType: 'hrAction' },
+  invoices: { made: 'إصدار', noun: 'فاتورة', refType: 'invoice' },
+  'invoices/returns': { made: 'إصدار', noun: 'إشعار دائن', refType: 'creditNote' },
+  'leave-requests': { made: 'تقديم', noun: 'طلب إجازة', refType: 'leaveRequest' },
+  'message-threads': { made: 'بدء', noun: 'محادثة عميل', refType: 'messageThread' },
+  'money-moves': { made: 'تسجيل', noun: 'حركة أموال' },
+  orders: { made: 'استلام', noun: 'طلب من الموقع', refType: 'order' },
+  parties: { made: 'إضافة', noun: 'عميل أو مورد', refType: 'party' },
+  'period-lock': { made: 'تغيير', noun: 'إقفال الفترة' },
+  products: { made: 'إضافة', noun: 'صنف', refType: 'product' },
+  'stock-adjustments': { made: 'تسوية', noun: 'مخزون', refType: 'product' },
+  'stock-transfers': { made: 'تحويل', noun: 'مخزون', refType: 'stockTransfer' },
+  tasks: { made: 'إضافة', noun: 'مهمة', refType: 'task' },
+  tickets: { made: 'فتح', noun: 'تذكرة', refType: 'ticket' },
+  phones: { made: 'إضافة', noun: 'جهاز مستخدم' },
+  users: { made: 'دعوة', noun: 'مستخدم', refType: 'user' },
+  'website-connections': { made: 'إضافة', noun: 'ربط موقع', refType: 'websiteConnection' },
+};
+
+export const methodVerbs: Record<string, string> = { PATCH: 'تعديل', DELETE: 'حذف' };
+
+/** By the last part of a route's path. */
+export const stepVerbs: Record<string, string> = {
+  archive: 'أرشفة',
+  assignee: 'إسناد',
+  comments: 'تعليق على',
+  decision: 'البت في',
+  'hand-over': 'نقل الملكية إلى',
+  handled: 'تغيير حالة',
+  matches: 'مطابقة أصناف',
+  messages: 'رد في',
+  'opening-balance': 'تحديد الرصيد الافتتاحي لحساب',
+  'reassign-work': 'إعادة إسناد أعمال',
+  restore: 'استعادة',
+  reversal: 'عكس',
+  secret: 'تجديد مفتاح',
+  'sign-out': 'إخراج',
+  status: 'تغيير حالة',
+  void: 'إلغاء',
+  withdrawal: 'سحب',
+};
+
+/** By the step or method and then the outcome, where that says more. */
+export const outcomeVerbs: Record<string, string> = {
+  'POST draft': 'حفظ مسودة',
+  'PATCH activated': 'إعادة تفعيل',
+  'PATCH deactivated': 'إيقاف',
+  'PATCH done': 'إنجاز',
+  'DELETE archived': 'أرشفة',
+  'decision accepted': 'قبول',
+  'decision approved': 'الموافقة على',
+  'decision rejected': 'رفض',
+  'status closed': 'إغلاق',
+  'status resolved': 'حل',
+};
