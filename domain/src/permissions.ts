@@ -25,6 +25,7 @@ export const canOverrideStock: Question = isOwner;
 export const canChangeHeldSale: Question = isOwner;
 export const canSendOthersQueue: Question = isOwner;
 export const canManageUsers: Question = isOwner;
+export const canSeeAuditLog: Question = isOwner;
 export const canManageConnections: Question = isOwner;
 export const canManageBranches: Question = isOwner;
 export const canLockPeriods: Question = isOwner;

@@ -4,6 +4,7 @@ CREATE TABLE `audit_log` (
 	`user_id` text NOT NULL,
 	`action` text NOT NULL,
 	`ref_id` text,
+	`summary` text NOT NULL,
 	`details` text NOT NULL,
 	`at` text NOT NULL,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,

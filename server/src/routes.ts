@@ -1,4 +1,5 @@
 import type { Router } from 'express';
+import { auditRoutes } from './features/audit/routes';
 import { authRouter } from './features/auth/routes';
 import { billRoutes } from './features/bills/routes';
 import { branchRoutes } from './features/branches/routes';
@@ -34,6 +35,7 @@ import type { Services } from './services';
 
 /** JSON in and out, for a signed-in member of a company. */
 export const routes: Route[] = [
+  ...auditRoutes,
   ...billRoutes,
   ...branchRoutes,
   ...colleagueRoutes,

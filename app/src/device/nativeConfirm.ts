@@ -1,4 +1,4 @@
-import { Alert } from 'react-native';
+import { Alert, AppState } from 'react-native';
 import type { Question } from './Device';
 
 export function nativeConfirm({
@@ -8,18 +8,28 @@ export function nativeConfirm({
   isDestructive,
 }: Question): Promise<boolean> {
   return new Promise((resolve) => {
+    // A dialog stays above the app lock, so leaving the app answers it with a no.
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state === 'background') answer(false);
+    });
+
+    function answer(isConfirmed: boolean): void {
+      leaving.remove();
+      resolve(isConfirmed);
+    }
+
     Alert.alert(
       title,
       message,
       [
-        { text: 'تراجع', style: 'cancel', onPress: () => resolve(false) },
+        { text: 'تراجع', style: 'cancel', onPress: () => answer(false) },
         {
           text: confirmLabel,
           style: isDestructive ? 'destructive' : 'default',
-          onPress: () => resolve(true),
+          onPress: () => answer(true),
         },
       ],
-      { cancelable: true, onDismiss: () => resolve(false) },
+      { cancelable: true, onDismiss: () => answer(false) },
     );
   });
 }

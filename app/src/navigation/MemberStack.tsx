@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLiveUpdates } from '../data/useLiveUpdates';
+import { auditScreens } from '../features/audit/screens';
 import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
@@ -28,6 +29,7 @@ export function MemberStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       {tabsScreen}
+      {auditScreens}
       {billScreens}
       {branchScreens}
       {calendarScreens}

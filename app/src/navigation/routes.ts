@@ -117,6 +117,7 @@ export type Routes = {
   UserEditor: { user?: User };
   UserDeactivation: { user: User };
   OwnName: undefined;
+  AuditLog: undefined;
   LockSetting: undefined;
 };
 

@@ -37,7 +37,7 @@ export const accessRefusals = {
   heirNotSignedIn: {
     status: 422,
     message: 'Ownership goes only to another active user who is signed in.',
-    arabic: 'لا تُنقل الملكية إلا إلى مستخدم آخر نشط، مسجِّل دخوله على أحد أجهزته.',
+    arabic: 'اطلب منه تسجيل الدخول إلى ميزان أولًا، ثم انقل إليه الملكية.',
   },
   ownerIsFixed: {
     status: 422,

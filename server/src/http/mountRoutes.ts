@@ -27,8 +27,7 @@ function write(context: Context, route: Route, request: Request): object {
   return answerOnce(context, request, () => {
     const input: object = request.body ?? {};
     const answer = route.run(context, input, idOf(request));
-    const refId = 'id' in answer ? String(answer.id) : idOf(request);
-    recordAudit(context, `${request.method} ${route.path}`, refId, input);
+    recordAudit(context, `${request.method} ${route.path}`, idOf(request), input, answer);
     return answer;
   });
 }

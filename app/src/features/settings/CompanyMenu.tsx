@@ -1,5 +1,11 @@
-import { canChangeCompany, canManageBranches, canManageUsers } from '@mizan/domain/permissions';
+import {
+  canChangeCompany,
+  canManageBranches,
+  canManageUsers,
+  canSeeAuditLog,
+} from '@mizan/domain/permissions';
 import Building from 'lucide-react-native/icons/building';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
@@ -26,6 +32,9 @@ export function CompanyMenu(): ReactNode {
       )}
       {canManageUsers(user) && (
         <ListRow glyph={UserCog} title={strings.users} onPress={() => navigate('Users')} />
+      )}
+      {canSeeAuditLog(user) && (
+        <ListRow glyph={ScrollText} title={strings.auditLog} onPress={() => navigate('AuditLog')} />
       )}
     </RowGroup>
   );

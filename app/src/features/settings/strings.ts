@@ -18,6 +18,7 @@ export const strings = {
   company: 'إعدادات المنشأة',
   companySettings: 'بيانات المنشأة والضريبة',
   branches: 'الفروع',
+  auditLog: 'سجل العمليات',
   users: 'المستخدمون',
 
   thisPhone: 'هذا الجهاز',

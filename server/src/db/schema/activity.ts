@@ -1,3 +1,4 @@
+import type { AuditSummary } from '@mizan/domain/api/audit';
 import type { RefType } from '@mizan/domain/api/notifications';
 import { sql } from 'drizzle-orm';
 import { index, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
@@ -50,6 +51,7 @@ export const auditLog = sqliteTable(
     /** The route, such as `PATCH /products/:id`. */
     action: text().notNull(),
     refId: text(),
+    summary: text({ mode: 'json' }).$type<AuditSummary>().notNull(),
     details: text({ mode: 'json' }).$type<object>().notNull(),
     at: text().notNull(),
   },
