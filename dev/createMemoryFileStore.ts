@@ -1,11 +1,11 @@
-import type { FileStore } from '../server/src/fileStore';
+import { nameByContent, type FileStore } from '../server/src/fileStore';
 
 /** For a server whose database is in memory too. */
 export function createMemoryFileStore(): FileStore {
   const files = new Map<string, Buffer>();
   return {
     async put(bytes) {
-      const name = String(files.size);
+      const name = nameByContent(bytes);
       files.set(name, bytes);
       return name;
     },

@@ -26,3 +26,7 @@ export function requirePhotoType(bytes: Uint8Array): string {
 export function requirePhotoSize(size: number): void {
   if (size > limits.photoBytes) throw new Refusal('photoTooLarge');
 }
+
+export function extensionOf(photoType: string): string {
+  return photoType.slice(photoType.indexOf('/') + 1);
+}

@@ -10,12 +10,16 @@ export interface FileStore {
   read(name: string): Promise<Buffer>;
 }
 
+/** So that a file sent twice is kept once. */
+export function nameByContent(bytes: Buffer): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
 export function openFileStore(folder: string): FileStore {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   return {
     async put(bytes) {
-      // Named by its content, so that a file sent twice is kept once.
-      const name = createHash('sha256').update(bytes).digest('hex');
+      const name = nameByContent(bytes);
       const partial = path.join(folder, `${randomUUID()}.partial`);
       await writeFile(partial, bytes, { mode: 0o600, flush: true });
       await rename(partial, path.join(folder, name));

@@ -1,6 +1,7 @@
 import type { User } from '@mizan/domain/api/users';
 import type { RefusalCode } from '@mizan/domain/refusals';
 import type { SqlDriver } from '../device/Device';
+import type { Bytes } from '../device/Files';
 import { newId } from './ids';
 import { readRecords, type LocalDatabase } from './localDatabase';
 import { dependenciesOf, type QueuedKind, type QueuedRecord } from './queuedRecords';
@@ -43,6 +44,7 @@ export interface Outbox {
   /** In every state. */
   listKind<Kind extends QueuedKind>(kind: Kind): Promise<EntryOf<Kind>[]>;
   find(recordId: string): Promise<OutboxEntry | undefined>;
+  photoOf(recordId: string): Promise<Bytes | null>;
   listOthers(): Promise<OthersQueue[]>;
   adopt(userId: string): Promise<void>;
 }
@@ -61,10 +63,11 @@ const UNPOSTED_RECORD = `user_id = ? and record_id = ? and state <> 'posted'`;
 
 const PUT = `
   insert into outbox (key, company_id, user_id, user_name, state, kind, record_id, depends_on,
-    body, title, amount, made_at)
-  values (?, ?, ?, ?, 'waiting', ?, ?, ?, ?, ?, ?, ?)
+    body, title, amount, made_at, photo)
+  values (?, ?, ?, ?, 'waiting', ?, ?, ?, ?, ?, ?, ?, ?)
   on conflict (key) do update set state = 'waiting', refusal = null, body = excluded.body,
-    depends_on = excluded.depends_on, title = excluded.title, amount = excluded.amount`;
+    depends_on = excluded.depends_on, title = excluded.title, amount = excluded.amount,
+    photo = coalesce(excluded.photo, photo)`;
 
 export function createOutbox(database: LocalDatabase, user: User, now: () => Date): Outbox {
   const entries = (sql: string, params: string[]): Promise<OutboxEntry[]> =>
@@ -82,7 +85,7 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
   return {
     put: (record) =>
       database.transaction(async (driver) => {
-        const { kind, body, title, amount } = record;
+        const { kind, body, title, amount, photo = null } = record;
         const key = (await keyOfEditable(driver, body.id)) ?? newId();
         const author = [user.companyId, user.id, user.displayName];
         const content = [
@@ -98,6 +101,7 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
           body.id,
           ...content,
           now().toISOString(),
+          photo,
         ]);
         return key;
       }),
@@ -151,6 +155,14 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
         recordId,
       ]);
       return entry;
+    },
+
+    async photoOf(recordId) {
+      const [entry] = await database.all<{ photo: Bytes | null }>(
+        `select photo from outbox where ${UNPOSTED_RECORD}`,
+        [user.id, recordId],
+      );
+      return entry?.photo ?? null;
     },
 
     listOthers: () =>

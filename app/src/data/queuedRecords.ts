@@ -1,6 +1,8 @@
+import type { ExpenseInput } from '@mizan/domain/api/expenses';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import type { PartyInput } from '@mizan/domain/api/parties';
 import type { VoucherInput } from '@mizan/domain/api/vouchers';
+import type { Bytes } from '../device/Files';
 
 interface Queued<Kind, Body> {
   kind: Kind;
@@ -8,17 +10,23 @@ interface Queued<Kind, Body> {
   /** What a list shows for it until the server has it. */
   title: string;
   amount: number | null;
+  /** An expense's newly picked photo. Left out, the entry keeps the one that it has. */
+  photo?: Bytes;
 }
 
 /** The records that can be made with no connection. */
 export type QueuedRecord =
-  Queued<'invoice', InvoiceInput> | Queued<'voucher', VoucherInput> | Queued<'party', PartyInput>;
+  | Queued<'invoice', InvoiceInput>
+  | Queued<'voucher', VoucherInput>
+  | Queued<'expense', ExpenseInput>
+  | Queued<'party', PartyInput>;
 
 export type QueuedKind = QueuedRecord['kind'];
 
 export const pathOfKind: Record<QueuedKind, string> = {
   invoice: '/invoices',
   voucher: '/vouchers',
+  expense: '/expenses',
   party: '/parties',
 };
 
@@ -32,6 +40,7 @@ export function dependenciesOf(record: QueuedRecord): string[] {
         record.body.partyId,
         ...(record.body.allocations ?? []).map(({ documentId }) => documentId),
       ];
+    case 'expense':
     case 'party':
       return [];
   }

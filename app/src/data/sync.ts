@@ -1,8 +1,9 @@
 import type { Changes } from '@mizan/domain/api/changes';
+import { requirePhotoType } from '@mizan/domain/photos';
 import { Refusal, refusals } from '@mizan/domain/refusals';
 import type { ApiClient } from './apiClient';
 import type { LocalDatabase } from './localDatabase';
-import type { Outbox, OutboxEntry } from './outbox';
+import type { EntryOf, Outbox, OutboxEntry } from './outbox';
 import { pathOfKind } from './queuedRecords';
 import { applyChanges, readCursor } from './replica/applyChanges';
 
@@ -47,6 +48,7 @@ async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
   const { api, outbox, watchers, onPosted } = parts;
   const { key, kind, body } = entry;
   try {
+    if (entry.kind === 'expense') await sendPhoto(parts, entry);
     const answer = await api.write<object>({
       method: 'POST',
       path: pathOfKind[kind],
@@ -60,6 +62,15 @@ async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
     if (!isFinalRefusal(error)) throw error;
     await takeRefusal(parts, entry, error);
   }
+}
+
+async function sendPhoto({ api, outbox }: SyncParts, { body }: EntryOf<'expense'>): Promise<void> {
+  const bytes = body.photoId && (await outbox.photoOf(body.id));
+  if (!bytes) return;
+  await api.upload(`/expense-photos/${body.photoId}`, {
+    mediaType: requirePhotoType(bytes),
+    bytes,
+  });
 }
 
 async function takeRefusal(

@@ -17,12 +17,12 @@ const isOfKind: Record<PartyKind, string> = {
 export async function searchParties(
   local: LocalData,
   kind: PartyKind,
-  search: Search,
+  { isArchived, ...search }: Search & { isArchived?: boolean },
 ): Promise<LocalParty[]> {
-  const queued = await queuedParties(local);
+  const queued = isArchived ? [] : await queuedParties(local);
   const stored = await searchTable<Party>(local.database, 'parties', search, [
     isOfKind[kind],
-    `not json ->> 'archived'`,
+    isArchived ? `json ->> 'archived'` : `not json ->> 'archived'`,
   ]);
   const isNew = (party: Party): boolean => !stored.some(({ id }) => id === party.id);
   const isFound = (party: Party): boolean =>

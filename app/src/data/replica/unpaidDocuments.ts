@@ -10,14 +10,19 @@ interface UnpaidQuery {
   partyId: string;
   timeZone: string;
   /** A queued voucher that is being edited, and so should not count against itself. */
-  editedId: string;
+  editedId?: string;
 }
 
-/** What a party still owes, counting the sales and receipts that are queued on this phone. */
+export interface Unpaid {
+  debts: OpenItem[];
+  credits: OpenItem[];
+}
+
+/** A party's unsettled records, counting the sales and vouchers that are queued on this phone. */
 export async function listUnpaid(
   { database, outbox }: LocalData,
   { partyId, timeZone, editedId }: UnpaidQuery,
-): Promise<OpenItem[]> {
+): Promise<Unpaid> {
   const counts = ({ body, state }: EntryOf<'invoice' | 'voucher'>): boolean =>
     body.partyId === partyId && body.id !== editedId && state !== 'refused';
 
@@ -35,10 +40,16 @@ export async function listUnpaid(
   const allocatedTo = (id: string): number =>
     sumOf(allocations, (each) => (each.documentId === id ? each.amount : 0));
 
-  return [...stored, ...sales.map((sale) => toOpenItem(sale, partyId, timeZone))]
-    .map((item) => ({ ...item, remaining: item.remaining - allocatedTo(item.id) }))
-    .filter((item) => item.remaining > 0)
+  const items = [...stored, ...sales.map((sale) => toOpenItem(sale, partyId, timeZone))]
+    .map((item) => ({
+      ...item,
+      remaining: item.remaining - Math.sign(item.amount) * allocatedTo(item.id),
+    }))
     .sort(oldestFirst);
+  return {
+    debts: items.filter(({ amount, remaining }) => amount > 0 && remaining > 0),
+    credits: items.filter(({ amount, remaining }) => amount < 0 && remaining < 0),
+  };
 }
 
 function toOpenItem(

@@ -12,10 +12,16 @@ export function QueuedRow({ entry }: { entry: OutboxEntry }): ReactNode {
   return (
     <ListRow
       title={entry.title}
-      details={[kindNames[entry.kind], format.moment(entry.madeAt, 'd MMMM، h:mm a')]}
+      details={[kindNameOf(entry), format.moment(entry.madeAt, 'd MMMM، h:mm a')]}
       amount={entry.amount ?? undefined}
       chip={stateChips[entry.state]}
       onPress={() => openRecord(navigation, entry.kind, entry.body.id)}
     />
   );
+}
+
+function kindNameOf(entry: OutboxEntry): string {
+  if (entry.kind === 'voucher') return kindNames[entry.body.type];
+  if (entry.kind === 'party') return kindNames[entry.body.kind];
+  return kindNames[entry.kind];
 }

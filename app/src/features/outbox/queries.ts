@@ -1,4 +1,4 @@
-import type { OthersQueue, OutboxEntry } from '../../data/outbox';
+import type { EntryOf, OthersQueue, OutboxEntry } from '../../data/outbox';
 import { LOCAL } from '../../data/queryCache';
 import type { QueuedKind } from '../../data/queuedRecords';
 import { useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
@@ -26,11 +26,13 @@ export function useQueuedEntry(recordId: string): Loading<OutboxEntry | null> {
 }
 
 /** A list from the server, headed by the records of its kind that are still on this phone. */
-export function useQueuedFirst<Item extends { id: string }>(
-  kind: QueuedKind,
+export function useQueuedFirst<Kind extends QueuedKind, Item extends { id: string }>(
+  kind: Kind,
   list: LoadingList<Item>,
+  belongs: (entry: EntryOf<Kind>) => boolean = () => true,
 ): LoadingList<Item | QueuedItem> {
-  const queued = useQueue().data?.filter(({ entry }) => entry.kind === kind) ?? [];
+  const isOfKind = (entry: OutboxEntry): entry is EntryOf<Kind> => entry.kind === kind;
+  const queued = useQueue().data?.filter(({ entry }) => isOfKind(entry) && belongs(entry)) ?? [];
   if (queued.length === 0) return list;
 
   const queuedIds = new Set(queued.map(({ id }) => id));

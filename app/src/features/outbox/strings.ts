@@ -1,5 +1,4 @@
 import type { OutboxState } from '../../data/outbox';
-import type { QueuedKind } from '../../data/queuedRecords';
 import type { ChipLook } from '../../ui/Chip';
 
 export const strings = {
@@ -19,10 +18,13 @@ export const strings = {
   sendOthers: 'أرسلها باسمي',
 };
 
-export const kindNames: Record<QueuedKind, string> = {
+export const kindNames = {
   invoice: 'فاتورة',
-  voucher: 'سند',
-  party: 'عميل جديد',
+  receipt: 'سند قبض',
+  payment: 'سند صرف',
+  expense: 'مصروف',
+  customer: 'عميل جديد',
+  supplier: 'مورد جديد',
 };
 
 export const stateChips: Record<OutboxState, ChipLook> = {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { newId } from '../../data/ids';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
+import { AddressFields } from '../../ui/forms/AddressFields';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
@@ -10,12 +11,15 @@ import { common } from '../../ui/strings';
 import { useSaveParty } from './queries';
 import { strings } from './strings';
 
+const blankAddress = { street: '', buildingNumber: '', district: '', city: '', postcode: '' };
+
 export function PartyEditorScreen({ navigation, route }: ScreenProps<'PartyEditor'>): ReactNode {
   const { kind, party } = route.params;
   const { name = '', phone = null, email = null, taxNo = null } = party ?? {};
   const [id] = useState(() => party?.id ?? route.params.newId ?? newId());
   const saveParty = useSaveParty();
-  const editor = useEditor(partyInputSchema, { kind, name, phone, email, taxNo });
+  const address = { ...blankAddress, ...party?.address };
+  const editor = useEditor(partyInputSchema, { kind, name, phone, email, taxNo, address });
   const { control } = editor;
 
   const save = editor.submit(async (input) => {
@@ -31,6 +35,7 @@ export function PartyEditorScreen({ navigation, route }: ScreenProps<'PartyEdito
         <TextField control={control} name="email" kind="email" label={common.email} isNullable />
         <TextField control={control} name="taxNo" kind="digits" label={strings.taxNo} isNullable />
       </Card>
+      <AddressFields />
     </FormScreen>
   );
 }

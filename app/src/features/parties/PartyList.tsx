@@ -1,4 +1,5 @@
 import type { Party, PartyKind } from '@mizan/domain/api/parties';
+import Archive from 'lucide-react-native/icons/archive';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { EmptyStateProps } from '../../ui/EmptyState';
@@ -13,23 +14,38 @@ import { strings, wordsOfKind } from './strings';
 interface Props {
   kind: PartyKind;
   onPress(party: Party): void;
+  isArchived?: boolean;
+  filters?: ReactNode;
   header?: ReactElement;
   nextStep?: EmptyStateProps['nextStep'];
 }
 
-export function PartyList({ kind, onPress, header, nextStep }: Props): ReactNode {
+const emptyArchive = {
+  glyph: Archive,
+  title: strings.emptyArchive,
+  hint: strings.emptyArchiveHint,
+};
+
+export function PartyList(props: Props): ReactNode {
+  const { kind, onPress, isArchived, filters, header, nextStep } = props;
   const [search, setSearch] = useState('');
   const words = wordsOfKind[kind];
 
   return (
     <List
-      from={useParties(kind, search)}
+      from={useParties(kind, search, isArchived)}
       controls={
-        <ListControls search={{ label: strings.search, value: search, onChange: setSearch }} />
+        <ListControls search={{ label: strings.search, value: search, onChange: setSearch }}>
+          {filters}
+        </ListControls>
       }
       header={header}
       isFiltered={search !== ''}
-      empty={{ glyph: Users, title: words.empty, hint: words.emptyHint, nextStep }}
+      empty={
+        isArchived
+          ? emptyArchive
+          : { glyph: Users, title: words.empty, hint: words.emptyHint, nextStep }
+      }
       renderItem={(party) => (
         <ListRow
           title={party.name}

@@ -1,5 +1,7 @@
+import type { PartyKind } from '@mizan/domain/api/parties';
 import type { LocalParty } from '../../data/replica/parties';
 import type { ChipLook } from '../../ui/Chip';
+import type { Format } from '../../ui/format';
 import { stateChips } from '../outbox/strings';
 import { strings } from './strings';
 
@@ -15,4 +17,10 @@ export function balanceChip({
   return owesUs
     ? { label: strings.owes, tone: 'warning' }
     : { label: strings.isOwed, tone: 'info' };
+}
+
+/** Such as ٦٩٫٠٠ عليه. */
+export function balanceText(kind: PartyKind, balance: number, format: Format): string {
+  const amount = format.amount(Math.abs(balance));
+  return balance === 0 ? amount : `${amount} ${balanceChip({ kind, balance }).label}`;
 }

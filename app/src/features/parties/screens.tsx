@@ -1,4 +1,5 @@
 import { Stack } from '../../navigation/routes';
+import { OpeningBalanceScreen } from './OpeningBalanceScreen';
 import { PartyEditorScreen } from './PartyEditorScreen';
 import { PartyListScreen } from './PartyListScreen';
 import { PartyScreen } from './PartyScreen';
@@ -11,10 +12,11 @@ export const partyScreens = (
       component={PartyListScreen}
       options={({ route }) => ({ title: wordsOfKind[route.params.kind].all })}
     />
+    <Stack.Screen name="Party" component={PartyScreen} options={{ title: '' }} />
     <Stack.Screen
-      name="Party"
-      component={PartyScreen}
-      options={{ title: wordsOfKind.customer.one }}
+      name="OpeningBalance"
+      component={OpeningBalanceScreen}
+      options={{ title: strings.openingBalance }}
     />
     <Stack.Screen
       name="PartyEditor"

@@ -6,10 +6,25 @@ export const strings = {
   isOwed: 'له',
   settled: 'لا رصيد',
   editDetails: 'تعديل البيانات',
-  newInvoice: 'فاتورة جديدة',
-  newReceipt: 'سند قبض',
-  invoices: 'الفواتير',
-  receipts: 'سندات القبض',
+  call: 'اتصال',
+  whatsApp: 'واتساب',
+  statement: 'كشف حساب',
+
+  credit: 'رصيد غير موزّع',
+  allocate: 'وزّعه على الفواتير',
+
+  openingBalance: 'رصيد افتتاحي',
+  openingSide: 'الرصيد',
+  openingHint: 'ما كان بينكما قبل استخدام ميزان. لا يُحسب بيعًا ولا شراءً.',
+
+  activeOnes: 'النشطون',
+  archivedOnes: 'المؤرشفون',
+  emptyArchive: 'الأرشيف فارغ',
+  emptyArchiveHint: 'من تحذفه وله مستندات يُحفظ هنا.',
+  archived: 'مؤرشف: لا يظهر في قوائم الاختيار، ويبقى رصيده وكشف حسابه.',
+  restore: 'استعادة من الأرشيف',
+  deleteTitle: (name: string) => `حذف ${name}؟`,
+  deleteMessage: 'إن كانت له مستندات فسيُنقل إلى الأرشيف، ويبقى رصيده وكشف حسابه.',
 };
 
 export const wordsOfKind = {
@@ -19,6 +34,11 @@ export const wordsOfKind = {
     add: 'عميل جديد',
     empty: 'لا عملاء بعد',
     emptyHint: 'أضف من تبيع لهم بالآجل لتتابع أرصدتهم.',
+    newDocument: 'فاتورة جديدة',
+    newVoucher: 'سند قبض',
+    documents: 'الفواتير',
+    vouchers: 'سندات القبض',
+    refund: 'ردّ الرصيد للعميل',
   },
   supplier: {
     all: 'الموردون',
@@ -26,5 +46,10 @@ export const wordsOfKind = {
     add: 'مورد جديد',
     empty: 'لا موردين بعد',
     emptyHint: 'أضف من تشتري منهم لتتابع أرصدتهم.',
+    newDocument: 'فاتورة جديدة',
+    newVoucher: 'سند صرف',
+    documents: 'فواتير المشتريات',
+    vouchers: 'سندات الصرف',
+    refund: 'استرداد الرصيد من المورد',
   },
 };

@@ -1,25 +1,43 @@
-import type { OpenItem } from '@mizan/domain/api/openItems';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { Unpaid } from '../../data/replica/unpaidDocuments';
+import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { SwitchField } from '../../ui/forms/SwitchField';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Tappable } from '../../ui/Tappable';
 import { recordTitle } from '../documents/naming';
-import { strings } from './strings';
-import { allocationsOf, type VoucherForm } from './voucherForm';
+import { linkWords, strings } from './strings';
+import { allocationsOf, type AllocationForm } from './voucherForm';
 
-export function AllocationEditor({ unpaid }: { unpaid: OpenItem[] }): ReactNode {
+const ROWS_AT_A_TIME = 20;
+
+export function AllocationEditor({
+  unpaid,
+  side,
+}: {
+  unpaid: Unpaid;
+  side: keyof Unpaid;
+}): ReactNode {
   const format = useFormat();
-  const { control, setValue } = useFormContext<VoucherForm>();
+  const { control, setValue } = useFormContext<AllocationForm>();
   const [amount, paysOldestFirst, linkedIds] = useWatch({
     control,
     name: ['amount', 'paysOldestFirst', 'linkedIds'],
   });
-  const allocations = allocationsOf({ amount, paysOldestFirst, linkedIds }, unpaid);
+  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
+  // What the form was opened for stays on top, ticked or not, so that no row moves under a finger.
+  const [openedForIds] = useState(linkedIds);
+  const items = [
+    ...unpaid[side].filter(({ id }) => openedForIds.includes(id)),
+    ...unpaid[side].filter(({ id }) => !openedForIds.includes(id)),
+  ];
+  if (items.length === 0) return null;
+
+  const allocations = allocationsOf({ amount, paysOldestFirst, linkedIds }, items);
   const tickedIds = paysOldestFirst ? allocations.map(({ documentId }) => documentId) : linkedIds;
 
   function toggle(id: string): void {
@@ -33,16 +51,16 @@ export function AllocationEditor({ unpaid }: { unpaid: OpenItem[] }): ReactNode 
 
   return (
     <>
-      <Card title={strings.unpaidInvoices}>
+      <Card title={linkWords[side].title}>
         <SwitchField
           control={control}
           name="paysOldestFirst"
           label={strings.oldestFirst}
-          hint={strings.linkHint}
+          hint={linkWords[side].hint}
         />
       </Card>
       <RowGroup>
-        {unpaid.map((item) => {
+        {items.slice(0, rowCount).map((item) => {
           const isTicked = tickedIds.includes(item.id);
           return (
             <Tappable
@@ -57,13 +75,20 @@ export function AllocationEditor({ unpaid }: { unpaid: OpenItem[] }): ReactNode 
                 title={recordTitle(item, format)}
                 details={[
                   format.day(item.date, 'd MMMM'),
-                  strings.outstanding(format.amount(item.remaining)),
+                  strings.outstanding(format.amount(Math.abs(item.remaining))),
                 ]}
                 amount={allocations.find(({ documentId }) => documentId === item.id)?.amount}
               />
             </Tappable>
           );
         })}
+        {items.length > rowCount && (
+          <Button
+            look="plain"
+            label={strings.showMore}
+            onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -15,20 +15,23 @@ import { useEditor } from '../../ui/forms/useEditor';
 import { optionsOf } from '../../ui/options';
 import { common, methodNames } from '../../ui/strings';
 import { PartyField } from '../parties/PartyField';
+import { useParty, useUnpaid } from '../parties/queries';
 import { AllocationEditor } from './AllocationEditor';
-import { useSaveVoucher, useUnpaid } from './queries';
-import { toVoucherInput, voucherFormSchema } from './voucherForm';
+import { useSaveVoucher } from './queries';
+import { sideSettledBy, voucherFormSchema } from './voucherForm';
+
+const usualParty = { receipt: 'customer', payment: 'supplier' } as const;
 
 export function VoucherEditorScreen({
   navigation,
   route,
 }: ScreenProps<'VoucherEditor'>): ReactNode {
-  const { allocations, ...initial } = route.params.initial ?? {};
+  const { type = 'receipt', allocations, ...initial } = route.params.initial ?? {};
   const [id] = useState(() => initial.id ?? newId());
   const saveVoucher = useSaveVoucher();
   const editor = useEditor(voucherFormSchema, {
     id,
-    type: 'receipt',
+    type,
     branchId: useDefaultBranchId(),
     partyId: undefined,
     amount: undefined,
@@ -39,10 +42,12 @@ export function VoucherEditorScreen({
     linkedIds: allocations?.map(({ documentId }) => documentId) ?? [],
   });
   const { control, form } = editor;
-  const unpaid = useUnpaid(useWatch({ control, name: 'partyId' }) ?? '', id);
+  const partyId = useWatch({ control, name: 'partyId' }) ?? '';
+  const unpaid = useUnpaid(partyId, id).data;
+  const kind = useParty(initial.partyId).data?.kind ?? usualParty[type];
 
   const save = editor.submit(async (values) => {
-    await saveVoucher(toVoucherInput(values, unpaid));
+    await saveVoucher(values);
     showSaved(navigation, 'voucher', id);
   });
 
@@ -52,7 +57,7 @@ export function VoucherEditorScreen({
         <PartyField
           control={control}
           name="partyId"
-          kind="customer"
+          kind={kind}
           onChange={() => form.setValue('linkedIds', [])}
         />
         <NumberField control={control} name="amount" kind="money" label={common.amount} />
@@ -65,7 +70,7 @@ export function VoucherEditorScreen({
         <BranchField control={control} name="branchId" />
         <TextField control={control} name="note" label={common.note} />
       </Card>
-      {unpaid.length > 0 && <AllocationEditor unpaid={unpaid} />}
+      {unpaid && <AllocationEditor unpaid={unpaid} side={sideSettledBy(type, kind)} />}
     </FormScreen>
   );
 }

@@ -1,6 +1,8 @@
 import type { VoucherSummary } from '@mizan/domain/api/vouchers';
+import { isFoundBy } from '@mizan/domain/arabicText';
 import { useAtomValue } from 'jotai';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { branchFilterAtom } from '../../data/atoms';
@@ -17,8 +19,9 @@ import { useHeaderButton } from '../../ui/useHeaderButton';
 import { strings as documentStrings } from '../documents/strings';
 import { useQueuedFirst } from '../outbox/queries';
 import { QueuedRow } from '../outbox/QueuedRow';
+import { reversedChip } from '../reversals/strings';
 import { useVouchers } from './queries';
-import { strings } from './strings';
+import { strings, wordsOfType } from './strings';
 
 export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>): ReactNode {
   const { type, partyId } = route.params;
@@ -26,17 +29,25 @@ export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>
   const [typed, setTyped] = useState('');
   const [period, setPeriod] = useState(route.params.period);
   const search = useSettled(typed);
-  const vouchers = useVouchers({ type, partyId, branchId, search, ...period });
+  const vouchers = useQueuedFirst(
+    'voucher',
+    useVouchers({ type, partyId, branchId, search, ...period }),
+    ({ body, title }) =>
+      body.type === type &&
+      (!partyId || body.partyId === partyId) &&
+      (!branchId || body.branchId === branchId) &&
+      isFoundBy(search, title),
+  );
   const add = {
-    label: strings.newReceipt,
+    label: wordsOfType[type].add,
     glyph: Plus,
-    onPress: () => navigation.navigate('VoucherEditor', { initial: { partyId } }),
+    onPress: () => navigation.navigate('VoucherEditor', { initial: { type, partyId } }),
   };
   useHeaderButton(add);
 
   return (
     <List
-      from={useQueuedFirst('voucher', vouchers)}
+      from={vouchers}
       controls={
         <ListControls search={{ label: strings.search, value: typed, onChange: setTyped }}>
           <PeriodFilter value={period} onChange={setPeriod} />
@@ -45,9 +56,9 @@ export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>
       }
       isFiltered={Boolean(search ?? period ?? branchId)}
       empty={{
-        glyph: ArrowDownToLine,
+        glyph: type === 'receipt' ? ArrowDownToLine : ArrowUpFromLine,
         title: strings.empty,
-        hint: strings.emptyHint,
+        hint: wordsOfType[type].emptyHint,
         nextStep: add,
       }}
       renderItem={(item) =>
@@ -65,7 +76,9 @@ function VoucherRow({ voucher }: { voucher: VoucherSummary }): ReactNode {
       title={voucher.partyName}
       details={[documentStrings.numbered(format.digits(voucher.number)), format.day(voucher.date)]}
       amount={voucher.amount}
-      chip={{ label: methodNames[voucher.method], tone: 'muted' }}
+      chip={
+        voucher.reversedOn ? reversedChip : { label: methodNames[voucher.method], tone: 'muted' }
+      }
       onPress={() => navigation.navigate('Voucher', { id: voucher.id })}
     />
   );

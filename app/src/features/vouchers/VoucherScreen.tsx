@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { EntryOf } from '../../data/outbox';
 import { useBranchName } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
@@ -12,10 +14,14 @@ import { Screen } from '../../ui/Screen';
 import { common, methodNames } from '../../ui/strings';
 import { recordTitle } from '../documents/naming';
 import { Settlements } from '../documents/Settlements';
+import { strings as documentStrings } from '../documents/strings';
 import { useQueuedEntry } from '../outbox/queries';
 import { QueuedActions } from '../outbox/QueuedActions';
 import { stateChips } from '../outbox/strings';
 import { PartyLink } from '../parties/PartyLink';
+import { useUnpaid } from '../parties/queries';
+import { ReverseButton, ReversedBanner } from '../reversals/Reversal';
+import { reversedChip } from '../reversals/strings';
 import { useVoucher } from './queries';
 import { strings } from './strings';
 
@@ -37,11 +43,28 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactNode {
       <Headline
         title={recordTitle({ kind: voucher.type, number: voucher.number }, format)}
         amount={voucher.amount}
+        chip={voucher.reversedOn ? reversedChip : undefined}
       />
+      <ReversedBanner record={voucher} />
+      {voucher.postedLate && <Banner tone="info" text={documentStrings.postedLate} />}
+      <AllocateButton voucher={voucher} />
       <PartyLink id={voucher.partyId} name={voucher.partyName} />
       <VoucherFacts voucher={voucher} />
       <Settlements title={strings.allocations} settlements={voucher.allocations} />
+      {!voucher.reversedOn && <ReverseButton of="voucher" recordId={voucher.id} />}
     </Screen>
+  );
+}
+
+function AllocateButton({ voucher: { id: creditId, partyId } }: { voucher: Voucher }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { debts = [], credits = [] } = useUnpaid(partyId).data ?? {};
+  if (debts.length === 0 || !credits.some(({ id }) => id === creditId)) return null;
+  return (
+    <Button
+      label={strings.allocateCredit}
+      onPress={() => navigate('CreditAllocation', { partyId, creditId })}
+    />
   );
 }
 

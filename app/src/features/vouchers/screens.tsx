@@ -1,6 +1,7 @@
 import { Stack } from '../../navigation/routes';
 import { recordKindNames } from '../documents/strings';
-import { strings } from './strings';
+import { CreditAllocationScreen } from './CreditAllocationScreen';
+import { strings, wordsOfType } from './strings';
 import { VoucherEditorScreen } from './VoucherEditorScreen';
 import { VoucherListScreen } from './VoucherListScreen';
 import { VoucherScreen } from './VoucherScreen';
@@ -10,13 +11,18 @@ export const voucherScreens = (
     <Stack.Screen
       name="Vouchers"
       component={VoucherListScreen}
-      options={{ title: strings.receipts }}
+      options={({ route }) => ({ title: wordsOfType[route.params.type].all })}
     />
     <Stack.Screen name="Voucher" component={VoucherScreen} options={{ title: strings.voucher }} />
     <Stack.Screen
       name="VoucherEditor"
       component={VoucherEditorScreen}
-      options={{ title: recordKindNames.receipt }}
+      options={({ route }) => ({ title: recordKindNames[route.params.initial?.type ?? 'receipt'] })}
+    />
+    <Stack.Screen
+      name="CreditAllocation"
+      component={CreditAllocationScreen}
+      options={{ title: strings.allocateCredit }}
     />
   </Stack.Group>
 );

@@ -1,15 +1,32 @@
 export const strings = {
-  receipts: 'سندات القبض',
   voucher: 'السند',
-  newReceipt: 'سند قبض جديد',
   provisional: 'سند مؤقت',
   search: 'ابحث بالرقم أو الاسم',
   empty: 'لا سندات بعد',
-  emptyHint: 'سجّل ما تقبضه من عملائك لتبقى أرصدتهم صحيحة.',
-  unpaidInvoices: 'ربط بالفواتير',
   oldestFirst: 'الأقدم أولًا',
   outstanding: (amount: string) => `المتبقي ${amount}`,
-  linkHint: 'ما لا يُربط بفاتورة يبقى رصيدًا للعميل.',
+  showMore: 'عرض المزيد',
   allocations: 'سدّد',
   unallocated: 'رصيد غير موزّع',
+  allocateCredit: 'توزيع الرصيد',
+  pickADocument: 'اختر فاتورة واحدة على الأقل.',
+  exceedsCredit: 'المبلغ أكبر من الرصيد غير الموزّع.',
+};
+
+export const linkWords = {
+  debts: { title: 'ربط بالفواتير', hint: 'ما لا يُربط بفاتورة يبقى رصيدًا يُوزَّع لاحقًا.' },
+  credits: { title: 'الرصيد المردود', hint: 'يُخصم المبلغ من الرصيد غير الموزّع.' },
+};
+
+export const wordsOfType = {
+  receipt: {
+    all: 'سندات القبض',
+    add: 'سند قبض جديد',
+    emptyHint: 'سجّل ما تقبضه من عملائك لتبقى أرصدتهم صحيحة.',
+  },
+  payment: {
+    all: 'سندات الصرف',
+    add: 'سند صرف جديد',
+    emptyHint: 'سجّل ما تدفعه لمورديك لتبقى أرصدتهم صحيحة.',
+  },
 };

@@ -1,3 +1,4 @@
+import { tidyAddress, tidyNumber } from '@mizan/domain/addresses';
 import type { Party, PartyChanges, PartyInput } from '@mizan/domain/api/parties';
 import { toLatinDigits, toSearchText } from '@mizan/domain/arabicText';
 import { phoneTail } from '@mizan/domain/phones';
@@ -11,7 +12,7 @@ import { getParty } from './queries';
 export function addParty(context: Context, { id = newId(), ...input }: PartyInput): Party {
   context.db
     .insert(parties)
-    .values({ ...input, ...lookupColumns(input), id, companyId: context.company.id })
+    .values({ ...input, ...tidyColumns(input), id, companyId: context.company.id })
     .run();
   recordChange(context, 'party', id);
   return getParty(context, id);
@@ -21,22 +22,24 @@ export function changeParty(context: Context, changes: PartyChanges, id: string)
   const party = { ...getParty(context, id), ...changes };
   context.db
     .update(parties)
-    .set({ ...changes, ...lookupColumns(party) })
+    .set({ ...changes, ...tidyColumns(party) })
     .where(eq(parties.id, id))
     .run();
   recordChange(context, 'party', id);
   return getParty(context, id);
 }
 
-function lookupColumns({
+function tidyColumns({
   name,
   phone,
   taxNo,
-}: PartyChanges): Pick<PartyRow, 'phone' | 'phoneTail' | 'taxNo' | 'searchText'> {
+  address,
+}: PartyChanges): Pick<PartyRow, 'phone' | 'phoneTail' | 'taxNo' | 'address' | 'searchText'> {
   return {
     phone: phone ? toLatinDigits(phone) : null,
     phoneTail: phone ? phoneTail(phone) : null,
-    taxNo: taxNo ? toLatinDigits(taxNo) : null,
+    taxNo: tidyNumber(taxNo) ?? null,
+    address: address ? tidyAddress(address) : null,
     searchText: toSearchText(name, phone, taxNo),
   };
 }

@@ -1,0 +1,75 @@
+import type { Expense } from '@mizan/domain/api/expenses';
+import { isFoundBy } from '@mizan/domain/arabicText';
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactNode } from 'react';
+import { branchFilterAtom } from '../../data/atoms';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useFormat } from '../../ui/format';
+import { BranchFilter } from '../../ui/lists/BranchFilter';
+import { List } from '../../ui/lists/List';
+import { ListControls } from '../../ui/lists/ListControls';
+import { ListRow } from '../../ui/lists/ListRow';
+import { PeriodFilter } from '../../ui/lists/PeriodFilter';
+import { useSettled } from '../../ui/lists/useSettled';
+import { methodNames } from '../../ui/strings';
+import { useHeaderButton } from '../../ui/useHeaderButton';
+import { useQueuedFirst } from '../outbox/queries';
+import { QueuedRow } from '../outbox/QueuedRow';
+import { reversedChip } from '../reversals/strings';
+import { useExpenses } from './queries';
+import { strings } from './strings';
+
+export function ExpenseListScreen({ navigation, route }: ScreenProps<'Expenses'>): ReactNode {
+  const branchId = useAtomValue(branchFilterAtom);
+  const [typed, setTyped] = useState('');
+  const [period, setPeriod] = useState(route.params.period);
+  const search = useSettled(typed);
+  const expenses = useQueuedFirst(
+    'expense',
+    useExpenses({ branchId, search, ...period }),
+    ({ body }) =>
+      (!branchId || body.branchId === branchId) &&
+      isFoundBy(search, body.category, body.note ?? ''),
+  );
+  const add = {
+    label: strings.add,
+    glyph: Plus,
+    onPress: () => navigation.navigate('ExpenseEditor', {}),
+  };
+  useHeaderButton(add);
+
+  return (
+    <List
+      from={expenses}
+      controls={
+        <ListControls search={{ label: strings.search, value: typed, onChange: setTyped }}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ListControls>
+      }
+      isFiltered={Boolean(search ?? period ?? branchId)}
+      empty={{ glyph: Wallet, title: strings.empty, hint: strings.emptyHint, nextStep: add }}
+      renderItem={(item) =>
+        'entry' in item ? <QueuedRow entry={item.entry} /> : <ExpenseRow expense={item} />
+      }
+    />
+  );
+}
+
+function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  return (
+    <ListRow
+      title={expense.category}
+      details={[format.day(expense.date), expense.note]}
+      amount={expense.amount}
+      chip={
+        expense.reversedOn ? reversedChip : { label: methodNames[expense.method], tone: 'muted' }
+      }
+      onPress={() => navigation.navigate('Expense', { id: expense.id })}
+    />
+  );
+}

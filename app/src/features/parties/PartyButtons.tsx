@@ -1,0 +1,64 @@
+import type { DeletedParty, Party } from '@mizan/domain/api/parties';
+import { settlingType } from '@mizan/domain/balances';
+import type { ReactNode } from 'react';
+import { useSend } from '../../data/writes';
+import { useAppNavigation } from '../../navigation/routes';
+import { ActionButton } from '../../ui/ActionButton';
+import { Button } from '../../ui/Button';
+import { Pair } from '../../ui/layout';
+import { common } from '../../ui/strings';
+import { strings, wordsOfKind } from './strings';
+
+export function TradeButtons({ party }: { party: Party }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const editor = party.kind === 'customer' ? 'InvoiceEditor' : 'BillEditor';
+  return (
+    <Pair>
+      <Button
+        label={wordsOfKind[party.kind].newDocument}
+        onPress={() => navigate(editor, { initial: { partyId: party.id } })}
+      />
+      <VoucherButton party={party} />
+    </Pair>
+  );
+}
+
+export function VoucherButton({ party: { id: partyId, kind } }: { party: Party }): ReactNode {
+  const { navigate } = useAppNavigation();
+  return (
+    <Button
+      look="secondary"
+      label={wordsOfKind[kind].newVoucher}
+      onPress={() => navigate('VoucherEditor', { initial: { type: settlingType[kind], partyId } })}
+    />
+  );
+}
+
+export function DeleteButton({ party }: { party: Party }): ReactNode {
+  const navigation = useAppNavigation();
+  const send = useSend();
+  const question = {
+    title: strings.deleteTitle(party.name),
+    message: strings.deleteMessage,
+    confirmLabel: common.delete,
+    isDestructive: true,
+  };
+
+  async function remove(): Promise<void> {
+    const { removed } = await send<DeletedParty>('DELETE', `/parties/${party.id}`);
+    if (removed) navigation.goBack();
+  }
+
+  return <ActionButton look="danger" label={common.delete} question={question} action={remove} />;
+}
+
+export function RestoreButton({ party }: { party: Party }): ReactNode {
+  const send = useSend();
+  return (
+    <ActionButton
+      look="secondary"
+      label={strings.restore}
+      action={() => send('POST', `/parties/${party.id}/restore`)}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ChipLook } from '../../ui/Chip';
+
+export const strings = {
+  reason: 'سبب العكس',
+  reversedOn: (day: string, reason: string) => `عُكس في ${day}: ${reason}`,
+};
+
+export const wordsOf = {
+  voucher: {
+    reverse: 'عكس السند',
+    effect: 'يُلغى أثر السند بتاريخ اليوم، ويعود ما سدّده مستحقًا، ويُبلَّغ المالك. لا رجوع عن ذلك.',
+  },
+  expense: {
+    reverse: 'عكس المصروف',
+    effect: 'يُلغى أثر المصروف بتاريخ اليوم، ويُبلَّغ المالك. لا رجوع عن ذلك.',
+  },
+};
+
+export const reversedChip: ChipLook = { label: 'معكوس', tone: 'danger' };
