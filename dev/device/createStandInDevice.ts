@@ -21,6 +21,11 @@ export function createStandInDevice(essentials: Essentials): Device {
       share: async () => undefined,
       print: async () => undefined,
     },
+    photos: {
+      isCameraDenied: async () => false,
+      take: async () => null,
+      shrink: async (image) => image,
+    },
     openUrl: async () => undefined,
     signalSuccess: () => undefined,
     setColorScheme: () => undefined,

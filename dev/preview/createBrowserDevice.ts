@@ -16,6 +16,11 @@ export function createBrowserDevice(serverUrl: string): Device {
       DatePicker: BrowserDatePicker,
     }),
     files: browserFiles,
+    photos: {
+      isCameraDenied: async () => false,
+      take: async () => (await browserFiles.pick(['image/*']))?.read() ?? null,
+      shrink: async (image) => image,
+    },
     security: {
       ...createFakeSecurity(),
       authenticate: async () => window.confirm('هل طابقت البصمة؟'),

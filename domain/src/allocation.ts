@@ -4,9 +4,13 @@ import type { AllocationInput } from './api/vouchers';
 type Payable = Pick<OpenItem, 'id' | 'date' | 'number' | 'remaining'>;
 
 export function allocateOldestFirst(amount: number, items: readonly Payable[]): AllocationInput[] {
+  return allocateInOrder(amount, [...items].sort(oldestFirst));
+}
+
+export function allocateInOrder(amount: number, items: readonly Payable[]): AllocationInput[] {
   const allocations: AllocationInput[] = [];
   let left = amount;
-  for (const item of [...items].sort(oldestFirst)) {
+  for (const item of items) {
     if (left <= 0) break;
     const share = Math.min(left, Math.abs(item.remaining));
     allocations.push({ documentId: item.id, amount: share });

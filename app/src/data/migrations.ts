@@ -27,7 +27,8 @@ export const migrations = [
     body text not null,
     title text not null,
     amount integer,
-    made_at text not null
+    made_at text not null,
+    photo blob
   );
   create index outbox_state on outbox (user_id, state);
   create index outbox_record on outbox (record_id);

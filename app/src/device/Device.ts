@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 import type { Files } from './Files';
 import type { Notifications } from './Notifications';
+import type { Photos } from './Photos';
 import type { Printer } from './Printer';
 import type { Security } from './Security';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** The part of expo-sqlite's database that the app uses. */
 export interface SqlDriver {
@@ -54,6 +55,7 @@ export interface Device {
   confirm(question: Question): Promise<boolean>;
   signalSuccess(): void;
   files: Files;
+  photos: Photos;
   printer: Printer;
   /** Hands a link to another app, such as the dialler or WhatsApp. */
   openUrl(url: string): Promise<void>;

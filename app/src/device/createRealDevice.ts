@@ -11,6 +11,7 @@ import { nativeConfirm } from './nativeConfirm';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFiles } from './nativeFiles';
 import { createNativeNotifications } from './nativeNotifications';
+import { nativePhotos } from './nativePhotos';
 import { nativePrinter } from './nativePrinter';
 import { nativeSecurity } from './nativeSecurity';
 
@@ -42,6 +43,7 @@ export function createRealDevice(serverUrl: string): Device {
     security: nativeSecurity,
     confirm: nativeConfirm,
     files: nativeFiles,
+    photos: nativePhotos,
     printer: nativePrinter,
     openUrl: (url) => Linking.openURL(url),
     signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),

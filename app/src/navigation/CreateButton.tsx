@@ -1,7 +1,9 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/Icon';
@@ -44,6 +46,18 @@ export function CreateButton({ above }: { above: number }): ReactNode {
             glyph={ArrowDownToLine}
             title={strings.receipt}
             onPress={closeAnd(() => navigation.navigate('VoucherEditor', {}))}
+          />
+          <ListRow
+            glyph={ArrowUpFromLine}
+            title={strings.payment}
+            onPress={closeAnd(() =>
+              navigation.navigate('VoucherEditor', { initial: { type: 'payment' } }),
+            )}
+          />
+          <ListRow
+            glyph={Wallet}
+            title={strings.expense}
+            onPress={closeAnd(() => navigation.navigate('ExpenseEditor', {}))}
           />
           <ListRow
             glyph={ShoppingCart}

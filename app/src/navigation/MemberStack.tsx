@@ -5,6 +5,7 @@ import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { expenseScreens } from '../features/expenses/screens';
 import { hrActionScreens } from '../features/hrActions/screens';
 import { invoiceScreens } from '../features/invoices/screens';
 import { leaveScreens } from '../features/leave/screens';
@@ -14,7 +15,9 @@ import { outboxScreens } from '../features/outbox/screens';
 import { partyScreens } from '../features/parties/screens';
 import { productScreens } from '../features/products/screens';
 import { returnScreens } from '../features/returns/screens';
+import { reversalScreens } from '../features/reversals/screens';
 import { settingsScreens } from '../features/settings/screens';
+import { statementScreens } from '../features/statements/screens';
 import { stockScreens } from '../features/stock/screens';
 import { taskScreens } from '../features/tasks/screens';
 import { ticketScreens } from '../features/tickets/screens';
@@ -35,6 +38,7 @@ export function MemberStack(): ReactNode {
       {calendarScreens}
       {companyScreens}
       {hrActionScreens}
+      {expenseScreens}
       {invoiceScreens}
       {leaveScreens}
       {lockScreens}
@@ -43,7 +47,9 @@ export function MemberStack(): ReactNode {
       {partyScreens}
       {productScreens}
       {returnScreens}
+      {reversalScreens}
       {settingsScreens}
+      {statementScreens}
       {stockScreens}
       {taskScreens}
       {ticketScreens}

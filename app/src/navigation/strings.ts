@@ -12,4 +12,6 @@ export const strings = {
   invoice: 'فاتورة',
   bill: 'فاتورة مشتريات',
   receipt: 'سند قبض',
+  payment: 'سند صرف',
+  expense: 'مصروف',
 };

@@ -31,6 +31,7 @@ const fieldProblems: Record<string, string> = {
   notJson: 'المحتوى ليس بصيغة JSON.',
   noLines: 'أضف صنفًا واحدًا على الأقل.',
   nothingReturned: 'حدّد كمية صنف واحد على الأقل.',
+  vatExceedsAmount: 'الضريبة جزء من المبلغ، فيجب أن تكون أقل منه.',
   discountTooLarge: 'الخصم أكبر من قيمة البند.',
 };
 

@@ -9,7 +9,7 @@ import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
 import { recordTitle } from './naming';
 
-const refTypeOf: Partial<Record<OpenItemKind, RefType>> = {
+export const refTypeOf: Partial<Record<OpenItemKind, RefType>> = {
   invoice: 'invoice',
   creditNote: 'creditNote',
   bill: 'bill',

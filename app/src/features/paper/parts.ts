@@ -1,3 +1,4 @@
+import { addressText } from '@mizan/domain/addresses';
 import type { Trader } from '@mizan/domain/api/documents';
 import { create as createQr } from 'qrcode';
 import { markup, type Content, type Markup } from './markup';
@@ -39,11 +40,7 @@ export function warningLine(warning: string | null | undefined): Content {
 }
 
 export function traderLines({ name, address, taxNo, registrationNumber }: Trader): Markup {
-  const { buildingNumber, street, district, city, postcode } = address ?? {};
-  const place = [[buildingNumber, street], [district], [city, postcode]]
-    .map((words) => words.join(' ').trim())
-    .filter(Boolean)
-    .join('، ');
+  const place = addressText(address);
 
   return markup`
     <h2>${userText(name)}</h2>

@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
@@ -18,6 +19,11 @@ export function TradeMenu(): ReactNode {
         glyph={Users}
         title={strings.customers}
         onPress={() => navigate('Parties', { kind: 'customer' })}
+      />
+      <ListRow
+        glyph={Truck}
+        title={strings.suppliers}
+        onPress={() => navigate('Parties', { kind: 'supplier' })}
       />
       <ListRow glyph={ShoppingCart} title={strings.bills} onPress={() => navigate('Bills', {})} />
       <ListRow

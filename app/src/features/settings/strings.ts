@@ -4,6 +4,7 @@ export const strings = {
   trade: 'البيع والشراء',
   products: 'الأصناف والمخزون',
   customers: 'العملاء',
+  suppliers: 'الموردون',
   bills: 'فواتير المشتريات',
   creditNotes: 'مرتجعات المبيعات',
   supplierReturns: 'مرتجعات المشتريات',
@@ -14,6 +15,8 @@ export const strings = {
 
   money: 'المالية',
   receipts: 'سندات القبض',
+  payments: 'سندات الصرف',
+  expenses: 'المصروفات',
 
   company: 'إعدادات المنشأة',
   companySettings: 'بيانات المنشأة والضريبة',

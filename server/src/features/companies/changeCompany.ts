@@ -1,6 +1,5 @@
-import type { Address } from '@mizan/domain/api/address';
+import { tidyAddress, tidyNumber } from '@mizan/domain/addresses';
 import type { CompanyChanges, CompanySettings } from '@mizan/domain/api/companySettings';
-import { toLatinDigits } from '@mizan/domain/arabicText';
 import { currencies, type CurrencyCode } from '@mizan/domain/currencies';
 import { prorate } from '@mizan/domain/money';
 import { canChangeCompany } from '@mizan/domain/permissions';
@@ -45,16 +44,6 @@ function tidy(company: CompanyRow): CompanyRow {
     registrationNumber: tidyNumber(registrationNumber) ?? null,
     address: address && tidyAddress(address),
   };
-}
-
-function tidyAddress(address: Address): Address | null {
-  if (!Object.values(address).some(Boolean)) return null;
-  const { buildingNumber, postcode } = address;
-  return { ...address, buildingNumber: tidyNumber(buildingNumber), postcode: tidyNumber(postcode) };
-}
-
-function tidyNumber(typed: string | null | undefined): string | undefined {
-  return toLatinDigits(typed ?? '').replace(/\s/g, '') || undefined;
 }
 
 function requireFitForInvoices(company: CompanyRow): void {
