@@ -9,13 +9,13 @@ import { orderRefused } from './notices';
 
 const PROBLEMS_KEPT = 5;
 
-export function noteAccepted(context: Context, connection: ConnectionRow): void {
-  noteDelivery(context, connection, null);
+export function noteAccepted(context: Context, connectionId: string): void {
+  noteDelivery(context, connectionId, null);
 }
 
 export function noteRefused(context: Context, connection: ConnectionRow, refusal: Refusal): void {
   const { code, fields = {} } = refusal;
-  noteDelivery(context, connection, {
+  noteDelivery(context, connection.id, {
     code,
     fields: Object.fromEntries(Object.entries(fields).slice(0, PROBLEMS_KEPT)),
   });
@@ -40,6 +40,6 @@ function couldBeAnyone({ code }: Refusal): boolean {
   return code === 'badSignature' || code === 'bodyTooLarge';
 }
 
-function noteDelivery(context: Context, { id }: ConnectionRow, refusal: Delivery['refusal']): void {
+function noteDelivery(context: Context, id: string, refusal: Delivery['refusal']): void {
   updateConnection(context, id, { lastDelivery: { at: context.now.toISOString(), refusal } });
 }

@@ -42,7 +42,7 @@ function takeOrder(services: Services, request: Request): object {
   const site = { currency: context.company.currency, pricesIncludeVat };
   const order = readOrder(kind, readSignedJson(request, kind, secret), site);
   return commit(services, context, () => {
-    noteAccepted(context, connection);
+    noteAccepted(context, connection.id);
     return order ? receiveOrder(context, connection, order) : ignored;
   });
 }
@@ -51,7 +51,7 @@ function takeMessage(services: Services, request: Request): object {
   const { context, connection } = addresseeOf(services, request);
   const message = readMessage(readSignedJson(request, 'custom', connection.secret));
   return commit(services, context, () => {
-    noteAccepted(context, connection);
+    noteAccepted(context, connection.id);
     return receiveMessage(context, connection, message);
   });
 }

@@ -1,0 +1,4 @@
+export const strings = {
+  orders: 'الطلبات',
+  messages: 'الرسائل',
+};

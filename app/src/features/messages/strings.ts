@@ -1,0 +1,14 @@
+export const strings = {
+  thread: 'المحادثة',
+  search: 'ابحث بالاسم أو رقم الهاتف',
+  anyState: 'كل المحادثات',
+  unhandled: 'بانتظار المعالجة',
+  handled: 'تمت معالجتها',
+  markHandled: 'تمت المعالجة',
+  empty: 'لا رسائل بعد',
+  emptyHint: 'تصل هنا رسائل العملاء من موقع المنشأة.',
+  reply: 'اكتب ردك',
+  send: 'إرسال',
+  waiting: 'بانتظار استلام الموقع',
+  collected: 'استلمه الموقع',
+};

@@ -1,0 +1,4 @@
+export const strings = {
+  whatsApp: 'واتساب',
+  addAsCustomer: 'حفظ كعميل',
+};

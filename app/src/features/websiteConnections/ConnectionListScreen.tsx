@@ -1,0 +1,43 @@
+import type { Delivery } from '@mizan/domain/api/websiteConnections';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useBranchName } from '../../data/profile';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ChipLook } from '../../ui/Chip';
+import { List } from '../../ui/lists/List';
+import { ListRow } from '../../ui/lists/ListRow';
+import { useHeaderButton } from '../../ui/useHeaderButton';
+import { useConnections } from './queries';
+import { deliveryChips, kindNames, strings } from './strings';
+
+export function ConnectionListScreen({ navigation }: ScreenProps<'WebsiteConnections'>): ReactNode {
+  const branchName = useBranchName();
+  const add = {
+    label: strings.newConnection,
+    glyph: Plus,
+    onPress: () => navigation.navigate('WebsiteConnectionEditor', {}),
+  };
+  useHeaderButton(add);
+
+  return (
+    <List
+      from={useConnections()}
+      empty={{ glyph: Globe, title: strings.empty, hint: strings.emptyHint, nextStep: add }}
+      renderItem={({ id, kind, branchId, lastDelivery }) => (
+        <ListRow
+          glyph={Globe}
+          title={kindNames[kind]}
+          details={[branchName(branchId)]}
+          chip={chipOf(lastDelivery)}
+          onPress={() => navigation.navigate('WebsiteConnection', { id })}
+        />
+      )}
+    />
+  );
+}
+
+function chipOf(delivery: Delivery | null): ChipLook {
+  if (!delivery) return deliveryChips.none;
+  return delivery.refusal ? deliveryChips.refused : deliveryChips.accepted;
+}
