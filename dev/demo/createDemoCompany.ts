@@ -6,6 +6,7 @@ import { sellAndCollect } from './sales';
 import { sendDatesToSecondBranch } from './stock';
 import { foundDemoCompany } from './team';
 import { workTogether } from './teamwork';
+import { runTheWebsite } from './website';
 
 /** Ten weeks in the life of a two-branch shop, made with the product's own commands. */
 export function createDemoCompany(services: Services): void {
@@ -16,6 +17,7 @@ export function createDemoCompany(services: Services): void {
     sellAndCollect(demo, catalogue);
     sendDatesToSecondBranch(demo, catalogue);
     workTogether(demo);
+    runTheWebsite(demo);
     readOldNotifications(demo);
   });
 }

@@ -26,6 +26,7 @@ export function createStandInDevice(essentials: Essentials): Device {
       take: async () => null,
       shrink: async (image) => image,
     },
+    copyText: async () => undefined,
     openUrl: async () => undefined,
     signalSuccess: () => undefined,
     setColorScheme: () => undefined,

@@ -26,6 +26,7 @@ export function createBrowserDevice(serverUrl: string): Device {
       authenticate: async () => window.confirm('هل طابقت البصمة؟'),
     },
     printer: browserPrinter,
+    copyText: (text) => navigator.clipboard.writeText(text),
     openUrl: async (url) => void window.open(url),
     secureStorage: {
       get: async (key) => localStorage.getItem(key),

@@ -54,6 +54,7 @@ export interface Device {
   security: Security;
   confirm(question: Question): Promise<boolean>;
   signalSuccess(): void;
+  copyText(text: string): Promise<void>;
   files: Files;
   photos: Photos;
   printer: Printer;

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { modelName } from 'expo-device';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -45,6 +46,7 @@ export function createRealDevice(serverUrl: string): Device {
     files: nativeFiles,
     photos: nativePhotos,
     printer: nativePrinter,
+    copyText: async (text) => void (await setStringAsync(text)),
     openUrl: (url) => Linking.openURL(url),
     signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
     setColorScheme: (scheme) =>

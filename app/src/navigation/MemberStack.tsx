@@ -10,7 +10,9 @@ import { hrActionScreens } from '../features/hrActions/screens';
 import { invoiceScreens } from '../features/invoices/screens';
 import { leaveScreens } from '../features/leave/screens';
 import { lockScreens } from '../features/lock/screens';
+import { messageScreens } from '../features/messages/screens';
 import { notificationScreens } from '../features/notifications/screens';
+import { orderScreens } from '../features/orders/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { partyScreens } from '../features/parties/screens';
 import { productScreens } from '../features/products/screens';
@@ -23,6 +25,7 @@ import { taskScreens } from '../features/tasks/screens';
 import { ticketScreens } from '../features/tickets/screens';
 import { userScreens } from '../features/users/screens';
 import { voucherScreens } from '../features/vouchers/screens';
+import { websiteConnectionScreens } from '../features/websiteConnections/screens';
 import { Stack } from './routes';
 import { stackOptions } from './stackOptions';
 import { tabsScreen } from './Tabs';
@@ -42,7 +45,9 @@ export function MemberStack(): ReactNode {
       {invoiceScreens}
       {leaveScreens}
       {lockScreens}
+      {messageScreens}
       {notificationScreens}
+      {orderScreens}
       {outboxScreens}
       {partyScreens}
       {productScreens}
@@ -55,6 +60,7 @@ export function MemberStack(): ReactNode {
       {ticketScreens}
       {userScreens}
       {voucherScreens}
+      {websiteConnectionScreens}
     </Stack.Navigator>
   );
 }

@@ -1,11 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { InboxTab } from '../features/inbox/InboxTab';
+import { useInboxBadge } from '../features/inbox/queries';
 import { SalesTab } from '../features/invoices/InvoiceListScreen';
 import { Bell } from '../features/notifications/Bell';
 import { useSystemNotifications } from '../features/notifications/useSystemNotifications';
@@ -23,6 +26,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const glyphs: Record<keyof TabRoutes, Glyph> = {
   Home: House,
   Sales: ReceiptText,
+  Inbox,
   Team: UsersRound,
   More: LayoutGrid,
 };
@@ -33,6 +37,7 @@ const BAR_HEIGHT = 60;
 function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const colors = useColors();
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const inboxBadge = useInboxBadge();
   useSystemNotifications();
 
   return (
@@ -50,11 +55,13 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           ),
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelStyle: { ...typography.tag, fontWeight: 'normal' },
+          tabBarBadgeStyle: { fontFamily: typography.tag.fontFamily, color: colors.surface },
           tabBarStyle: { height, backgroundColor: colors.surface },
         })}
       >
         <Tab.Screen name="Home" component={DashboardScreen} />
         <Tab.Screen name="Sales" component={SalesTab} />
+        <Tab.Screen name="Inbox" component={InboxTab} options={{ tabBarBadge: inboxBadge }} />
         <Tab.Screen name="Team" component={TeamScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>

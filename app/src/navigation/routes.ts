@@ -5,7 +5,7 @@ import type { CalendarEvent } from '@mizan/domain/api/events';
 import type { ExpenseInput } from '@mizan/domain/api/expenses';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import type { PartyKind } from '@mizan/domain/api/parties';
-import type { Product } from '@mizan/domain/api/products';
+import type { Product, ProductInput } from '@mizan/domain/api/products';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { Task, TaskFilter } from '@mizan/domain/api/tasks';
 import type { TicketFilter } from '@mizan/domain/api/tickets';
@@ -27,9 +27,12 @@ export interface DocumentFilters {
   partyId?: string;
 }
 
+export type InboxSection = 'orders' | 'messages';
+
 export type TabRoutes = {
   Home: undefined;
   Sales: undefined;
+  Inbox: { section: InboxSection } | undefined;
   Team: undefined;
   More: undefined;
 };
@@ -71,7 +74,7 @@ export type Routes = {
 
   Products: undefined;
   Product: { id: string };
-  ProductEditor: { product?: Product };
+  ProductEditor: { product?: Product; initial?: Partial<ProductInput> };
   StockAdjustment: { product: Product };
   StockHistory: { product: Product };
   StockTransfers: undefined;

@@ -3,6 +3,7 @@ import type { TabRoutes } from './routes';
 export const tabTitles: Record<keyof TabRoutes, string> = {
   Home: 'الرئيسية',
   Sales: 'المبيعات',
+  Inbox: 'الوارد',
   Team: 'الفريق',
   More: 'المزيد',
 };

@@ -18,6 +18,7 @@ import { RunningTotal } from '../documents/RunningTotal';
 import { strings as documentStrings } from '../documents/strings';
 import { PartyField } from '../parties/PartyField';
 import { ChangeDue } from './ChangeDue';
+import { RunningChargeDifference } from './ChargeDifference';
 import { strings } from './strings';
 import { useSaveInvoice } from './useSaveInvoice';
 
@@ -54,7 +55,17 @@ function InvoiceEditor({
   });
 
   return (
-    <FormScreen editor={editor} onSave={issue} saveLabel={strings.issue} summary={<RunningTotal />}>
+    <FormScreen
+      editor={editor}
+      onSave={issue}
+      saveLabel={strings.issue}
+      summary={
+        <>
+          {initial.orderId && <RunningChargeDifference orderId={initial.orderId} />}
+          <RunningTotal />
+        </>
+      }
+    >
       <Card>
         <PartyField
           control={editor.control}

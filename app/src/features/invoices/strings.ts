@@ -15,5 +15,9 @@ export const strings = {
   overrideWarning: 'إن أصدرت الفاتورة صار المخزون بالسالب.',
   override: 'أصدرها رغم ذلك',
   onlyOwnerOverrides: 'المالك وحده يصدر فاتورة تتجاوز المخزون.',
+  aboveCharge: (difference: string, charged: string) =>
+    `الفاتورة تزيد ${difference} على مبلغ الطلب في الموقع (${charged}).`,
+  belowCharge: (difference: string, charged: string) =>
+    `الفاتورة تقل ${difference} عن مبلغ الطلب في الموقع (${charged}).`,
   sendToOwner: 'أرسلها إلى المالك',
 };

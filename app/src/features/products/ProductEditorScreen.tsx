@@ -37,10 +37,10 @@ export function ProductEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ProductEditor'>): ReactNode {
-  const { product } = route.params;
+  const { product, initial } = route.params;
   const { company } = useProfile();
   const saveProduct = useSaveProduct(product?.id);
-  const editor = useEditor(productInputSchema, startingValues(product));
+  const editor = useEditor(productInputSchema, { ...startingValues(product), ...initial });
   const { control } = editor;
   const isService = useWatch({ control, name: 'isService' });
   const priceHint = company.pricesIncludeVat ? strings.priceWithVat : strings.priceWithoutVat;

@@ -1,11 +1,13 @@
 import {
   canChangeCompany,
   canManageBranches,
+  canManageConnections,
   canManageUsers,
   canSeeAuditLog,
 } from '@mizan/domain/permissions';
 import Building from 'lucide-react-native/icons/building';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Globe from 'lucide-react-native/icons/globe';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
@@ -35,6 +37,13 @@ export function CompanyMenu(): ReactNode {
       )}
       {canSeeAuditLog(user) && (
         <ListRow glyph={ScrollText} title={strings.auditLog} onPress={() => navigate('AuditLog')} />
+      )}
+      {canManageConnections(user) && (
+        <ListRow
+          glyph={Globe}
+          title={strings.website}
+          onPress={() => navigate('WebsiteConnections')}
+        />
       )}
     </RowGroup>
   );

@@ -20,6 +20,7 @@ export const strings = {
 
   company: 'إعدادات المنشأة',
   companySettings: 'بيانات المنشأة والضريبة',
+  website: 'ربط الموقع',
   branches: 'الفروع',
   auditLog: 'سجل العمليات',
   users: 'المستخدمون',
