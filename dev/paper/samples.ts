@@ -127,9 +127,30 @@ export const sampleStatement: PrintedStatement = {
   from: '2026-12-01',
   to: '2027-01-07',
   lines: [
-    { kind: 'invoice', number: 1001, date: '2026-12-20', amount: 115_000, balance: 120_000 },
-    { kind: 'invoice', number: 1017, date: '2026-12-28', amount: 57_500, balance: 177_500 },
-    { kind: 'receipt', number: 311, date: '2027-01-07', amount: -180_000, balance: -2500 },
+    {
+      kind: 'invoice',
+      number: 1001,
+      date: '2026-12-20',
+      amount: 115_000,
+      balance: 120_000,
+      reverses: null,
+    },
+    {
+      kind: 'invoice',
+      number: 1017,
+      date: '2026-12-28',
+      amount: 57_500,
+      balance: 177_500,
+      reverses: null,
+    },
+    {
+      kind: 'receipt',
+      number: 311,
+      date: '2027-01-07',
+      amount: -180_000,
+      balance: -2500,
+      reverses: null,
+    },
   ],
   totals: {
     opening: 5000,

@@ -76,3 +76,46 @@ test('a sale made offline is shared as provisional, with no QR', async () => {
   expect(html).toContain('69.00');
   expect(html).not.toContain('<svg');
 });
+
+test('a receipt made offline is provisional until the server numbers it', async () => {
+  const shop = await openShop();
+  await shop.sell();
+  const { jobFrom, network } = await openWithPrinter(shop);
+  await tap('المبيعات', 'مقهى الأصيل', 'تحصيل');
+  network.disconnect();
+  await tap('حفظ');
+  await see('بانتظار الإرسال');
+  const queued = await jobFrom('مشاركة');
+
+  network.reconnect();
+  await see('سند قبض رقم 1');
+
+  expect([queued.name, (await jobFrom('مشاركة')).name]).toEqual(['سند قبض مؤقت', 'سند قبض 1']);
+});
+
+test('a statement prints whole, though the screen has loaded one page of it', async () => {
+  const shop = await openShop();
+  const customer = await shop.addCustomer();
+  for (let count = 0; count < 201; count++) await shop.collect({ customer, amount: riyals(1) });
+  const { jobFrom } = await openWithPrinter(shop);
+  await tap('المزيد', 'العملاء', customer.name, 'كشف حساب');
+
+  const { html } = await jobFrom('طباعة');
+
+  expect(html.match(/سند قبض رقم/g)).toHaveLength(201);
+});
+
+test('offline, a statement prints from the saved copy and says so', async () => {
+  const shop = await openShop();
+  await shop.sell();
+  const { jobFrom, network } = await openWithPrinter(shop);
+  await tap('المزيد', 'العملاء', 'مقهى الأصيل', 'كشف حساب');
+  await see('فاتورة رقم 1');
+  await see('طباعة');
+  network.disconnect();
+
+  const { html } = await jobFrom('طباعة');
+
+  expect(html).toContain('فاتورة رقم 1');
+  expect(html).toContain('دون اتصال');
+});

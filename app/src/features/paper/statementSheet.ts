@@ -5,20 +5,32 @@ import type { Day } from '@mizan/domain/days';
 import { companyAsTrader, partyAsTrader } from '@mizan/domain/traders';
 import type { Format } from '../../ui/format';
 import { common } from '../../ui/strings';
-import { recordTitle } from '../documents/naming';
+import { balanceText } from '../parties/balanceChip';
 import { wordsOfKind } from '../parties/strings';
+import { statementLineTitle } from '../statements/naming';
 import type { Issuer } from './issuer';
 import { markup, type Markup } from './markup';
 import { A4, type Paper } from './page';
-import { fact, figureCell, sheetHeader, sum, table, traderBox, traderLines } from './parts';
+import {
+  fact,
+  figureCell,
+  sheetHeader,
+  sum,
+  table,
+  traderBox,
+  traderLines,
+  warningLine,
+} from './parts';
 import { strings, titles } from './strings';
 
 export interface PrintedStatement extends StatementScope {
   to: Day;
   party: Pick<Party, 'kind' | 'name' | 'taxNo' | 'address'>;
   /** Oldest first. */
-  lines: Pick<StatementLine, 'kind' | 'number' | 'date' | 'amount' | 'balance'>[];
+  lines: Pick<StatementLine, 'kind' | 'number' | 'date' | 'amount' | 'balance' | 'reverses'>[];
   totals: StatementTotals;
+  /** Made offline, from what the phone last saw. */
+  isSavedCopy?: boolean;
 }
 
 // A file's name holds 255 bytes, and an Arabic letter takes two.
@@ -36,10 +48,11 @@ export function statementSheet(statement: PrintedStatement, issuer: Issuer): Pap
   ];
   const [debits, credits] =
     party.kind === 'customer' ? [totals.added, totals.deducted] : [totals.deducted, totals.added];
-  const standing = (balance: number): string => whoOwes(statement, balance, format.money);
+  const standing = (balance: number): string => balanceText(party.kind, balance, format);
 
   const body = markup`<main class="sheet">
     ${sheetHeader(titles.statement, facts, markup`<div>${traderLines(companyAsTrader(company))}</div>`)}
+    ${statement.isSavedCopy && warningLine(strings.savedCopy)}
     ${traderBox(wordsOfKind[party.kind].one, partyAsTrader(party))}
     ${linesTable(statement, format)}
     <section class="columns">
@@ -61,13 +74,13 @@ export function statementSheet(statement: PrintedStatement, issuer: Issuer): Pap
 
 function linesTable(statement: PrintedStatement, format: Format): Markup {
   const { party, from, lines, totals } = statement;
-  const standing = (balance: number): string => whoOwes(statement, balance, format.amount);
+  const standing = (balance: number): string => balanceText(party.kind, balance, format);
 
   const rows = lines.map((line) => {
     const debit = owedToCompany(party.kind, line.amount);
     return [
       format.day(line.date),
-      recordTitle(line, format),
+      statementLineTitle(line, format),
       debit >= 0 ? format.amount(debit) : '',
       debit < 0 ? format.amount(-debit) : '',
       standing(line.balance),
@@ -80,10 +93,4 @@ function linesTable(statement: PrintedStatement, format: Format): Markup {
     [common.date, strings.entry, strings.debit, strings.credit, strings.balance],
     rows.map((row) => row.map(figureCell)),
   );
-}
-
-function whoOwes({ party }: PrintedStatement, balance: number, write: Format['amount']): string {
-  if (balance === 0) return write(0);
-  const side = owedToCompany(party.kind, balance) > 0 ? strings.owes : strings.isOwed;
-  return `${write(Math.abs(balance))} ${side}`;
 }

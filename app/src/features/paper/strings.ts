@@ -5,6 +5,7 @@ export const strings = {
   receipt: (width: string) => `إيصال ${width} مم`,
 
   provisional: 'مستند مؤقت لم يُعتمد بعد، وليس له رقم ولا يصلح لأغراض الضريبة.',
+  savedCopy: 'أُعدّ هذا الكشف دون اتصال، وقد لا يشمل أحدث العمليات.',
   voided: 'هذه الفاتورة ملغاة.',
   reversed: (day: string) => `عُكس هذا السند في ${day}، فلا يُعتدّ به.`,
 
@@ -49,8 +50,6 @@ export const strings = {
   credits: 'مجموع الدائن',
   otherBranches: 'رصيد الفروع الأخرى',
   closing: 'الرصيد الختامي',
-  owes: 'عليه',
-  isOwed: 'له',
 };
 
 export interface Title {
