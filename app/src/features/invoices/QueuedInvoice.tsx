@@ -11,6 +11,7 @@ import { DocumentLines } from '../documents/DocumentLines';
 import { useFormLines } from '../documents/queries';
 import { QueuedActions } from '../outbox/QueuedActions';
 import { stateChips } from '../outbox/strings';
+import { QueuedSalePaper } from '../paper/SalePaper';
 import { strings } from './strings';
 
 export function QueuedInvoice({ entry }: { entry: EntryOf<'invoice'> }): ReactNode {
@@ -30,6 +31,7 @@ export function QueuedInvoice({ entry }: { entry: EntryOf<'invoice'> }): ReactNo
         entry={entry}
         onEdit={() => navigation.navigate('InvoiceEditor', { initial: body })}
       />
+      <QueuedSalePaper entry={entry} />
       <Loaded from={useFormLines(body.lines)}>
         {(lines) => (
           <DocumentLines

@@ -14,6 +14,7 @@ import { DocumentLines } from '../documents/DocumentLines';
 import { recordTitle, statusChip } from '../documents/naming';
 import { SettleButton } from '../documents/SettleButton';
 import { Settlements } from '../documents/Settlements';
+import { SalePaper } from '../paper/SalePaper';
 import { PartyLink } from '../parties/PartyLink';
 import { useReturn } from './queries';
 import { strings } from './strings';
@@ -37,6 +38,7 @@ function ReturnDetail({ note }: { note: ReturnNote }): ReactNode {
     <Screen>
       <Headline title={recordTitle(note, format)} amount={note.total} chip={statusChip(note)} />
       <SettleButton document={note} />
+      {note.kind === 'creditNote' && <SalePaper sale={note} />}
       <RowGroup>
         {partyId && party && <PartyLink id={partyId} name={party.name} />}
         <ListRow

@@ -19,6 +19,7 @@ import { Loaded } from '../../ui/Loaded';
 import { space } from '../../ui/tokens';
 import { useQueuedFirst } from '../outbox/queries';
 import { QueuedRow } from '../outbox/QueuedRow';
+import { StatementPaper } from '../paper/StatementPaper';
 import { balanceChip, balanceText } from '../parties/balanceChip';
 import { VoucherButton } from '../parties/PartyButtons';
 import { useParty } from '../parties/queries';
@@ -89,6 +90,7 @@ function StatementSummary({ party, scope }: { party: Party; scope: StatementScop
               value={totals.otherBranches !== 0 && balanceText(kind, totals.otherBranches, format)}
             />
           </Card>
+          <StatementPaper party={party} scope={scope} />
         </>
       )}
       <VoucherButton party={party} />

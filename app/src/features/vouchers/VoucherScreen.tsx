@@ -18,6 +18,7 @@ import { strings as documentStrings } from '../documents/strings';
 import { useQueuedEntry } from '../outbox/queries';
 import { QueuedActions } from '../outbox/QueuedActions';
 import { stateChips } from '../outbox/strings';
+import { QueuedVoucherPaper, VoucherPaper } from '../paper/VoucherPaper';
 import { PartyLink } from '../parties/PartyLink';
 import { useUnpaid } from '../parties/queries';
 import { ReverseButton, ReversedBanner } from '../reversals/Reversal';
@@ -48,6 +49,7 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactNode {
       <ReversedBanner record={voucher} />
       {voucher.postedLate && <Banner tone="info" text={documentStrings.postedLate} />}
       <AllocateButton voucher={voucher} />
+      <VoucherPaper voucher={voucher} />
       <PartyLink id={voucher.partyId} name={voucher.partyName} />
       <VoucherFacts voucher={voucher} />
       <Settlements title={strings.allocations} settlements={voucher.allocations} />
@@ -78,6 +80,7 @@ function QueuedVoucher({ entry }: { entry: EntryOf<'voucher'> }): ReactNode {
         entry={entry}
         onEdit={() => navigation.navigate('VoucherEditor', { initial: body })}
       />
+      <QueuedVoucherPaper entry={entry} />
       <PartyLink id={body.partyId} name={entry.title} />
       <VoucherFacts voucher={body} />
     </Screen>

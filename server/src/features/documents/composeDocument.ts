@@ -4,6 +4,7 @@ import type { PartyKind } from '@mizan/domain/api/parties';
 import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import { calculateTotals } from '@mizan/domain/totals';
+import { companyAsTrader, partyAsTrader } from '@mizan/domain/traders';
 import { dateRecord } from '../../books/dating';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
@@ -54,7 +55,7 @@ export function composeDocument(
     orderId: null,
     partyId,
     party: partyId ? describeParty(context, partyId, partyKindOf[kind]) : null,
-    company: describeCompany(context),
+    company: companyAsTrader(company),
     dueDate: input.dueDate ?? null,
     vatRate,
     pricesIncludeVat,
@@ -88,12 +89,7 @@ function describeLine(
 }
 
 function describeParty(context: Context, id: string, expectedKind: PartyKind): Trader {
-  const { kind, name, taxNo, address } = getParty(context, id);
-  if (kind !== expectedKind) throw new Refusal('wrongPartyKind');
-  return { name, taxNo, registrationNumber: null, address };
-}
-
-export function describeCompany({ company }: Context): Trader {
-  const { name, legalName, vatNumber, registrationNumber, address } = company;
-  return { name: legalName ?? name, taxNo: vatNumber, registrationNumber, address };
+  const party = getParty(context, id);
+  if (party.kind !== expectedKind) throw new Refusal('wrongPartyKind');
+  return partyAsTrader(party);
 }

@@ -2,11 +2,12 @@ import type { Payment } from '@mizan/domain/api/documents';
 import type { ReturnableDocument, ReturnInput, ReturnKind } from '@mizan/domain/api/returns';
 import { Refusal } from '@mizan/domain/refusals';
 import { calculateReturn, excessOf, refundAsPaid } from '@mizan/domain/returns';
+import { companyAsTrader } from '@mizan/domain/traders';
 import { dateRecord } from '../../books/dating';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { requireOpenBranch } from '../../db/scope';
-import { describeCompany, type NewDocument, type NewLine } from '../documents/composeDocument';
+import type { NewDocument, NewLine } from '../documents/composeDocument';
 import { findReturnableLines, findReturns, type CostedLine } from '../documents/queries';
 
 export interface NewReturn extends NewDocument {
@@ -49,7 +50,7 @@ export function composeReturn(
     orderId: null,
     partyId,
     party,
-    company: describeCompany(context),
+    company: companyAsTrader(context.company),
     dueDate: null,
     vatRate,
     pricesIncludeVat,
