@@ -2,6 +2,8 @@ import type { Services } from '../../server/src/services';
 import { stockTheShelves } from './catalogue';
 import { fillInCompanyDetails } from './companyDetails';
 import { readOldNotifications } from './notifications';
+import { buyFromSuppliers } from './purchases';
+import { takeReturnsAndVoid } from './returns';
 import { sellAndCollect } from './sales';
 import { sendDatesToSecondBranch } from './stock';
 import { foundDemoCompany } from './team';
@@ -15,6 +17,8 @@ export function createDemoCompany(services: Services): void {
     fillInCompanyDetails(demo);
     const catalogue = stockTheShelves(demo);
     sellAndCollect(demo, catalogue);
+    buyFromSuppliers(demo, catalogue);
+    takeReturnsAndVoid(demo);
     sendDatesToSecondBranch(demo, catalogue);
     workTogether(demo);
     runTheWebsite(demo);
