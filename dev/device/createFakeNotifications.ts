@@ -1,9 +1,4 @@
-import type {
-  Notifications,
-  Push,
-  Reminder,
-  TappedPush,
-} from '../../app/src/device/Notifications';
+import type { Notifications, Push, Reminder, TappedPush } from '../../app/src/device/Notifications';
 
 export interface FakeNotifications extends Notifications {
   sent: Push[];
