@@ -37,6 +37,13 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await back();
   await back();
 
+  await tap('جديد');
+  await tap('فاتورة');
+  await tap('أضف صنفًا');
+  await tap(/بن خولاني/);
+  await tap('إصدار الفاتورة');
+  await see('مدفوعة');
+  await back();
   await tap('سجل العمليات');
   await see('إيقاف مستخدم');
   await capture('audit-log');

@@ -1,5 +1,7 @@
 /** What the record was when it was written, so that the log reads the same after later changes. */
 export interface AuditSummary {
+  /** Where one route makes several, such as `receipt` and `payment`. */
+  kind?: string;
   name?: string;
   number?: number;
   amount?: number;

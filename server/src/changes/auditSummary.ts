@@ -20,8 +20,12 @@ const isText = (value: unknown): value is string => typeof value === 'string' &&
 const isNumber = (value: unknown): value is number => typeof value === 'number';
 
 export function summarize(input: Fields, answer: Fields): AuditSummary {
+  // An invoice or a bill goes by its party's name.
+  const party = typeof answer.party === 'object' ? answer.party : null;
+  const named: Fields = { ...input, ...party, ...answer };
   return {
-    name: NAMES.map((field) => answer[field] ?? input[field]).find(isText),
+    kind: [answer.kind, answer.type].find(isText),
+    name: NAMES.map((field) => named[field]).find(isText),
     number: isNumber(answer.number) ? answer.number : undefined,
     amount: AMOUNTS.map((field) => answer[field]).find(isNumber),
     outcome: outcomeOf(input, answer),

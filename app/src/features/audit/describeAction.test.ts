@@ -12,6 +12,10 @@ test.each([
   expect(describeAction({ action, outcome }).title).toBe(title);
 });
 
+test('a voucher is named by its kind', () => {
+  expect(describeAction({ action: 'POST /vouchers', kind: 'payment' }).title).toBe('تسجيل سند صرف');
+});
+
 test.each(['POST /rockets', 'POST /invoices/:id/launch'])('%s has no wording', (action) => {
   expect(describeAction({ action }).title).toBeUndefined();
 });

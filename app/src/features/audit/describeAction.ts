@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@mizan/domain/api/audit';
 import type { RefType } from '@mizan/domain/api/notifications';
-import { methodVerbs, outcomeVerbs, resources, stepVerbs } from './strings';
+import { kindNouns, methodVerbs, outcomeVerbs, resources, stepVerbs } from './strings';
 
 interface Description {
   /** Undefined for a route that is newer than this app. */
@@ -13,7 +13,8 @@ interface Description {
 export function describeAction({
   action,
   outcome = '',
-}: Pick<AuditEntry, 'action' | 'outcome'>): Description {
+  kind = '',
+}: Pick<AuditEntry, 'action' | 'outcome' | 'kind'>): Description {
   const [method = '', path = ''] = action.split(' /');
   const parts = path.split('/').filter((part) => !part.startsWith(':'));
   const step = resources[parts.join('/')] ? undefined : parts.pop();
@@ -23,7 +24,7 @@ export function describeAction({
   const usualVerb = step ? stepVerbs[step] : (methodVerbs[method] ?? resource.made);
   const verb = outcomeVerbs[`${step ?? method} ${outcome}`] ?? usualVerb;
   return {
-    title: verb && `${verb} ${resource.noun}`,
+    title: verb && `${verb} ${kindNouns[kind] ?? resource.noun}`,
     refType: resource.refType,
     isGone: method === 'DELETE' && outcome !== 'archived',
   };

@@ -24,6 +24,8 @@ export const resources: Record<string, Resource> = {
   branches: { made: 'إضافة', noun: 'فرع' },
   companies: { made: 'إنشاء', noun: 'المنشأة' },
   company: { made: 'حفظ', noun: 'بيانات المنشأة' },
+  'e-invoices': { made: 'إرسال', noun: 'فاتورة إلكترونية' },
+  'e-invoicing': { made: 'إعداد', noun: 'الفوترة الإلكترونية' },
   events: { made: 'إضافة', noun: 'موعد', refType: 'event' },
   expenses: { made: 'تسجيل', noun: 'مصروف', refType: 'expense' },
   'hr-actions': { made: 'إصدار', noun: 'إنذار أو ترقية', refType: 'hrAction' },
@@ -35,14 +37,25 @@ export const resources: Record<string, Resource> = {
   orders: { made: 'استلام', noun: 'طلب من الموقع', refType: 'order' },
   parties: { made: 'إضافة', noun: 'عميل أو مورد', refType: 'party' },
   'period-lock': { made: 'تغيير', noun: 'إقفال الفترة' },
+  phones: { made: 'إضافة', noun: 'جهاز مستخدم' },
   products: { made: 'إضافة', noun: 'صنف', refType: 'product' },
   'stock-adjustments': { made: 'تسوية', noun: 'مخزون', refType: 'product' },
   'stock-transfers': { made: 'تحويل', noun: 'مخزون', refType: 'stockTransfer' },
   tasks: { made: 'إضافة', noun: 'مهمة', refType: 'task' },
   tickets: { made: 'فتح', noun: 'تذكرة', refType: 'ticket' },
-  phones: { made: 'إضافة', noun: 'جهاز مستخدم' },
   users: { made: 'دعوة', noun: 'مستخدم', refType: 'user' },
+  vouchers: { made: 'تسجيل', noun: 'سند', refType: 'voucher' },
   'website-connections': { made: 'إضافة', noun: 'ربط موقع', refType: 'websiteConnection' },
+};
+
+/** Said in place of the resource's noun, where the record's kind is known. */
+export const kindNouns: Record<string, string> = {
+  customer: 'عميل',
+  supplier: 'مورد',
+  receipt: 'سند قبض',
+  payment: 'سند صرف',
+  warning: 'إنذار',
+  promotion: 'ترقية',
 };
 
 export const methodVerbs: Record<string, string> = { PATCH: 'تعديل', DELETE: 'حذف' };
@@ -52,13 +65,16 @@ export const stepVerbs: Record<string, string> = {
   archive: 'أرشفة',
   assignee: 'إسناد',
   comments: 'تعليق على',
+  correction: 'تصحيح',
   decision: 'البت في',
   'hand-over': 'نقل الملكية إلى',
   handled: 'تغيير حالة',
+  join: 'تفعيل',
   matches: 'مطابقة أصناف',
   messages: 'رد في',
   'opening-balance': 'تحديد الرصيد الافتتاحي لحساب',
   'reassign-work': 'إعادة إسناد أعمال',
+  renew: 'تجديد شهادة',
   restore: 'استعادة',
   reversal: 'عكس',
   secret: 'تجديد مفتاح',
