@@ -42,7 +42,7 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await tap('مرتجعات المبيعات');
   await see('تمت تسويته');
   await capture('credit-notes');
-  await tap(/رقم [2٢]،/);
+  await tap(/رقم [2٢] /);
   await see(/^من فاتورة/);
   await capture('credit-note');
   await tap(/^من فاتورة/);

@@ -18,7 +18,9 @@ export function toBillForm(
   company: Company,
 ): BillForm {
   const { supplierNumber = null, supplierDate = null, printedVat = null } = input;
-  return { ...toDocumentForm(input, lines, company), supplierNumber, supplierDate, printedVat };
+  // Suppliers quote before VAT, as the costs that fill the lines are, however shelves are priced.
+  const form = toDocumentForm({ pricesIncludeVat: false, ...input }, lines, company);
+  return { ...form, supplierNumber, supplierDate, printedVat };
 }
 
 export function toBillInput(form: BillForm, status: BillInput['status']): BillInput {

@@ -17,7 +17,7 @@ export function DocumentRow({
   return (
     <ListRow
       title={party?.name ?? (isPurchase(document) ? strings.cashPurchase : strings.cashSale)}
-      details={[number !== null && strings.numbered(format.digits(number)), format.day(date)]}
+      details={[format.day(date), number !== null && strings.numbered(format.digits(number))]}
       amount={total}
       chip={statusChip(document)}
       onPress={onPress}

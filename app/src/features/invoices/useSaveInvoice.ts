@@ -6,7 +6,8 @@ import { useWorkspace } from '../../data/workspace';
 import { useSubmit } from '../../data/writes';
 import { toDocumentInput, totalsOf, type DocumentForm } from '../documents/documentForm';
 import { strings as documentStrings } from '../documents/strings';
-import { isStockRefusal, useStockRule } from './useStockRule';
+import { isStockRefusal } from '../documents/useStockOverride';
+import { useStockRule } from './useStockRule';
 
 type Intent = Pick<InvoiceInput, 'status' | 'soldAt' | 'overrideStock' | 'sendToOwner'>;
 

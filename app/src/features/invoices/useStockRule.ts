@@ -1,6 +1,5 @@
 import type { Product } from '@mizan/domain/api/products';
 import { canOverrideStock } from '@mizan/domain/permissions';
-import { Refusal } from '@mizan/domain/refusals';
 import { findShortProducts, type StockLine } from '@mizan/domain/stock';
 import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
@@ -18,10 +17,6 @@ interface Sale {
 interface StockRule {
   isShort(sale: Sale): Promise<boolean>;
   askForWayOut(sale: Sale): Promise<'override' | 'sendToOwner' | 'goBack'>;
-}
-
-export function isStockRefusal(error: unknown): boolean {
-  return error instanceof Refusal && error.code === 'insufficientStock';
 }
 
 /** The stock rule, against what this phone knows. */

@@ -16,6 +16,7 @@ import { SettleButton } from '../documents/SettleButton';
 import { Settlements } from '../documents/Settlements';
 import { SalePaper } from '../paper/SalePaper';
 import { PartyLink } from '../parties/PartyLink';
+import { AllocateButton } from '../vouchers/AllocateButton';
 import { useReturn } from './queries';
 import { strings } from './strings';
 
@@ -38,6 +39,7 @@ function ReturnDetail({ note }: { note: ReturnNote }): ReactNode {
     <Screen>
       <Headline title={recordTitle(note, format)} amount={note.total} chip={statusChip(note)} />
       <SettleButton document={note} />
+      {partyId && <AllocateButton partyId={partyId} creditId={note.id} />}
       {note.kind === 'creditNote' && <SalePaper sale={note} />}
       <RowGroup>
         {partyId && party && <PartyLink id={partyId} name={party.name} />}

@@ -30,7 +30,7 @@ export function VoidEditorScreen({ navigation, route }: ScreenProps<'VoidEditor'
   });
 
   return (
-    <FormScreen editor={editor} onSave={save} saveLabel={strings.confirmVoid}>
+    <FormScreen editor={editor} onSave={save} saveLabel={strings.confirmVoid} isDestructive>
       <Headline title={recordTitle(original, format)} amount={original.total} />
       <Banner tone="warning" text={effects.filter(Boolean).join(' ')} />
       <Card>

@@ -6,7 +6,7 @@ export const strings = {
   newReturn: 'مرتجع جديد',
   saveReturn: 'تسجيل المرتجع',
   returnAll: 'إرجاع الكل',
-  upTo: (qty: string, unit: string) => `القابل للإرجاع: ${qty} ${unit}`,
+  upTo: (qty: string, unit: string) => `القابل للإرجاع: ${qty}\u00A0${unit}`,
   returnTotal: 'قيمة المرتجع',
   returnReason: 'سبب الإرجاع',
   from: (original: string) => `من ${original}`,

@@ -1,8 +1,6 @@
-import type { StockTransferInput } from '@mizan/domain/api/stockTransfers';
-import { canOverrideStock } from '@mizan/domain/permissions';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../data/phone';
-import { useDefaultBranchId, useOwnBranches, useProfile } from '../../data/profile';
+import { useDefaultBranchId, useOwnBranches } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
@@ -13,7 +11,7 @@ import { useEditor } from '../../ui/forms/useEditor';
 import { namedOptions } from '../../ui/options';
 import { common } from '../../ui/strings';
 import { useOpenBranches } from '../branches/queries';
-import { isStockRefusal } from '../invoices/useStockRule';
+import { useStockOverride } from '../documents/useStockOverride';
 import { useTransferStock } from './queries';
 import { strings } from './strings';
 import { toTransferInput, toTransferLine, transferFormSchema } from './transferForm';
@@ -32,7 +30,7 @@ export function TransferEditorScreen({
   const { product } = route.params;
   const device = useDevice();
   const transferStock = useTransferStock();
-  const { user } = useProfile();
+  const withStockOverride = useStockOverride(overrideQuestion);
   const ownBranches = useOwnBranches();
   const openBranches = useOpenBranches();
   const fromBranchId = useDefaultBranchId();
@@ -45,21 +43,12 @@ export function TransferEditorScreen({
   });
   const { control } = editor;
 
-  async function transferAndShow(input: StockTransferInput): Promise<void> {
-    const { id } = await transferStock(input);
+  const save = editor.submit(async (form) => {
+    const { id } = await withStockOverride((overrideStock) =>
+      transferStock({ ...toTransferInput(form), overrideStock }),
+    );
     device.signalSuccess();
     showSaved(navigation, 'stockTransfer', id);
-  }
-
-  const save = editor.submit(async (form) => {
-    const input = toTransferInput(form);
-    try {
-      await transferAndShow(input);
-    } catch (error) {
-      const mayOverride = isStockRefusal(error) && canOverrideStock(user);
-      if (!mayOverride || !(await device.confirm(overrideQuestion))) throw error;
-      await transferAndShow({ ...input, overrideStock: true });
-    }
   });
 
   return (

@@ -4,7 +4,6 @@ import type { EntryOf } from '../../data/outbox';
 import { useBranchName } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
@@ -48,25 +47,13 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactNode {
       />
       <ReversedBanner record={voucher} />
       {voucher.postedLate && <Banner tone="info" text={documentStrings.postedLate} />}
-      <AllocateButton voucher={voucher} />
+      <AllocateButton partyId={voucher.partyId} creditId={voucher.id} />
       <VoucherPaper voucher={voucher} />
       <PartyLink id={voucher.partyId} name={voucher.partyName} />
       <VoucherFacts voucher={voucher} />
       <Settlements title={strings.allocations} settlements={voucher.allocations} />
       {!voucher.reversedOn && <ReverseButton of="voucher" recordId={voucher.id} />}
     </Screen>
-  );
-}
-
-function AllocateButton({ voucher: { id: creditId, partyId } }: { voucher: Voucher }): ReactNode {
-  const { navigate } = useAppNavigation();
-  const { debts = [], credits = [] } = useUnpaid(partyId).data ?? {};
-  if (debts.length === 0 || !credits.some(({ id }) => id === creditId)) return null;
-  return (
-    <Button
-      label={strings.allocateCredit}
-      onPress={() => navigate('CreditAllocation', { partyId, creditId })}
-    />
   );
 }
 

@@ -18,6 +18,7 @@ interface Props<Values extends FieldValues> {
   editor: Editor<Values>;
   onSave(): void;
   saveLabel?: string;
+  isDestructive?: boolean;
   /** Stays in sight above the main button, as an invoice's total does. */
   summary?: ReactNode;
   /** False where what is typed is not worth a question, as in signing in. */
@@ -65,7 +66,12 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
         >
           {editor.saving.failure && <Banner tone="danger" text={editor.saving.failure} />}
           {summary}
-          <Button label={saveLabel} onPress={onSave} isBusy={editor.saving.isBusy} />
+          <Button
+            look={props.isDestructive ? 'danger' : 'primary'}
+            label={saveLabel}
+            onPress={onSave}
+            isBusy={editor.saving.isBusy}
+          />
         </Column>
       </KeyboardStickyView>
     </FormProvider>
