@@ -1,5 +1,6 @@
 import type { Services } from '../../server/src/services';
 import { stockTheShelves } from './catalogue';
+import { carryOldDebts, payExpenses } from './money';
 import { fillInCompanyDetails } from './companyDetails';
 import { readOldNotifications } from './notifications';
 import { buyFromSuppliers } from './purchases';
@@ -17,6 +18,8 @@ export function createDemoCompany(services: Services): void {
     fillInCompanyDetails(demo);
     const catalogue = stockTheShelves(demo);
     sellAndCollect(demo, catalogue);
+    carryOldDebts(demo);
+    payExpenses(demo);
     buyFromSuppliers(demo, catalogue);
     takeReturnsAndVoid(demo);
     sendDatesToSecondBranch(demo, catalogue);
