@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation, type Routes } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { useUnpaid } from './queries';
+import { useUnpaid } from '../parties/queries';
 import { strings } from './strings';
 
 /** Shows while a voucher or a return has credit left, and its party has a debt to set it against. */

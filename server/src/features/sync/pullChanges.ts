@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Changes, ChangesQuery } from '@mizan/domain/api/changes';
 import { and, gt, inArray, ne } from 'drizzle-orm';
+import { toOpenItem } from '../../books/openItems';
 import type { Entity } from '../../changes/recordChange';
 import type { Context } from '../../context';
 import { changes } from '../../db/schema/activity';
@@ -89,6 +90,6 @@ function loadRecords(
         ),
       )
       .all()
-      .map(({ seq, companyId, ...item }) => item),
+      .map(toOpenItem),
   };
 }
