@@ -12,6 +12,8 @@ export function useRecentMoment(): (instant: string) => string {
 
   return (instant) => {
     const dayName = dayNames[dayOf(new Date(instant), timeZone)];
-    return dayName ? `${dayName}، ${format.moment(instant, 'h:mm a')}` : format.moment(instant);
+    return dayName
+      ? `${dayName}، ${format.moment(instant, 'h:mm\u00A0a')}`
+      : format.moment(instant);
   };
 }

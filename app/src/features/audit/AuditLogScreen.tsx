@@ -29,7 +29,7 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   const facts = [
     number !== undefined && strings.numbered(format.digits(number)),
     name,
-    amount !== undefined && format.money(amount),
+    amount !== undefined && strings.forAmount(format.money(amount)),
     strings.by(entry.userName),
   ];
 

@@ -6,6 +6,7 @@ export const strings = {
   emptyHint: 'يُسجَّل هنا كل تغيير في المنشأة، ومن أجراه ومتى.',
   otherChange: 'تغيير في البيانات',
   numbered: (number: string) => `رقم ${number}`,
+  forAmount: (amount: string) => `بمبلغ ${amount}`,
   by: (name: string) => `بواسطة ${name}`,
 };
 
