@@ -19,9 +19,9 @@ import { QueuedActions } from '../outbox/QueuedActions';
 import { stateChips } from '../outbox/strings';
 import { QueuedVoucherPaper, VoucherPaper } from '../paper/VoucherPaper';
 import { PartyLink } from '../parties/PartyLink';
-import { useUnpaid } from '../parties/queries';
 import { ReverseButton, ReversedBanner } from '../reversals/Reversal';
 import { reversedChip } from '../reversals/strings';
+import { AllocateButton } from './AllocateButton';
 import { useVoucher } from './queries';
 import { strings } from './strings';
 
