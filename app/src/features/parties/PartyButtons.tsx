@@ -18,16 +18,17 @@ export function TradeButtons({ party }: { party: Party }): ReactNode {
         label={wordsOfKind[party.kind].newDocument}
         onPress={() => navigate(editor, { initial: { partyId: party.id } })}
       />
-      <VoucherButton party={party} />
+      <VoucherButton party={party} look="secondary" />
     </Pair>
   );
 }
 
-export function VoucherButton({ party: { id: partyId, kind } }: { party: Party }): ReactNode {
+export function VoucherButton({ party, look }: { party: Party; look?: 'secondary' }): ReactNode {
+  const { id: partyId, kind } = party;
   const { navigate } = useAppNavigation();
   return (
     <Button
-      look="secondary"
+      look={look}
       label={wordsOfKind[kind].newVoucher}
       onPress={() => navigate('VoucherEditor', { initial: { type: settlingType[kind], partyId } })}
     />

@@ -51,6 +51,17 @@ test('setting the same opening balance again adds nothing', async () => {
   expect(await statementOf(shop, customer)).toEqual([debt]);
 });
 
+test('an opening balance that a lock moved to a later day is not posted again', async () => {
+  const shop = await openShop();
+  const customer = await shop.addCustomer();
+  shop.server.db.$client.exec(`update companies set locked_through = '2027-02-28'`);
+  await setOpeningBalance(shop, customer, riyals(500), { date: '2027-01-01' });
+
+  await setOpeningBalance(shop, customer, riyals(500), { date: '2027-01-01' });
+
+  expect(await statementOf(shop, customer)).toMatchObject([{ date: '2027-03-01' }]);
+});
+
 test('a corrected opening balance replaces the old one from its own day', async () => {
   const { shop, customer } = await customerOwing500();
 

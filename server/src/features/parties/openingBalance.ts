@@ -32,8 +32,9 @@ export function setOpeningBalance(
   const party = findParty(context, partyId);
   const old = standingItem(context, party);
   const { amount, branchId, date = old?.date ?? context.today } = input;
-  if (old?.amount === amount && old.branchId === branchId && old.date === date)
-    return { amount, date, branchId };
+  const isSameDay = old?.date === date || old?.date === openDayFrom(context, date);
+  if (old?.amount === amount && old.branchId === branchId && isSameDay)
+    return getOpeningBalance(context, partyId);
 
   const freed = old ? cancel(context, party, old) : [];
   const openingItemId = amount === 0 ? null : post(context, party, { amount, branchId, date });
