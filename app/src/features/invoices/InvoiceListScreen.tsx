@@ -25,7 +25,11 @@ function InvoiceList({ initial }: { initial: DocumentFilters }): ReactNode {
 
   return (
     <DocumentList
-      from={useQueuedFirst('invoice', useDocuments('invoice', filters.query))}
+      from={useQueuedFirst(
+        'invoice',
+        useDocuments('invoice', filters.query),
+        ({ body }) => !filters.query.partyId || body.partyId === filters.query.partyId,
+      )}
       filters={filters}
       searchLabel={strings.search}
       statuses={['issued', 'partPaid', 'paid', 'draft', 'held', 'void']}

@@ -4,7 +4,7 @@ export const strings = {
   search: 'ابحث بالرقم أو الاسم',
   empty: 'لا سندات بعد',
   oldestFirst: 'الأقدم أولًا',
-  outstanding: (amount: string) => `المتبقي ${amount}`,
+  outstanding: (amount: string) => `المتبقي\u00A0${amount}`,
   showMore: 'عرض المزيد',
   allocations: 'سدّد',
   unallocated: 'رصيد غير موزّع',
