@@ -17,7 +17,11 @@ let serial = 0;
 
 /** A website that the shop's owner has connected, to the owner's own branch unless told otherwise. */
 export async function connectSite(shop, fields = {}) {
-  const connection = await shop.post('/website-connections', { kind: 'custom', branchId: shop.branchId, ...fields });
+  const connection = await shop.post('/website-connections', {
+    kind: 'custom',
+    branchId: shop.branchId,
+    ...fields,
+  });
   const [header, encoding] = signatures[connection.kind];
   const pathOf = (topic) => `/webhooks/${topic}?connection=${connection.id}`;
 
@@ -56,7 +60,8 @@ export async function connectSite(shop, fields = {}) {
     },
 
     collectReplies: (after = 0) => send('replies', { after }),
-    lastDelivery: async () => (await shop.get(`/website-connections/${connection.id}`)).lastDelivery,
+    lastDelivery: async () =>
+      (await shop.get(`/website-connections/${connection.id}`)).lastDelivery,
   };
 }
 

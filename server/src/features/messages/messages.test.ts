@@ -48,7 +48,9 @@ test('a message that the user has not seen is not marked handled', async () => {
 
   await site.message();
 
-  await expect(markHandled({ lastMessageId: thread.lastMessageId })).rejects.toMatchObject({ code: 'newerMessage' });
+  await expect(markHandled({ lastMessageId: thread.lastMessageId })).rejects.toMatchObject({
+    code: 'newerMessage',
+  });
 });
 
 test('the list of unhandled threads leaves out the handled', async () => {
@@ -57,7 +59,9 @@ test('the list of unhandled threads leaves out the handled', async () => {
 
   await markHandled();
 
-  expect((await shop.get('/message-threads', { handled: 'false' })).items).toMatchObject([{ id: open.id }]);
+  expect((await shop.get('/message-threads', { handled: 'false' })).items).toMatchObject([
+    { id: open.id },
+  ]);
 });
 
 test('a thread keeps its phone, and finds a customer who is added later', async () => {
@@ -125,5 +129,7 @@ test("staff neither read nor answer another branch's thread", async () => {
 test("another company's thread is not found", async () => {
   const { shop, read } = await shopWithThread();
 
-  await expect(read(await openShop({ server: shop.server }))).rejects.toMatchObject({ status: 404 });
+  await expect(read(await openShop({ server: shop.server }))).rejects.toMatchObject({
+    status: 404,
+  });
 });

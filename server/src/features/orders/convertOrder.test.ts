@@ -49,7 +49,10 @@ test('a draft leaves the order open', async () => {
 
 test('a sale that was held for the owner invoices its order when the owner issues it', async () => {
   const { shop, order } = await shopWithOrder();
-  const held = await convert(await shop.hire('staff'), order, { status: 'draft', sendToOwner: true });
+  const held = await convert(await shop.hire('staff'), order, {
+    status: 'draft',
+    sendToOwner: true,
+  });
 
   await shop.issueDraft(held, { pricesIncludeVat: true });
 
@@ -71,7 +74,9 @@ test('two people converting at once make one invoice', async () => {
 
   const results = await Promise.allSettled([convert(shop, order), convert(cashier, order)]);
 
-  expect(results.filter(({ reason }) => reason)).toMatchObject([{ reason: { code: 'orderHasInvoice' } }]);
+  expect(results.filter(({ reason }) => reason)).toMatchObject([
+    { reason: { code: 'orderHasInvoice' } },
+  ]);
   expect(await shop.stockOf(tea)).toBe(units(8));
 });
 
@@ -88,14 +93,18 @@ test("staff can neither decide nor invoice another branch's order", async () => 
   const elsewhere = await shop.hire('staff', { branchIds: [(await shop.addBranch()).id] });
 
   await expect(decide(elsewhere, order, 'rejected')).rejects.toMatchObject({ status: 403 });
-  await expect(convert(elsewhere, order, { branchId: elsewhere.branchId })).rejects.toMatchObject({ status: 403 });
+  await expect(convert(elsewhere, order, { branchId: elsewhere.branchId })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test('an order is invoiced in its own branch', async () => {
   const { shop, order } = await shopWithOrder();
   const { id: branchId } = await shop.addBranch();
 
-  await expect(convert(shop, order, { branchId })).rejects.toMatchObject({ code: 'orderOfAnotherBranch' });
+  await expect(convert(shop, order, { branchId })).rejects.toMatchObject({
+    code: 'orderOfAnotherBranch',
+  });
 });
 
 test('a rejected order is neither invoiced nor accepted', async () => {
@@ -107,12 +116,17 @@ test('a rejected order is neither invoiced nor accepted', async () => {
   await expect(decide(shop, order, 'accepted')).rejects.toMatchObject({ code: 'orderRejected' });
 });
 
-test.each(['draft', 'issued'])('an order whose invoice is %s cannot be rejected', async (status) => {
-  const { shop, order } = await shopWithOrder();
-  await convert(shop, order, { status });
+test.each(['draft', 'issued'])(
+  'an order whose invoice is %s cannot be rejected',
+  async (status) => {
+    const { shop, order } = await shopWithOrder();
+    await convert(shop, order, { status });
 
-  await expect(decide(shop, order, 'rejected')).rejects.toMatchObject({ code: 'orderHasInvoice' });
-});
+    await expect(decide(shop, order, 'rejected')).rejects.toMatchObject({
+      code: 'orderHasInvoice',
+    });
+  },
+);
 
 test.each([
   ['new', ['waiting']],

@@ -8,7 +8,9 @@ test('a SKU is found in any case and either kind of digits', async () => {
   const shop = await openShop();
   const tea = await shop.addProduct({ sku: 'TEA-250' });
 
-  const order = await (await connectSite(shop)).order({ items: [{ sku: 'tea-٢٥٠', qty: 1, price: 37 }] });
+  const order = await (
+    await connectSite(shop)
+  ).order({ items: [{ sku: 'tea-٢٥٠', qty: 1, price: 37 }] });
 
   expect(order.lines[0].product.id).toBe(tea.id);
 });

@@ -24,7 +24,9 @@ test('a currency with three decimals keeps all three', async () => {
 test('the signature covers the bytes as they were sent', async () => {
   const site = await connectSite(await openShop());
 
-  const order = await site.deliver(JSON.stringify({ ...sampleOrder, customerName: 'مخبز الريف' }, null, 4));
+  const order = await site.deliver(
+    JSON.stringify({ ...sampleOrder, customerName: 'مخبز الريف' }, null, 4),
+  );
 
   expect(order.customerName).toBe('مخبز الريف');
 });
@@ -33,23 +35,33 @@ test('a bad signature stores no order and tells nobody', async () => {
   const shop = await openShop();
   const site = await connectSite(shop);
 
-  await expect(site.send('orders', sampleOrder, 'wrong')).rejects.toMatchObject({ status: 401, code: 'badSignature' });
+  await expect(site.send('orders', sampleOrder, 'wrong')).rejects.toMatchObject({
+    status: 401,
+    code: 'badSignature',
+  });
 
   expect((await shop.get('/orders')).items).toEqual([]);
   expect(await shop.notifications()).toEqual([]);
 });
 
-test.each(['orders', 'messages', 'replies'])('%s refuses a request with no signature', async (topic) => {
-  const shop = await openShop();
-  const site = await connectSite(shop);
+test.each(['orders', 'messages', 'replies'])(
+  '%s refuses a request with no signature',
+  async (topic) => {
+    const shop = await openShop();
+    const site = await connectSite(shop);
 
-  await expect(shop.server.anonymous.post(site.pathOf(topic))).rejects.toMatchObject({ code: 'badSignature' });
-});
+    await expect(shop.server.anonymous.post(site.pathOf(topic))).rejects.toMatchObject({
+      code: 'badSignature',
+    });
+  },
+);
 
 test('an address without a connection is not found', async () => {
   const { server } = await openShop();
 
-  await expect(server.anonymous.post('/webhooks/orders', sampleOrder)).rejects.toMatchObject({ status: 404 });
+  await expect(server.anonymous.post('/webhooks/orders', sampleOrder)).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test('a repeated order succeeds without a second record or notification', async () => {
@@ -95,7 +107,9 @@ test.each(['{"externalRef":', 'null', '[]'])('the signed body %s is refused', as
 test('a body past the limit is refused, and the connection says so', async () => {
   const site = await connectSite(await openShop());
 
-  await expect(site.order({ note: 'x'.repeat(1024 * 1024) })).rejects.toMatchObject({ status: 413 });
+  await expect(site.order({ note: 'x'.repeat(1024 * 1024) })).rejects.toMatchObject({
+    status: 413,
+  });
 
   expect((await site.lastDelivery()).refusal.code).toBe('bodyTooLarge');
 });

@@ -9,11 +9,23 @@ function tea({ quantity = 2, price = 50, discount = 0, tax = 15, total = 115 } =
     name: 'شاي',
     sku: 'TEA-250',
     quantity,
-    amounts: { price_without_tax: sar(price), total_discount: sar(discount), tax: vat(tax), total: sar(total) },
+    amounts: {
+      price_without_tax: sar(price),
+      total_discount: sar(discount),
+      tax: vat(tax),
+      total: sar(total),
+    },
   };
 }
 
-function orderCreated({ item = tea(), shipping = 0, cod = 0, tax = 15, total = 115, ...data } = {}) {
+function orderCreated({
+  item = tea(),
+  shipping = 0,
+  cod = 0,
+  tax = 15,
+  total = 115,
+  ...data
+} = {}) {
   return {
     event: 'order.created',
     merchant: 7001,
@@ -23,7 +35,12 @@ function orderCreated({ item = tea(), shipping = 0, cod = 0, tax = 15, total = 1
       currency: 'SAR',
       customer: { first_name: 'مخبز', last_name: 'الريف', mobile: 500000123, mobile_code: '+966' },
       items: [item],
-      amounts: { shipping_cost: sar(shipping), cash_on_delivery: sar(cod), tax: vat(tax), total: sar(total) },
+      amounts: {
+        shipping_cost: sar(shipping),
+        cash_on_delivery: sar(cod),
+        tax: vat(tax),
+        total: sar(total),
+      },
       ...data,
     },
   };
@@ -65,7 +82,9 @@ describe.each([
   ])('goods 100, shipping 15 and a coupon of 20 %s total 109.25', async (_where, item) => {
     const { store } = await openStore({ pricesIncludeVat });
 
-    const order = await store.deliver(orderCreated({ item, shipping: 15, tax: 14.25, total: 109.25 }));
+    const order = await store.deliver(
+      orderCreated({ item, shipping: 15, tax: 14.25, total: 109.25 }),
+    );
 
     expect(order.linesTotal).toBe(10925);
     expect(order.lines[0].price).toBe(price);
@@ -101,7 +120,9 @@ test('another event gets 200 and is ignored', async () => {
 test('a wrong secret is refused', async () => {
   const { store } = await openStore();
 
-  await expect(store.send('orders', orderCreated(), 'wrong')).rejects.toMatchObject({ status: 401 });
+  await expect(store.send('orders', orderCreated(), 'wrong')).rejects.toMatchObject({
+    status: 401,
+  });
 });
 
 test('an order in another currency is refused, and its retry tells the owner nothing new', async () => {
@@ -111,5 +132,7 @@ test('an order in another currency is refused, and its retry tells the owner not
   await expect(store.deliver(body)).rejects.toMatchObject({ code: 'wrongCurrency' });
   await expect(store.deliver(body)).rejects.toMatchObject({ code: 'wrongCurrency' });
 
-  expect(await shop.notifications()).toMatchObject([{ refType: 'websiteConnection', refId: store.id }]);
+  expect(await shop.notifications()).toMatchObject([
+    { refType: 'websiteConnection', refId: store.id },
+  ]);
 });

@@ -37,7 +37,10 @@ async function openStore(fields = {}) {
 test('the unsigned first request gets exactly 200', async () => {
   const { shop, store } = await openStore();
 
-  const { status } = await shop.server.anonymous.request('post', store.pathOf('orders')).type('form').send('webhook_id=12');
+  const { status } = await shop.server.anonymous
+    .request('post', store.pathOf('orders'))
+    .type('form')
+    .send('webhook_id=12');
 
   expect(status).toBe(200);
 });
@@ -56,15 +59,24 @@ test('an order arrives with its buyer and what was charged', async () => {
 test.each([
   [true, [{ price: 5750, discount: 2300 }, { price: 1725 }]],
   [false, [{ price: 5000, discount: 2000 }, { price: 1500 }]],
-])('the coupon is taken once, where prices including VAT is %p', async (pricesIncludeVat, lines) => {
-  const { store } = await openStore({ pricesIncludeVat });
+])(
+  'the coupon is taken once, where prices including VAT is %p',
+  async (pricesIncludeVat, lines) => {
+    const { store } = await openStore({ pricesIncludeVat });
 
-  expect(await store.deliver(wooOrder())).toMatchObject({ lines, linesTotal: 10925 });
-});
+    expect(await store.deliver(wooOrder())).toMatchObject({ lines, linesTotal: 10925 });
+  },
+);
 
 test('three for 10.00 still total 10.00', async () => {
   const { store } = await openStore();
-  const line = tea({ quantity: 3, subtotal: '8.70', subtotal_tax: '1.30', total: '8.70', total_tax: '1.30' });
+  const line = tea({
+    quantity: 3,
+    subtotal: '8.70',
+    subtotal_tax: '1.30',
+    total: '8.70',
+    total_tax: '1.30',
+  });
 
   const order = await store.deliver(wooOrder({ line_items: [line] }));
 
@@ -86,7 +98,9 @@ test('a fee is billed with the shipping, and a negative one is a discount', asyn
 test('a product with no SKU and a buyer with no name are accepted', async () => {
   const { store } = await openStore();
 
-  const order = await store.deliver(wooOrder({ line_items: [tea({ sku: '' })], billing: { first_name: '', phone: '' } }));
+  const order = await store.deliver(
+    wooOrder({ line_items: [tea({ sku: '' })], billing: { first_name: '', phone: '' } }),
+  );
 
   expect(order).toMatchObject({ customerName: 'عميل الموقع', phone: null });
   expect(order.lines[0]).toMatchObject({ name: 'شاي', product: null });

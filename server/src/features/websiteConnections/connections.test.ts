@@ -14,7 +14,9 @@ test('a manager neither makes a connection nor reads a secret', async () => {
 
   await expect(connectSite(manager)).rejects.toMatchObject({ status: 403 });
   await expect(manager.get('/website-connections')).rejects.toMatchObject({ status: 403 });
-  await expect(manager.post(`/website-connections/${site.id}/secret`)).rejects.toMatchObject({ status: 403 });
+  await expect(manager.post(`/website-connections/${site.id}/secret`)).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test("another company's connection and branch are not found", async () => {
@@ -23,7 +25,9 @@ test("another company's connection and branch are not found", async () => {
   const other = await openShop({ server: shop.server });
 
   await expect(other.get(`/website-connections/${site.id}`)).rejects.toMatchObject({ status: 404 });
-  await expect(connectSite(other, { branchId: shop.branchId })).rejects.toMatchObject({ status: 404 });
+  await expect(connectSite(other, { branchId: shop.branchId })).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test('replacing the secret shuts out the old one at once', async () => {
@@ -43,7 +47,9 @@ test("a store's own secret is used, and kept out of the audit log", async () => 
   const site = await connectSite(shop, { secret });
 
   await expect(site.send('orders', sampleOrder, secret)).resolves.toHaveProperty('id');
-  expect(JSON.stringify(shop.server.db.$client.prepare('select * from audit_log').all())).not.toContain(secret);
+  expect(
+    JSON.stringify(shop.server.db.$client.prepare('select * from audit_log').all()),
+  ).not.toContain(secret);
 });
 
 test('moving a connection sends only later orders to the new branch', async () => {
@@ -55,7 +61,9 @@ test('moving a connection sends only later orders to the new branch', async () =
   await shop.patch(`/website-connections/${site.id}`, { branchId: branch.id });
   await site.order({ externalRef: 'second' });
 
-  expect((await shop.get('/orders', { branchId: branch.id })).items).toMatchObject([{ externalRef: 'second' }]);
+  expect((await shop.get('/orders', { branchId: branch.id })).items).toMatchObject([
+    { externalRef: 'second' },
+  ]);
 });
 
 test('a removed connection takes nothing more, and its orders stay', async () => {
@@ -74,7 +82,10 @@ test('the last delivery says why it was refused', async () => {
 
   await expect(site.order({ total: undefined })).rejects.toMatchObject({ status: 400 });
 
-  expect((await site.lastDelivery()).refusal).toEqual({ code: 'invalidInput', fields: { total: 'required' } });
+  expect((await site.lastDelivery()).refusal).toEqual({
+    code: 'invalidInput',
+    fields: { total: 'required' },
+  });
 });
 
 test('an accepted delivery replaces a refused one', async () => {
