@@ -188,6 +188,66 @@ CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> st
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
+CREATE TABLE `e_invoice_secrets` (
+	`unit_id` text PRIMARY KEY NOT NULL,
+	`sealed` text NOT NULL,
+	FOREIGN KEY (`unit_id`) REFERENCES `e_invoice_units`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `e_invoice_stamps` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`unit_id` text NOT NULL,
+	`document_id` text NOT NULL,
+	`counter` integer NOT NULL,
+	`uuid` text NOT NULL,
+	`hash` text NOT NULL,
+	`previous_hash` text NOT NULL,
+	`qr` text NOT NULL,
+	`xml` blob NOT NULL,
+	`cleared_xml` blob,
+	FOREIGN KEY (`unit_id`) REFERENCES `e_invoice_units`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `e_invoice_stamps_counter` ON `e_invoice_stamps` (`unit_id`,`counter`);--> statement-breakpoint
+CREATE TABLE `e_invoice_units` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`retired` integer DEFAULT false NOT NULL,
+	`last_counter` integer DEFAULT 0 NOT NULL,
+	`last_hash` text NOT NULL,
+	`certificate_ends_at` text NOT NULL,
+	`credentials_refused` integer DEFAULT false NOT NULL,
+	`told_standing` text,
+	`told_at` text,
+	`failures` integer DEFAULT 0 NOT NULL,
+	`retry_at` text,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `e_invoice_units_id_unique` ON `e_invoice_units` (`id`);--> statement-breakpoint
+CREATE INDEX `e_invoice_units_company` ON `e_invoice_units` (`company_id`);--> statement-breakpoint
+CREATE TABLE `e_invoices` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`document_id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`date` text NOT NULL,
+	`state` text NOT NULL,
+	`needs_clearance` integer DEFAULT false NOT NULL,
+	`messages` text NOT NULL,
+	`stamp_seq` integer,
+	`queued_at` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`warn_at` text,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`stamp_seq`) REFERENCES `e_invoice_stamps`(`seq`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `e_invoices_documentId_unique` ON `e_invoices` (`document_id`);--> statement-breakpoint
+CREATE INDEX `e_invoices_date` ON `e_invoices` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `e_invoices_state` ON `e_invoices` (`company_id`,`state`,`queued_at`);--> statement-breakpoint
+CREATE INDEX `e_invoices_warning` ON `e_invoices` (`company_id`,`warn_at`) WHERE warn_at is not null;--> statement-breakpoint
 CREATE TABLE `events` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
