@@ -4,6 +4,8 @@ const transform = { '\\.m?[jt]sx?$': 'babel-jest' };
 const needTransform = [
   'jose',
   'uuid',
+  '@peculiar',
+  'asn1js',
   'lucide-',
   '@shopify',
   '@?react-nat',

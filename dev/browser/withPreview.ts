@@ -3,7 +3,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
+import type { Mailer } from '../../server/src/mailer';
 import { createDevServer } from '../createDevServer';
+import { startStandInGateway } from '../zatca/startStandInGateway';
 import { createVisitor, type Visitor } from './createVisitor';
 import { launchChromium } from './launchChromium';
 
@@ -11,9 +13,10 @@ import { launchChromium } from './launchChromium';
 export async function withPreview(visit: (visitor: Visitor) => Promise<void>): Promise<void> {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'mizan-'));
   let lastCode = '';
-  const api = createDevServer(dataDir, {
+  const mailer: Mailer = {
     send: async ({ text }) => void (lastCode = /\d{6}/.exec(text)?.[0] ?? ''),
-  });
+  };
+  const api = createDevServer(dataDir, mailer, (await startStandInGateway()).connect());
   const server = express()
     .use(express.static(path.join(__dirname, '../preview/dist')), api)
     .listen(0, '127.0.0.1');

@@ -17,6 +17,10 @@ export const limits = {
   codeLength: 64,
   noteLength: 2000,
   messageLength: 10_000,
+  /** E-invoices in one state are counted no further. */
+  eInvoiceCount: 1000,
+  /** A plain zip holds 65,535 files. */
+  eInvoiceExport: 50_000,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,

@@ -31,6 +31,7 @@ export const canManageBranches: Question = isOwner;
 export const canLockPeriods: Question = isOwner;
 /** The trial balance, the balance sheet and the journal, which have no branches. */
 export const canSeeWholeBooks: Question = isOwner;
+export const canManageEInvoicing: Question = isOwner;
 export const canChangeCompany: Question = isOwner;
 
 export const canSeeCost: Question = isOwnerOrManager;

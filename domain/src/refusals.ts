@@ -2,6 +2,7 @@ import { accessRefusals } from './refusals/access';
 import { bookRefusals } from './refusals/books';
 import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
+import { eInvoicingRefusals } from './refusals/eInvoicing';
 import { moneyRefusals } from './refusals/money';
 import { requestRefusals } from './refusals/requests';
 import { returnRefusals } from './refusals/returns';
@@ -23,6 +24,7 @@ export const refusals = {
   ...companyRefusals,
   ...bookRefusals,
   ...sellingRefusals,
+  ...eInvoicingRefusals,
   ...moneyRefusals,
   ...buyingRefusals,
   ...returnRefusals,

@@ -107,6 +107,7 @@ CREATE TABLE `companies` (
 	`vat_number` text,
 	`registration_number` text,
 	`address` text,
+	`e_invoicing` integer DEFAULT false NOT NULL,
 	`locked_through` text,
 	`created_at` text NOT NULL,
 	`replica_epoch` text NOT NULL

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from './db/database';
 import { param, prepared } from './db/prepared';
 import { companies, users, type CompanyRow } from './db/schema/companies';
+import type { Vault } from './features/eInvoicing/parts';
 import type { Services } from './services';
 
 /** Who is acting, for which company, and when. Every command and query takes one. */
@@ -16,6 +17,8 @@ export interface Context {
   company: CompanyRow;
   now: Date;
   today: Day;
+  /** Opens e-invoicing keys, on a server that is set up for them. */
+  vault?: Vault;
   /** Effects on the outside world, which must not happen if the write is rolled back. */
   afterCommit: ((services: Services) => void)[];
 }
@@ -30,13 +33,20 @@ const userWithCompany = prepared((db) =>
 
 /** Reads the user's current row, so that a change of role holds from the next request. */
 export function createContext(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { db, clock, eInvoicing }: Pick<Services, 'db' | 'clock' | 'eInvoicing'>,
   userId: string,
 ): Context {
   const found = userWithCompany(db).get({ userId });
   if (!found?.actor.active) throw new Refusal('signedOut');
   const now = clock();
-  return { db, ...found, now, today: dayOf(now, found.company.timeZone), afterCommit: [] };
+  return {
+    db,
+    ...found,
+    now,
+    today: dayOf(now, found.company.timeZone),
+    vault: eInvoicing?.vault,
+    afterCommit: [],
+  };
 }
 
 /** Runs a write in one synchronous transaction, and only then tells the phones. */

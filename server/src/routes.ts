@@ -6,6 +6,7 @@ import { branchRoutes } from './features/branches/routes';
 import { colleagueRoutes } from './features/colleagues/routes';
 import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
+import { eInvoicingRouter, eInvoicingRoutes } from './features/eInvoicing/routes';
 import { eventRoutes } from './features/events/routes';
 import { hrActionRoutes } from './features/hrActions/routes';
 import { expensePhotoRouter, expenseRoutes } from './features/expenses/routes';
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...colleagueRoutes,
   ...companyRoutes,
   ...dashboardRoutes,
+  ...eInvoicingRoutes,
   ...eventRoutes,
   ...hrActionRoutes,
   ...expenseRoutes,
@@ -68,6 +70,7 @@ export const routes: Route[] = [
 /** Routes that need the request itself: they have no member yet, stream, or carry files. */
 export const routers: ((services: Services) => Router)[] = [
   authRouter,
+  eInvoicingRouter,
   expensePhotoRouter,
   newCompanyRouter,
   syncRouter,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Streams } from './changes/streams';
 import type { Database } from './db/database';
+import type { EInvoicingParts } from './features/eInvoicing/parts';
 import type { FileStore } from './fileStore';
 import type { Mailer } from './mailer';
 
@@ -12,6 +13,8 @@ export interface ServerParts {
   clock: () => Date;
   log: Logger;
   sessionSecret: string;
+  /** Without these, no company can join Saudi e-invoicing. */
+  eInvoicing?: EInvoicingParts;
 }
 
 export interface Services extends ServerParts {

@@ -5,6 +5,7 @@ const screenOf = {
   bill: 'Bill',
   creditNote: 'CreditNote',
   supplierReturn: 'SupplierReturn',
+  eInvoicing: 'EInvoicing',
   expense: 'Expense',
   invoice: 'Invoice',
   messageThread: 'MessageThread',

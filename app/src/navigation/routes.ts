@@ -111,6 +111,8 @@ export type Routes = {
   WebsiteConnection: { id: string };
   WebsiteConnectionEditor: { connection?: WebsiteConnection };
 
+  EInvoicing: { id?: string };
+
   Appearance: undefined;
   CompanySettings: undefined;
   Branches: undefined;

@@ -25,6 +25,7 @@ const fieldProblems: Record<string, string> = {
   notSaudiVatNumber: 'الرقم الضريبي خمسة عشر رقمًا، أولها وآخرها ثلاثة.',
   notSaudiRegistration: 'رقم السجل التجاري عشرة أرقام.',
   notSaudiBuildingNumber: 'رقم المبنى أربعة أرقام.',
+  notSaudiTin: 'الرقم المميز عشرة أرقام.',
   notSaudiPostcode: 'الرمز البريدي خمسة أرقام.',
   sameBranch: 'اختر فرعًا غير الذي تحوّل منه.',
   secretTooShort: 'المفتاح قصير. انسخه كاملًا من متجرك.',

@@ -26,6 +26,8 @@ export interface Company {
   vatNumber: string | null;
   registrationNumber: string | null;
   address: Address | null;
+  /** It has joined Saudi e-invoicing, so its invoices go to the tax authority. */
+  eInvoicing: boolean;
   /** Nothing posts on or before this day. */
   lockedThrough: Day | null;
   createdAt: string;

@@ -7,6 +7,7 @@ import { valueOf } from '../money';
 import type { StockLine } from '../stock';
 import type { LineShare, PricedLine, Totals } from '../totals';
 import type { Address } from './address';
+import type { EInvoice } from './eInvoicing';
 import {
   amount,
   choice,
@@ -123,4 +124,6 @@ export interface TradeDocument extends DocumentSummary, Totals {
   /** For an invoice, the website order that it bills. */
   orderId: string | null;
   createdBy: string;
+  /** On the invoices and credit notes that a company issues after joining e-invoicing. */
+  eInvoice?: EInvoice;
 }

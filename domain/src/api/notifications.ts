@@ -3,6 +3,7 @@ export type RefType =
   | 'bill'
   | 'creditNote'
   | 'supplierReturn'
+  | 'eInvoicing'
   | 'expense'
   | 'invoice'
   | 'messageThread'

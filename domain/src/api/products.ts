@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { exemptionReasons } from '../exemptionReasons';
 import { limits } from '../limits';
 import { taxCategories, type TaxCategory } from '../totals';
 import {
@@ -23,6 +24,7 @@ export const productInputSchema = exactly({
   price: amount.required('required'),
   reorderLevel: integer(0, limits.quantity),
   taxCategory: choice(taxCategories),
+  exemptionReason: choice(exemptionReasons.map(({ code }) => code)).nullable(),
   isService: flag,
 });
 export type ProductInput = InferType<typeof productInputSchema>;

@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { eInvoicingChecks } from './checks/eInvoicing';
 import { expenseChecks } from './checks/expenses';
 import { journalChecks } from './checks/journal';
 import { moneyMoveChecks } from './checks/moneyMoves';
@@ -19,6 +20,7 @@ const checks: Record<string, string> = {
   ...moneyMoveChecks,
   ...stockChecks,
   ...numberingChecks,
+  ...eInvoicingChecks,
 };
 
 export interface BrokenPromise {

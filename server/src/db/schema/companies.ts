@@ -18,6 +18,7 @@ export const companies = sqliteTable('companies', {
   vatNumber: text(),
   registrationNumber: text(),
   address: text({ mode: 'json' }).$type<Address>(),
+  eInvoicing: flag(),
   lockedThrough: text(),
   createdAt: text().notNull(),
   /** Part of every change cursor, so a new value makes phones rebuild their replicas. */

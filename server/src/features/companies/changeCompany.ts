@@ -12,12 +12,14 @@ import type { Context } from '../../context';
 import { companies, type CompanyRow } from '../../db/schema/companies';
 import { products } from '../../db/schema/products';
 import { inScope, requirePermission } from '../../db/scope';
+import { followCompanyChange } from '../eInvoicing/units';
 import { getCompanySettings, isCurrencyFixed } from './queries';
 
 export function changeCompany(context: Context, changes: CompanyChanges): CompanySettings {
   requirePermission(context, canChangeCompany);
   const company = tidy({ ...withDefaults(context.company, changes), ...changes });
   requireFitForInvoices(company);
+  followCompanyChange(context, company);
   if (company.currency !== context.company.currency) changeCurrency(context, company.currency);
 
   context.db.update(companies).set(company).where(eq(companies.id, company.id)).run();

@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid, putOnAccount } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
+import { queueInvoice } from '../eInvoicing/queueEInvoice';
 
 export function issueInvoice(context: Context, draft: NewDocument, overrideStock?: boolean): void {
   requireFittingPayments(draft);
@@ -30,4 +31,5 @@ export function issueInvoice(context: Context, draft: NewDocument, overrideStock
   ]);
   addToProductSales(context, invoice, lines);
   if (invoice.partyId) putOnAccount(context, invoice, invoice.partyId, 'receipt');
+  queueInvoice(context, invoice);
 }

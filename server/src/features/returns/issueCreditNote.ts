@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
+import { queueCreditNote } from '../eInvoicing/queueEInvoice';
 import { composeReturn } from './composeReturn';
 import { takeOffAccount } from './takeOffAccount';
 
@@ -48,5 +49,6 @@ export function issueCreditNote(
     })),
   );
   if (note.partyId) takeOffAccount(context, note, note.partyId, 'payment');
+  queueCreditNote(context, note);
   return note;
 }
