@@ -58,3 +58,7 @@ export function splitPeriod(period: Period, step: Step): Period[] {
 export function isWithin(day: Day, { from, to }: Period): boolean {
   return from <= day && day <= to;
 }
+
+export function last30Days(today: Day): Period {
+  return { from: shiftDay(today, -29), to: today };
+}

@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 import { accounts, entrySources, type Account, type EntrySource } from '../accounts';
 import type { Ages } from '../aging';
 import type { Day, Period } from '../days';
+import type { DocumentKind } from '../documentStatus';
 import type { Step } from '../periods';
 import type { TaxCategory } from '../totals';
 import { choice, day, exactly, id, requiredId } from './fields';
@@ -82,7 +83,7 @@ export interface SalesByProduct extends Page<ProductSales> {
 /** A product on one invoice or, with negative figures, on one credit note. */
 export interface ProductLine {
   id: string;
-  kind: EntrySource;
+  kind: DocumentKind;
   number: number | null;
   date: Day;
   qty: number;
@@ -201,6 +202,7 @@ export interface Posting {
   number: number | null;
   /** The party, expense category or product that the record is about. */
   subject: string | null;
+  partyId: string | null;
   /** For a stock adjustment, which has no screen of its own. */
   productId: string | null;
   amount: number;

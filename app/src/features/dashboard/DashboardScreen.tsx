@@ -1,20 +1,28 @@
 import type { Dashboard } from '@mizan/domain/api/dashboard';
-import type { Period } from '@mizan/domain/days';
 import type { ReactNode } from 'react';
-import { useProfile } from '../../data/profile';
+import { StyleSheet } from 'react-native';
+import { useProfile, useToday } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { useFormat } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { QueueBanner } from '../outbox/QueueBanner';
 import { FirstSteps } from './FirstSteps';
+import { MonthCard } from './MonthCard';
+import { NextEvents } from './NextEvents';
 import { useDashboard } from './queries';
 import { strings } from './strings';
-import { HeroTile, Tile } from './Tile';
+import { BalanceTiles, CountTiles } from './Tiles';
+import { TodayCard } from './TodayCard';
+import { WaitingStrip } from './WaitingStrip';
 
 export function DashboardScreen(): ReactNode {
+  const format = useFormat();
   const { company } = useProfile();
   return (
     <Screen>
@@ -23,8 +31,13 @@ export function DashboardScreen(): ReactNode {
           <Text role="heading" variant="heading" numberOfLines={2}>
             {company.name}
           </Text>
+          <Text variant="caption" color="muted">
+            {format.day(useToday(), 'EEEE d MMMM')}
+          </Text>
         </Column>
-        <BranchFilter />
+        <Column style={styles.filter}>
+          <BranchFilter />
+        </Column>
       </Row>
       <QueueBanner />
       <Loaded from={useDashboard()}>{(dashboard) => <Figures dashboard={dashboard} />}</Loaded>
@@ -33,50 +46,32 @@ export function DashboardScreen(): ReactNode {
 }
 
 function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const navigation = useAppNavigation();
-  const { today, month, receivables } = dashboard;
-  const openSales = ({ from, to }: Period): void =>
-    navigation.navigate('Invoices', { period: { from, to } });
-  const openReceipts = ({ from, to }: Period): void =>
-    navigation.navigate('Vouchers', { type: 'receipt', period: { from, to } });
-
+  const { navigate } = useAppNavigation();
+  const isFull = 'month' in dashboard;
   return (
     <>
-      <HeroTile
-        label={strings.salesToday}
-        amount={today.sales}
-        note={strings.beforeVat}
-        onPress={() => openSales(today)}
-      />
-      <Row wraps>
-        {month && (
-          <Tile
-            label={strings.salesThisMonth}
-            amount={month.sales}
-            onPress={() => openSales(month)}
-          />
-        )}
-        {receivables !== undefined && (
-          <Tile
-            label={strings.receivables}
-            amount={receivables}
-            onPress={() => navigation.navigate('Parties', { kind: 'customer' })}
-          />
-        )}
-        <Tile
-          label={strings.receiptsToday}
-          amount={today.receipts}
-          onPress={() => openReceipts(today)}
-        />
-        {month && (
-          <Tile
-            label={strings.receiptsThisMonth}
-            amount={month.receipts}
-            onPress={() => openReceipts(month)}
-          />
-        )}
-      </Row>
+      <TodayCard today={dashboard.today} />
+      <WaitingStrip waiting={dashboard.waiting} />
       <FirstSteps dashboard={dashboard} />
+      {isFull && <MonthCard dashboard={dashboard} />}
+      <Row wraps style={styles.tiles}>
+        {isFull && <BalanceTiles dashboard={dashboard} />}
+        <CountTiles dashboard={dashboard} />
+      </Row>
+      <NextEvents events={dashboard.nextEvents} />
+      {isFull && (
+        <Button
+          look="secondary"
+          glyph={ChartColumn}
+          label={strings.allReports}
+          onPress={() => navigate('Reports')}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { maxWidth: '50%' },
+  tiles: { alignItems: 'stretch' },
+});

@@ -1,16 +1,17 @@
 import { monthSoFar, shiftDay, type Day, type Period } from '@mizan/domain/days';
+import { last30Days, quarterSoFar, yearSoFar } from '@mizan/domain/periods';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data/profile';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { useFormat } from '../format';
+import { ChoiceInput } from '../forms/ChoiceField';
 import { DayInput } from '../forms/DayField';
 import { Divider } from '../layout';
 import type { Option } from '../options';
 import { Sheet } from '../Sheet';
 import { periodWords } from '../strings';
 import { FilterButton } from './Filter';
-import { ListRow } from './ListRow';
 
 interface Props {
   value: Period | undefined;
@@ -19,14 +20,18 @@ interface Props {
 
 function presetsFor(today: Day): Option<Period | undefined>[] {
   const yesterday = shiftDay(today, -1);
-  const thisMonth = monthSoFar(today);
+  const previous = (soFar: (day: Day) => Period): Period => soFar(shiftDay(soFar(today).from, -1));
   return [
-    { label: periodWords.anyTime, value: undefined },
     { label: periodWords.today, value: { from: today, to: today } },
     { label: periodWords.yesterday, value: { from: yesterday, to: yesterday } },
-    { label: periodWords.thisMonth, value: thisMonth },
-    { label: periodWords.lastMonth, value: monthSoFar(shiftDay(thisMonth.from, -1)) },
-    { label: periodWords.thisYear, value: { from: `${today.slice(0, 4)}-01-01`, to: today } },
+    { label: periodWords.thisMonth, value: monthSoFar(today) },
+    { label: periodWords.lastMonth, value: previous(monthSoFar) },
+    { label: periodWords.last30Days, value: last30Days(today) },
+    { label: periodWords.thisQuarter, value: quarterSoFar(today) },
+    { label: periodWords.lastQuarter, value: previous(quarterSoFar) },
+    { label: periodWords.thisYear, value: yearSoFar(today) },
+    { label: periodWords.lastYear, value: previous(yearSoFar) },
+    { label: periodWords.anyTime, value: undefined },
   ];
 }
 
@@ -34,14 +39,18 @@ export function PeriodFilter({ value, onChange }: Props): ReactNode {
   const format = useFormat();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const presets = presetsFor(today);
-  const preset = presets.find(
+  const [pickedLabel, setPickedLabel] = useState<string>();
+  const presets = presetsFor(today).map((each) => ({ ...each, label: format.digits(each.label) }));
+  // In January this month, this quarter and this year are the same days.
+  const matching = presets.filter(
     (each) => each.value?.from === value?.from && each.value?.to === value?.to,
   );
+  const preset = matching.find((each) => each.label === pickedLabel) ?? matching[0];
   const range = value ? `${format.day(value.from)} – ${format.day(value.to)}` : '';
 
-  function pick(period: Period | undefined): void {
+  function pick(period: Period | undefined, label?: string): void {
     setIsOpen(false);
+    setPickedLabel(label);
     onChange(period);
   }
 
@@ -54,9 +63,13 @@ export function PeriodFilter({ value, onChange }: Props): ReactNode {
       />
       {isOpen && (
         <Sheet title={periodWords.period} onClose={() => setIsOpen(false)}>
-          {presets.map((each) => (
-            <ListRow key={each.label} title={each.label} onPress={() => pick(each.value)} />
-          ))}
+          <Card>
+            <ChoiceInput
+              options={presets.map((each) => ({ label: each.label, value: each }))}
+              value={preset}
+              onChange={(picked) => pick(picked?.value, picked?.label)}
+            />
+          </Card>
           <Divider />
           <CustomPeriod initial={value ?? monthSoFar(today)} onPick={pick} />
         </Sheet>

@@ -1,35 +1,68 @@
-import { moneyAccounts } from '@mizan/domain/accounts';
-import type { Dashboard, DashboardQuery, Takings } from '@mizan/domain/api/dashboard';
-import { monthSoFar, type Period } from '@mizan/domain/days';
+import type { Dashboard, DashboardQuery, DayDashboard } from '@mizan/domain/api/dashboard';
+import { monthSoFar } from '@mizan/domain/days';
 import { negate } from '@mizan/domain/money';
-import { canSeeReports } from '@mizan/domain/permissions';
+import { last30Days, sameDaysOfLastMonth } from '@mizan/domain/periods';
+import { canChangeHeldSale, canSeeReports } from '@mizan/domain/permissions';
+import { and, count, eq } from 'drizzle-orm';
 import { netDebit } from '../../books/accountTotals';
+import { readOpenTotals } from '../../books/openTotals';
 import type { Context } from '../../context';
-import { listDocuments } from '../documents/queries';
+import { documents } from '../../db/schema/documents';
+import { inScope } from '../../db/scope';
+import { hasStatus, listDocuments } from '../documents/queries';
+import { listNextEvents } from '../events/queries';
+import { countInbox } from '../inbox/queries';
+import { countLeaveToDecide } from '../leave/queries';
 import { listParties } from '../parties/queries';
 import { listProducts } from '../products/queries';
+import { getSalesByPeriod } from '../reports/sales';
+import { countLowStock } from '../stock/lowStock';
+import { countMyOpenTasks } from '../tasks/queries';
+import { countOpenTickets } from '../tickets/queries';
+import { takingsOf } from './figures';
 
 export function getDashboard(context: Context, { branchId }: DashboardQuery): Dashboard {
-  const forEveryone = {
+  const { actor, today } = context;
+  const day = describeDay(context, branchId);
+  if (!canSeeReports(actor)) return day;
+
+  const open = readOpenTotals(context, branchId);
+  const lastMonth = { ...sameDaysOfLastMonth(today), branchId };
+  return {
+    ...day,
+    month: takingsOf(context, monthSoFar(today), branchId),
+    lastMonthSales: negate(netDebit(context, ['sales'], lastMonth)),
+    dailySales: getSalesByPeriod(context, { ...last30Days(today), branchId }).rows,
+    receivables: open.customer,
+    payables: open.supplier,
+  };
+}
+
+function describeDay(context: Context, branchId: string | undefined): DayDashboard {
+  return {
     today: takingsOf(context, { from: context.today, to: context.today }, branchId),
+    lowStock: countLowStock(context, branchId),
+    openTickets: countOpenTickets(context),
+    nextEvents: listNextEvents(context, branchId),
+    waiting: {
+      ...countInbox(context, branchId),
+      heldSales: canChangeHeldSale(context.actor) ? countHeldSales(context, branchId) : 0,
+      leaveToDecide: countLeaveToDecide(context),
+      myTasks: countMyOpenTasks(context),
+    },
     hasProducts: listProducts(context, { limit: '1' }).items.length > 0,
     hasCustomers: listParties(context, { kind: 'customer', limit: '1' }).items.length > 0,
     hasInvoices: listDocuments(context, 'invoice', { limit: '1' }).items.length > 0,
   };
-  if (!canSeeReports(context.actor)) return forEveryone;
-
-  return {
-    ...forEveryone,
-    month: takingsOf(context, monthSoFar(context.today), branchId),
-    receivables: netDebit(context, ['receivables'], { branchId }),
-  };
 }
 
-function takingsOf(context: Context, period: Period, branchId: string | undefined): Takings {
-  const filter = { ...period, branchId };
-  return {
-    ...period,
-    sales: negate(netDebit(context, ['sales'], filter)),
-    receipts: netDebit(context, moneyAccounts, { ...filter, source: 'receipt' }),
-  };
+function countHeldSales(context: Context, branchId: string | undefined): number {
+  const counted = context.db
+    .select({ sales: count() })
+    .from(documents)
+    .where(
+      and(inScope(context, documents, branchId), eq(documents.kind, 'invoice'), hasStatus('held')),
+    )
+    .get();
+  return counted?.sales ?? 0;
 }

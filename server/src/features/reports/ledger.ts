@@ -66,6 +66,7 @@ export function listPostings(
       subject: sql<
         string | null
       >`coalesce(${parties.name}, ${expenses.category}, ${products.name})`,
+      partyId: parties.id,
       productId: products.id,
       amount: sum(journalLines.amount),
     })
