@@ -1,5 +1,6 @@
 import type { Account, EntrySource } from './accounts';
 import type { AgingBucket } from './aging';
+import type { MoneyMoveKind } from './api/moneyMoves';
 import type { TaxCategory } from './totals';
 
 // The Arabic that a report's screen and its CSV have in common.
@@ -48,6 +49,16 @@ export const sourceGroupNames: Record<EntrySource, string> = {
   stockCount: 'فروق الجرد',
   moneyMove: 'حركات الأموال',
   drawerClosing: 'فروق الصندوق',
+};
+
+export const moveNames: Record<MoneyMoveKind, string> = {
+  deposit: 'إيداع في البنك',
+  withdrawal: 'سحب إلى الصندوق',
+  cardSettlement: 'تسوية بطاقات',
+  vatPayment: 'سداد الضريبة',
+  capital: 'زيادة رأس المال',
+  drawings: 'مسحوبات المالك',
+  opening: 'رصيد افتتاحي',
 };
 
 export const bucketNames: Record<AgingBucket, string> = {

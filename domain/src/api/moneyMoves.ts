@@ -3,6 +3,7 @@ import type { Account } from '../accounts';
 import type { Day } from '../days';
 import { amount, choice, day, exactly, id, note, positiveAmount, requiredId } from './fields';
 import { listQuerySchema } from './paging';
+import type { Reversible } from './reversals';
 
 export const moneyMoveKinds = [
   'deposit',
@@ -38,7 +39,7 @@ export type MoneyMoveInput = InferType<typeof moneyMoveInputSchema>;
 export const moneyMoveQuerySchema = listQuerySchema.shape({ branchId: id, from: day, to: day });
 export type MoneyMoveQuery = InferType<typeof moneyMoveQuerySchema>;
 
-export interface MoneyMove {
+export interface MoneyMove extends Reversible {
   id: string;
   kind: MoneyMoveKind;
   branchId: string;
@@ -49,8 +50,6 @@ export interface MoneyMove {
   note: string;
   date: Day;
   createdBy: string;
-  reversedOn: Day | null;
-  reversalReason: string | null;
 }
 
 /** A side that is left out is the cash or the bank, as the user chooses. */

@@ -200,7 +200,7 @@ export interface Posting {
   source: EntrySource;
   refId: string;
   number: number | null;
-  /** The party, expense category or product that the record is about. */
+  /** The party, expense category, product or kind of move that the record is about. */
   subject: string | null;
   partyId: string | null;
   /** For a stock adjustment, which has no screen of its own. */

@@ -32,12 +32,12 @@ export function WaitingStrip({ waiting }: { waiting: Waiting }): ReactNode {
     {
       kind: 'newOrders',
       glyph: ShoppingBag,
-      open: () => navigate('Tabs', { screen: 'Inbox', params: { view: 'orders' } }),
+      open: () => navigate('Tabs', { screen: 'Inbox', params: { section: 'orders' } }),
     },
     {
       kind: 'unhandledThreads',
       glyph: MessageCircle,
-      open: () => navigate('Tabs', { screen: 'Inbox', params: { view: 'messages' } }),
+      open: () => navigate('Tabs', { screen: 'Inbox', params: { section: 'messages' } }),
     },
     { kind: 'leaveToDecide', glyph: CalendarOff, open: () => navigate('LeaveQueue') },
     {

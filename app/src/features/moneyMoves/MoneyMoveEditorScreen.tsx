@@ -4,7 +4,7 @@ import {
   sidesOfMove,
   type MoneyMoveInput,
 } from '@mizan/domain/api/moneyMoves';
-import { accountNames } from '@mizan/domain/bookWords';
+import { accountNames, moveNames } from '@mizan/domain/bookWords';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDefaultBranchId, useToday } from '../../data/profile';
@@ -23,7 +23,7 @@ import { common } from '../../ui/strings';
 import { useDevice } from '../../data/phone';
 import { showSaved } from '../../navigation/openRecord';
 import { useMoneyBalances, useMoveMoney } from './queries';
-import { moveHints, moveNames, strings } from './strings';
+import { moveHints, strings } from './strings';
 
 // A fee typed for a card settlement is dropped when the kind changes, since its field is gone.
 const formSchema = moneyMoveInputSchema.transform((values: MoneyMoveInput) =>

@@ -1,4 +1,4 @@
-import { accountNames } from '@mizan/domain/bookWords';
+import { accountNames, moveNames } from '@mizan/domain/bookWords';
 import type { Period } from '@mizan/domain/days';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ import { useHeaderButton } from '../../ui/useHeaderButton';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMoneyBalances, useMoneyMoves } from './queries';
-import { moveNames, strings } from './strings';
+import { strings } from './strings';
 
 export function MoneyMoveListScreen({ navigation }: ScreenProps<'MoneyMoves'>): ReactNode {
   const format = useFormat();

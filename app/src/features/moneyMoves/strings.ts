@@ -16,17 +16,6 @@ export const strings = {
   empty: 'لا حركات بعد',
   emptyHint: 'ابدأ برصيد الصندوق والبنك، ثم سجّل الإيداعات وتسويات البطاقات.',
   reversed: 'معكوسة',
-  reverse: 'عكس الحركة',
-};
-
-export const moveNames: Record<MoneyMoveKind, string> = {
-  deposit: 'إيداع في البنك',
-  withdrawal: 'سحب إلى الصندوق',
-  cardSettlement: 'تسوية بطاقات',
-  vatPayment: 'سداد الضريبة',
-  capital: 'زيادة رأس المال',
-  drawings: 'مسحوبات المالك',
-  opening: 'رصيد افتتاحي',
 };
 
 export const moveHints: Record<MoneyMoveKind, string> = {

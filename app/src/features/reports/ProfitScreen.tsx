@@ -102,7 +102,7 @@ function ExpenseGroups({ report, period }: Props): ReactNode {
           share={{ whole: report.expenses }}
           onPress={() =>
             source === 'expense'
-              ? navigate('Expenses', { period, category: name })
+              ? navigate('Expenses', { period, search: name })
               : navigate('Ledger', { account: 'expenses', source, period })
           }
         />

@@ -1,6 +1,7 @@
 import type { Account } from '@mizan/domain/accounts';
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import type { Ledger, LedgerQuery, Movement, Posting } from '@mizan/domain/api/reports';
+import { moveNames } from '@mizan/domain/bookWords';
 import { shiftDay } from '@mizan/domain/days';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import {
@@ -14,6 +15,7 @@ import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { expenses } from '../../db/schema/expenses';
 import { accountTotals, journalEntries, journalLines } from '../../db/schema/journal';
+import { moneyMoves } from '../../db/schema/moneyMoves';
 import { openItems, parties } from '../../db/schema/parties';
 import { products, stockAdjustments } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
@@ -66,6 +68,7 @@ export function listPostings(
       subject: sql<
         string | null
       >`coalesce(${parties.name}, ${expenses.category}, ${products.name})`,
+      moveKind: moneyMoves.kind,
       partyId: parties.id,
       productId: products.id,
       amount: sum(journalLines.amount),
@@ -75,6 +78,7 @@ export function listPostings(
     .leftJoin(openItems, eq(openItems.id, refId))
     .leftJoin(parties, eq(parties.id, openItems.partyId))
     .leftJoin(expenses, eq(expenses.id, refId))
+    .leftJoin(moneyMoves, eq(moneyMoves.id, refId))
     .leftJoin(stockAdjustments, eq(stockAdjustments.id, refId))
     .leftJoin(products, eq(products.id, stockAdjustments.productId))
     .where(
@@ -84,7 +88,11 @@ export function listPostings(
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
-  return paging.toPage(rows, ({ seq, ...posting }) => ({ ...posting, id: String(seq) }));
+  return paging.toPage(rows, ({ seq, moveKind, subject, ...posting }) => ({
+    ...posting,
+    id: String(seq),
+    subject: moveKind ? moveNames[moveKind] : subject,
+  }));
 }
 
 function balanceAfter(context: Context, query: LedgerQuery, { id, date }: Posting): number {
