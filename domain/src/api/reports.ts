@@ -9,7 +9,7 @@ import { choice, day, exactly, id, requiredId } from './fields';
 import type { OpenItem } from './openItems';
 import { listQuerySchema, type Page } from './paging';
 
-const paging = listQuerySchema.omit(['search']).fields;
+const paging = listQuerySchema.omit(['search']);
 
 /** Both days are included. With no `from` a report starts with the books, and `to` is today. */
 export const periodQuerySchema = exactly({
@@ -19,7 +19,7 @@ export const periodQuerySchema = exactly({
 export const reportQuerySchema = periodQuerySchema.shape({ branchId: id });
 export type ReportQuery = InferType<typeof reportQuerySchema>;
 
-export const pagedReportQuerySchema = reportQuerySchema.shape(paging);
+export const pagedReportQuerySchema = reportQuerySchema.concat(paging);
 export type PagedReportQuery = InferType<typeof pagedReportQuerySchema>;
 
 export const productLinesQuerySchema = pagedReportQuerySchema.shape({ productId: requiredId });
@@ -35,7 +35,7 @@ export type LedgerQuery = InferType<typeof ledgerQuerySchema>;
 export const asOfQuerySchema = exactly({ asOf: day });
 export type AsOfQuery = InferType<typeof asOfQuerySchema>;
 
-export const stockValueQuerySchema = asOfQuerySchema.shape({ ...paging, branchId: id });
+export const stockValueQuerySchema = asOfQuerySchema.shape({ branchId: id }).concat(paging);
 export type StockValueQuery = InferType<typeof stockValueQuerySchema>;
 
 export const agingQuerySchema = stockValueQuerySchema.shape({

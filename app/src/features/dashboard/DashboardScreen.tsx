@@ -1,4 +1,5 @@
 import type { Dashboard } from '@mizan/domain/api/dashboard';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile, useToday } from '../../data/profile';
@@ -10,7 +11,6 @@ import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { QueueBanner } from '../outbox/QueueBanner';
 import { FirstSteps } from './FirstSteps';
 import { MonthCard } from './MonthCard';

@@ -1,9 +1,9 @@
+import type { CalendarEvent } from '@mizan/domain/api/events';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
-import type { CalendarEvent } from '@mizan/domain/api/events';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { EventRow } from '../calendar/EventRow';
 import { strings } from './strings';
 

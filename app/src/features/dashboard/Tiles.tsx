@@ -1,4 +1,8 @@
 import type { FullDashboard, DayDashboard } from '@mizan/domain/api/dashboard';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,10 +14,6 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius, space, type Tone } from '../../ui/tokens';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import PackageMinus from 'lucide-react-native/icons/package-minus';
-import Truck from 'lucide-react-native/icons/truck';
 import { strings } from './strings';
 
 export function BalanceTiles({ dashboard }: { dashboard: FullDashboard }): ReactNode {

@@ -1,4 +1,5 @@
 import type { Takings } from '@mizan/domain/api/dashboard';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../ui/Amount';
@@ -8,7 +9,6 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { MoneyFigures } from './MoneyFigures';
 import { strings, todayLabels } from './strings';
 import { useOpenFigure } from './useOpenFigure';

@@ -1,4 +1,9 @@
 import type { Waiting } from '@mizan/domain/api/dashboard';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,11 +15,6 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { strings, waitingCounts } from './strings';
 
 interface Errand {

@@ -1,5 +1,6 @@
 import {
   cashAndBank,
+  moneyMoveInputSchema,
   moneyMoveKinds,
   sidesOfMove,
   type MoneyMoveInput,
@@ -7,7 +8,9 @@ import {
 import { accountNames, moveNames } from '@mizan/domain/bookWords';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useDevice } from '../../data/phone';
 import { useDefaultBranchId, useToday } from '../../data/profile';
+import { showSaved } from '../../navigation/openRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
@@ -20,8 +23,6 @@ import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { optionsOf } from '../../ui/options';
 import { common } from '../../ui/strings';
-import { useDevice } from '../../data/phone';
-import { showSaved } from '../../navigation/openRecord';
 import { useMoneyBalances, useMoveMoney } from './queries';
 import { moveHints, strings } from './strings';
 

@@ -1,6 +1,8 @@
 import { accountNames, moveNames } from '@mizan/domain/bookWords';
 import type { Period } from '@mizan/domain/days';
 import { useAtomValue } from 'jotai';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { branchFilterAtom } from '../../data/atoms';
@@ -16,8 +18,6 @@ import { PeriodFilter } from '../../ui/lists/PeriodFilter';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMoneyBalances, useMoneyMoves } from './queries';
 import { strings } from './strings';
 

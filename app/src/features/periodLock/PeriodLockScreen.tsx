@@ -1,4 +1,6 @@
 import { endOfLastMonth } from '@mizan/domain/periods';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 import { useProfile, useToday } from '../../data/profile';
 import { ActionButton } from '../../ui/ActionButton';
@@ -8,8 +10,6 @@ import { useFormat } from '../../ui/format';
 import { DayInput } from '../../ui/forms/DayField';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useLockThrough } from './queries';
 import { strings } from './strings';
 

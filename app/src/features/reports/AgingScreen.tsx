@@ -4,6 +4,8 @@ import type { AgedParty, Aging } from '@mizan/domain/api/reports';
 import { accountOfParty } from '@mizan/domain/balances';
 import { accountNames } from '@mizan/domain/bookWords';
 import type { Day } from '@mizan/domain/days';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -23,8 +25,6 @@ import { Summary } from './parts/Summary';
 import { useReminder } from './parts/useReminder';
 import { useAsOf, usePagedReport } from './queries';
 import { agingTitles, strings } from './strings';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 const noDebts = { glyph: BadgeCheck, title: strings.noDebts, hint: strings.noDebtsHint };
 const oldestFirst = agingBuckets.filter((bucket) => bucket !== 'credit').reverse();

@@ -1,6 +1,7 @@
 import type { BalanceSheet, BalanceSheetSide } from '@mizan/domain/api/reports';
 import { accountNames, bookWords } from '@mizan/domain/bookWords';
 import type { Day, Period } from '@mizan/domain/days';
+import { yearSoFar } from '@mizan/domain/periods';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
@@ -12,7 +13,6 @@ import { Line } from './parts/Line';
 import { ReportControls } from './parts/ReportControls';
 import { useReport } from './queries';
 import { strings } from './strings';
-import { yearSoFar } from '@mizan/domain/periods';
 
 export function BalanceSheetScreen(): ReactNode {
   const today = useToday();

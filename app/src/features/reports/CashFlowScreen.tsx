@@ -12,11 +12,11 @@ import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { strings as moveStrings } from '../moneyMoves/strings';
 import { Line } from './parts/Line';
 import { ReportControls } from './parts/ReportControls';
 import { usePeriod, useReport } from './queries';
 import { strings } from './strings';
-import { strings as moveStrings } from '../moneyMoves/strings';
 
 export function CashFlowScreen({ navigation, route }: ScreenProps<'CashFlow'>): ReactNode {
   const format = useFormat();

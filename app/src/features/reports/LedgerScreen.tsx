@@ -1,4 +1,5 @@
 import { accounts, type Account } from '@mizan/domain/accounts';
+import { entrySources } from '@mizan/domain/accounts';
 import type { Ledger, LedgerLine } from '@mizan/domain/api/reports';
 import { accountNames, bookWords, sourceNames } from '@mizan/domain/bookWords';
 import { useState, type ReactNode } from 'react';
@@ -16,10 +17,9 @@ import { noRecords } from './parts/emptyStates';
 import { PostingRow } from './parts/PostingRow';
 import { ReportControls } from './parts/ReportControls';
 import { Summary } from './parts/Summary';
+import { sideOf, withSide } from './parts/withSide';
 import { usePagedReport, usePeriod } from './queries';
 import { strings } from './strings';
-import { entrySources } from '@mizan/domain/accounts';
-import { sideOf, withSide } from './parts/withSide';
 
 export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
   const format = useFormat();

@@ -2,6 +2,7 @@ import { bucketOf } from '@mizan/domain/aging';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { PartyAging } from '@mizan/domain/api/reports';
 import type { Day } from '@mizan/domain/days';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
@@ -12,13 +13,12 @@ import { Headline } from '../../ui/Headline';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { recordTitle } from '../documents/naming';
 import { AgeLines, bucketChip } from './parts/AgeLines';
 import { useOpenSource } from './parts/useOpenSource';
 import { useReminder } from './parts/useReminder';
 import { useAsOf, useReport } from './queries';
 import { strings } from './strings';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { recordTitle } from '../documents/naming';
 
 /** The documents behind one party's row in aging. */
 export function PartyAgingScreen({ route }: ScreenProps<'PartyAging'>): ReactNode {

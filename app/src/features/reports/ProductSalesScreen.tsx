@@ -1,4 +1,3 @@
-import { recordTitle } from '../documents/naming';
 import type { Page } from '@mizan/domain/api/paging';
 import type { ProductLine } from '@mizan/domain/api/reports';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
+import { recordTitle } from '../documents/naming';
 import { noSales } from './parts/emptyStates';
 import { useOpenSource } from './parts/useOpenSource';
 import { usePagedReport, usePeriod } from './queries';

@@ -1,4 +1,5 @@
 import type { ProductValue, StockValue } from '@mizan/domain/api/reports';
+import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
@@ -11,7 +12,6 @@ import { ReportControls } from './parts/ReportControls';
 import { Summary } from './parts/Summary';
 import { useAsOf, usePagedReport } from './queries';
 import { strings } from './strings';
-import Boxes from 'lucide-react-native/icons/boxes';
 
 export function StockValueScreen({ navigation }: ScreenProps<'StockValue'>): ReactNode {
   const format = useFormat();

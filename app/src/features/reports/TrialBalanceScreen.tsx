@@ -1,4 +1,3 @@
-import { withSide } from './parts/withSide';
 import type { TrialBalance } from '@mizan/domain/api/reports';
 import { accountNames, bookWords } from '@mizan/domain/bookWords';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { space, type ColorName } from '../../ui/tokens';
 import { ReportControls } from './parts/ReportControls';
+import { withSide } from './parts/withSide';
 import { useReport } from './queries';
 import { strings } from './strings';
 

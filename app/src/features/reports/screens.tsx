@@ -12,9 +12,9 @@ import { SalesByBranchScreen } from './SalesByBranchScreen';
 import { SalesByPeriodScreen } from './SalesByPeriodScreen';
 import { SalesByProductScreen } from './SalesByProductScreen';
 import { StockValueScreen } from './StockValueScreen';
+import { agingTitles, figureNames, strings } from './strings';
 import { TrialBalanceScreen } from './TrialBalanceScreen';
 import { VatReturnScreen } from './VatReturnScreen';
-import { agingTitles, figureNames, strings } from './strings';
 
 export const reportScreens = (
   <Stack.Group>

@@ -1,6 +1,5 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { lockThrough, moveMoney } from '@mizan/tests/books';
-import { setOpeningBalance, spend } from '@mizan/tests/books';
+import { lockThrough, moveMoney, setOpeningBalance, spend } from '@mizan/tests/books';
 import { openShop } from '@mizan/tests/shop';
 import { buy, returnFrom, voidDocument } from '@mizan/tests/trade';
 

@@ -1,8 +1,8 @@
 import { figures } from '@mizan/domain/api/dashboard';
 import { shiftDay } from '@mizan/domain/days';
 import { sumOf } from '@mizan/domain/money';
-import { openShop } from '@mizan/tests/shop';
 import { tradeAtRandom } from '@mizan/tests/randomTrading';
+import { openShop } from '@mizan/tests/shop';
 
 const total = (rows, key) => sumOf(rows, (row) => row[key]);
 

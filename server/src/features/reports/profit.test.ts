@@ -1,6 +1,5 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { moveMoney } from '@mizan/tests/books';
-import { spend } from '@mizan/tests/books';
+import { moveMoney, spend } from '@mizan/tests/books';
 import { openShop } from '@mizan/tests/shop';
 import { returnFrom } from '@mizan/tests/trade';
 
