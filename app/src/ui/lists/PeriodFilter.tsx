@@ -65,9 +65,9 @@ export function PeriodFilter({ value, onChange }: Props): ReactNode {
         <Sheet title={periodWords.period} onClose={() => setIsOpen(false)}>
           <Card>
             <ChoiceInput
-              options={presets.map((each) => ({ label: each.label, value: each }))}
-              value={preset}
-              onChange={(picked) => pick(picked?.value, picked?.label)}
+              options={presets.map(({ label }) => ({ label, value: label }))}
+              value={preset?.label}
+              onChange={(label) => pick(presets.find((each) => each.label === label)?.value, label)}
             />
           </Card>
           <Divider />
