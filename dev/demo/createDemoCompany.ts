@@ -1,4 +1,5 @@
 import type { Services } from '../../server/src/services';
+import { bankTheTakings } from './banking';
 import { stockTheShelves } from './catalogue';
 import { carryOldDebts, payExpenses } from './money';
 import { fillInCompanyDetails } from './companyDetails';
@@ -25,6 +26,7 @@ export function createDemoCompany(services: Services): void {
     sendDatesToSecondBranch(demo, catalogue);
     workTogether(demo);
     runTheWebsite(demo);
+    bankTheTakings(demo);
     readOldNotifications(demo);
   });
 }

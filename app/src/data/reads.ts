@@ -16,6 +16,11 @@ export interface LoadingList<Item> extends Loading<Item[]> {
   loadMore?: () => void;
 }
 
+export interface LoadingPages<Item, Answer> extends LoadingList<Item> {
+  /** For answers that carry more than their items, such as a report's totals. */
+  firstPage: Answer | undefined;
+}
+
 const LOCAL_PAGE_SIZE = 50;
 
 // A screen that is covered by another asks the server for nothing until it shows again.
@@ -30,18 +35,26 @@ export function useServerRecord<Data>(path: string, query: QueryParams = {}): Lo
   return { data, error };
 }
 
-export function useServerList<Item>(path: string, query: QueryParams = {}): LoadingList<Item> {
+export function useServerList<Item, Answer extends Page<Item> = Page<Item>>(
+  path: string,
+  query: QueryParams = {},
+): LoadingPages<Item, Answer> {
   const { api } = useWorkspace();
   const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [SERVER, path, query, 'pages'],
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...query, cursor: pageParam }),
+    queryFn: ({ pageParam }) => api.get<Answer>(path, { ...query, cursor: pageParam }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     subscribed: useIsFocused(),
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
-  return { data: items, error, loadMore: hasNextPage ? loadMore : undefined };
+  return {
+    data: items,
+    firstPage: data?.pages[0],
+    error,
+    loadMore: hasNextPage ? loadMore : undefined,
+  };
 }
 
 /** Reads the replica or the outbox, and again whenever either changes. */

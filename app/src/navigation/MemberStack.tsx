@@ -11,11 +11,14 @@ import { invoiceScreens } from '../features/invoices/screens';
 import { leaveScreens } from '../features/leave/screens';
 import { lockScreens } from '../features/lock/screens';
 import { messageScreens } from '../features/messages/screens';
+import { moneyMoveScreens } from '../features/moneyMoves/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { orderScreens } from '../features/orders/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { partyScreens } from '../features/parties/screens';
+import { periodLockScreens } from '../features/periodLock/screens';
 import { productScreens } from '../features/products/screens';
+import { reportScreens } from '../features/reports/screens';
 import { returnScreens } from '../features/returns/screens';
 import { reversalScreens } from '../features/reversals/screens';
 import { settingsScreens } from '../features/settings/screens';
@@ -46,11 +49,14 @@ export function MemberStack(): ReactNode {
       {leaveScreens}
       {lockScreens}
       {messageScreens}
+      {moneyMoveScreens}
       {notificationScreens}
       {orderScreens}
       {outboxScreens}
       {partyScreens}
+      {periodLockScreens}
       {productScreens}
+      {reportScreens}
       {returnScreens}
       {reversalScreens}
       {settingsScreens}

@@ -9,6 +9,7 @@ const screenOf = {
   expense: 'Expense',
   invoice: 'Invoice',
   messageThread: 'MessageThread',
+  moneyMove: 'MoneyMove',
   order: 'Order',
   websiteConnection: 'WebsiteConnection',
   party: 'Party',

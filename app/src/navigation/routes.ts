@@ -1,9 +1,12 @@
+import type { Account, EntrySource } from '@mizan/domain/accounts';
 import type { BillInput } from '@mizan/domain/api/bills';
 import type { Branch } from '@mizan/domain/api/branches';
+import type { Figure } from '@mizan/domain/api/dashboard';
 import type { DocumentQuery } from '@mizan/domain/api/documents';
 import type { CalendarEvent } from '@mizan/domain/api/events';
 import type { ExpenseInput } from '@mizan/domain/api/expenses';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
+import type { MoneyMoveInput } from '@mizan/domain/api/moneyMoves';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { Product, ProductInput } from '@mizan/domain/api/products';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
@@ -66,11 +69,32 @@ export type Routes = {
   Voucher: { id: string };
   VoucherEditor: { initial?: Partial<VoucherInput> };
   CreditAllocation: { partyId: string; creditId: string };
-  Reversal: { of: 'voucher' | 'expense'; recordId: string };
+  Reversal: { of: 'voucher' | 'expense' | 'moneyMove'; recordId: string };
 
-  Expenses: { period?: Period };
+  Expenses: { period?: Period; search?: string };
   Expense: { id: string };
   ExpenseEditor: { initial?: Partial<ExpenseInput> };
+
+  MoneyMoves: undefined;
+  MoneyMove: { id: string };
+  MoneyMoveEditor: { initial?: Partial<MoneyMoveInput> };
+
+  Reports: undefined;
+  FigureRecords: { figure: Figure; period?: Period; branchId?: string };
+  Profit: { period?: Period };
+  SalesByPeriod: { period?: Period };
+  SalesByBranch: { period?: Period };
+  SalesByProduct: { period?: Period };
+  ProductSales: { product: Pick<Product, 'id' | 'name' | 'unit'>; period?: Period };
+  Aging: { kind: PartyKind };
+  PartyAging: { kind: PartyKind; partyId: string; asOf?: Day };
+  CashFlow: { period?: Period };
+  VatReturn: { period?: Period };
+  StockValue: undefined;
+  TrialBalance: { period?: Period };
+  BalanceSheet: undefined;
+  Ledger: { account: Account; source?: EntrySource; period?: Period };
+  PeriodLock: undefined;
 
   Products: undefined;
   Product: { id: string };

@@ -9,6 +9,7 @@ export type RefType =
   | 'messageThread'
   | 'order'
   | 'websiteConnection'
+  | 'moneyMove'
   | 'party'
   | 'product'
   | 'stockTransfer'

@@ -1,4 +1,5 @@
 import { allocateOldestFirst } from '@mizan/domain/allocation';
+import { cashAndBank, moneyMoveKinds } from '@mizan/domain/api/moneyMoves';
 import { shiftDay } from '@mizan/domain/days';
 import { prorate } from '@mizan/domain/money';
 import { allOrPart, anyMethod } from './choices';
@@ -64,6 +65,23 @@ export const moneyOperations = {
   reverseExpense({ shop, findAny }) {
     const expense = findAny('expenses', 'reversed_on is null');
     return expense && shop.post(`/expenses/${expense.id}/reversal`, { reason });
+  },
+
+  moveMoney({ shop, random, branchIds, today }) {
+    const kind = random.pick(moneyMoveKinds);
+    return shop.post('/money-moves', {
+      kind,
+      branchId: random.pick(branchIds),
+      account: random.pick(cashAndBank),
+      amount: random.between(1000, 50_000),
+      fee: kind === 'cardSettlement' ? random.between(0, 999) : 0,
+      date: shiftDay(today(), -random.between(0, 20)),
+    });
+  },
+
+  reverseMoneyMove({ shop, findAny }) {
+    const move = findAny('money_moves', 'reversed_on is null');
+    return move && shop.post(`/money-moves/${move.id}/reversal`, { reason });
   },
 
   setOpeningBalance({ shop, random, customers, suppliers, branchIds, today }) {

@@ -23,7 +23,7 @@ import { strings } from './strings';
 
 export function ExpenseListScreen({ navigation, route }: ScreenProps<'Expenses'>): ReactNode {
   const branchId = useAtomValue(branchFilterAtom);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(route.params.search ?? '');
   const [period, setPeriod] = useState(route.params.period);
   const search = useSettled(typed);
   const expenses = useQueuedFirst(

@@ -10,13 +10,15 @@ import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { strings, wordsOf } from './strings';
 
+const pathOf = { ...pathOfKind, moneyMove: '/money-moves' };
+
 export function ReversalScreen({ navigation, route }: ScreenProps<'Reversal'>): ReactNode {
   const { of: kind, recordId } = route.params;
   const send = useSend();
   const editor = useEditor(reversalInputSchema, { reason: '' });
 
   const save = editor.submit(async (input) => {
-    await send('POST', `${pathOfKind[kind]}/${recordId}/reversal`, input);
+    await send('POST', `${pathOf[kind]}/${recordId}/reversal`, input);
     navigation.goBack();
   });
 

@@ -144,7 +144,7 @@ export function listDocuments(
   return paging.toPage(rows, toSummary);
 }
 
-function hasStatus(status: DocumentQuery['status']): Condition {
+export function hasStatus(status: DocumentQuery['status']): Condition {
   if (status === 'unpaid') return inArray(documents.status, ['issued', 'received', 'partPaid']);
   if (status === 'held')
     return and(eq(documents.status, 'draft'), eq(documents.heldForOwner, true));
