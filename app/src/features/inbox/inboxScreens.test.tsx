@@ -97,12 +97,12 @@ test('a handled thread opens again when the customer writes', async () => {
   const { shop, site } = await shopWithSite();
   await site.message();
   await openApp(shop);
-  await tap('الوارد', 'الرسائل (1)', 'مخبز الريف', 'تمت المعالجة');
+  await tap('الوارد', 'الرسائل (1)', 'مخبز الريف', 'إنهاء المحادثة');
   await see('تمت معالجتها');
 
   await site.message({ body: 'وكم سعره؟' });
 
-  expect(await findTappable('تمت المعالجة')).toBeVisible();
+  expect(await findTappable('إنهاء المحادثة')).toBeVisible();
 });
 
 test('a thread with a phone number offers WhatsApp', async () => {

@@ -66,7 +66,12 @@ function Handled({ thread }: { thread: MessageThread }): ReactNode {
       {thread.handled ? (
         <Chip label={strings.handled} tone="muted" />
       ) : (
-        <ActionButton look="plain" glyph={Check} label={strings.markHandled} action={markHandled} />
+        <ActionButton
+          look="secondary"
+          glyph={Check}
+          label={strings.markHandled}
+          action={markHandled}
+        />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ export const strings = {
   anyState: 'كل المحادثات',
   unhandled: 'بانتظار المعالجة',
   handled: 'تمت معالجتها',
-  markHandled: 'تمت المعالجة',
+  markHandled: 'إنهاء المحادثة',
   empty: 'لا رسائل بعد',
   emptyHint: 'تصل هنا رسائل العملاء من موقع المنشأة.',
   reply: 'اكتب ردك',

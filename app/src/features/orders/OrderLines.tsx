@@ -27,7 +27,7 @@ export function OrderLines({ order }: { order: Order }): ReactNode {
 function LineRow({ line }: { line: OrderLine }): ReactNode {
   const format = useFormat();
   const name = line.product?.name ?? line.name;
-  const sku = line.sku && !line.isShipping ? leftToRight(line.sku) : '';
+  const sku = line.sku && !line.isKnownSku ? leftToRight(line.sku) : '';
   return (
     <ListRow
       title={name ?? sku}
