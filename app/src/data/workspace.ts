@@ -68,14 +68,20 @@ export async function openWorkspace(
       void queryClient.invalidateQueries({ queryKey: [SERVER] }, { cancelRefetch: false });
   }
 
+  let areListsStale = false;
   const parts: SyncParts = {
     api: createApiClient(device, { token, signal: lifetime.signal, onReachable, onTokenRefused }),
     database,
     outbox: createOutbox(database, user, device.now),
     watchers: new Map(),
-    onPosted: ({ kind, body }, answer) =>
-      queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer),
+    onPosted({ key, kind, body }, answer) {
+      queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer);
+      // A screen that waits for the answer reloads the lists itself.
+      if (!parts.watchers.has(key)) areListsStale = true;
+    },
     async onPulled(changes) {
+      if (areListsStale) void reload(SERVER);
+      areListsStale = false;
       takeProfile(phone, queryClient, changes);
       const digits = digitsOf(store.get(preferencesAtom), device);
       for (const each of changes.notifications) pushes.add(noticeInDigits(each, digits));

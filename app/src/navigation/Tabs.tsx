@@ -55,7 +55,11 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           ),
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelStyle: { ...typography.tag, fontWeight: 'normal' },
-          tabBarBadgeStyle: { fontFamily: typography.tag.fontFamily, color: colors.surface },
+          tabBarBadgeStyle: {
+            end: -10,
+            fontFamily: typography.tag.fontFamily,
+            color: colors.surface,
+          },
           tabBarStyle: { height, backgroundColor: colors.surface },
         })}
       >

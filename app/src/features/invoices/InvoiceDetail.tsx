@@ -10,6 +10,7 @@ import { SettleButton } from '../documents/SettleButton';
 import { SalePaper } from '../paper/SalePaper';
 import { ReturnActions } from '../returns/ReturnActions';
 import { DraftActions } from './DraftActions';
+import { OrderLink } from './OrderLink';
 
 export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   const format = useFormat();
@@ -25,6 +26,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       <SettleButton document={invoice} />
       <SalePaper sale={invoice} />
       <DocumentBody document={invoice} />
+      {invoice.orderId && <OrderLink id={invoice.orderId} />}
       <DocumentFacts document={invoice} />
       <ReturnActions original={invoice} />
     </Screen>

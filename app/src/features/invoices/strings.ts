@@ -15,6 +15,7 @@ export const strings = {
   overrideWarning: 'إن أصدرت الفاتورة صار المخزون بالسالب.',
   override: 'أصدرها رغم ذلك',
   onlyOwnerOverrides: 'المالك وحده يصدر فاتورة تتجاوز المخزون.',
+  websiteOrder: 'طلب الموقع',
   aboveCharge: (difference: string, charged: string) =>
     `الفاتورة تزيد ${difference} على مبلغ الطلب في الموقع (${charged}).`,
   belowCharge: (difference: string, charged: string) =>
