@@ -3,6 +3,8 @@ import { commentInputSchema, type CommentInput } from '@mizan/domain/api/comment
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../data/profile';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldBox, Problem } from '../../ui/forms/FieldFrame';
@@ -14,8 +16,6 @@ import { TAP_SIZE } from '../../ui/tokens';
 import { UserPicker } from '../colleagues/UserPicker';
 import { completeMention, findTypedAt, mentionsLeftIn } from './mentions';
 import { strings } from './strings';
-import { StyleSheet } from 'react-native';
-import { useProfile } from '../../data/profile';
 
 export function Composer({ send }: { send(input: CommentInput): Promise<void> }): ReactNode {
   const { user } = useProfile();

@@ -1,5 +1,6 @@
 import { leaveInputSchema, leaveTypes } from '@mizan/domain/api/leaveRequests';
 import { countDays } from '@mizan/domain/calendar';
+import type { Day } from '@mizan/domain/days';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../data/profile';
@@ -16,7 +17,6 @@ import { useEditor } from '../../ui/forms/useEditor';
 import { optionsOf } from '../../ui/options';
 import { useRequestLeave } from './queries';
 import { strings, typeNames } from './strings';
-import type { Day } from '@mizan/domain/days';
 
 export function LeaveEditorScreen({ navigation }: ScreenProps<'LeaveEditor'>): ReactNode {
   const format = useFormat();

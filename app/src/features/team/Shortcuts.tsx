@@ -1,7 +1,7 @@
 import type { TeamOverview } from '@mizan/domain/api/team';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
