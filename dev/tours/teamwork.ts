@@ -16,8 +16,8 @@ export async function tour(visitor: Tour): Promise<void> {
   await visitCalendar(visitor);
 }
 
-async function visitTasks({ tap, type, see, back, capture }: Tour): Promise<void> {
-  await tap(/المهام$/);
+async function visitTasks({ page, tap, type, back, capture }: Tour): Promise<void> {
+  await tap('المهام');
   await capture('tasks');
   await tap(/تجهيز ركن التمور/);
   await capture('task');
@@ -26,8 +26,10 @@ async function visitTasks({ tap, type, see, back, capture }: Tour): Promise<void
   await tap(/فني الدعم/);
   await type('اكتب تعليقًا', '@فني الدعم ثبّت الرف الجديد غدًا.');
   await capture('comment');
+  // Sent on the small screen, where the thread has to scroll to show it.
+  await page.setViewportSize({ width: 320, height: 568 });
   await tap('إرسال');
-  await see(/^اليوم،/);
+  await page.getByText('إرسال', { exact: true }).waitFor({ state: 'detached' });
   await capture('thread');
   await tap('تعديل');
   await capture('task-editor');

@@ -747,6 +747,8 @@ CREATE TABLE `tasks` (
 CREATE UNIQUE INDEX `tasks_id_unique` ON `tasks` (`id`);--> statement-breakpoint
 CREATE INDEX `tasks_company` ON `tasks` (`company_id`,`at`);--> statement-breakpoint
 CREATE INDEX `tasks_status` ON `tasks` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tasks_unfinished` ON `tasks` (`company_id`,`at`) WHERE status in ('open', 'inProgress');--> statement-breakpoint
+CREATE INDEX `tasks_company_assignee` ON `tasks` (`company_id`,`assignee_id`,`at`);--> statement-breakpoint
 CREATE INDEX `tasks_assignee` ON `tasks` (`assignee_id`,`status`,`at`);--> statement-breakpoint
 CREATE INDEX `tasks_creator` ON `tasks` (`created_by`,`status`,`at`);--> statement-breakpoint
 CREATE TABLE `tickets` (
@@ -769,6 +771,9 @@ CREATE TABLE `tickets` (
 CREATE UNIQUE INDEX `tickets_id_unique` ON `tickets` (`id`);--> statement-breakpoint
 CREATE INDEX `tickets_company` ON `tickets` (`company_id`,`at`);--> statement-breakpoint
 CREATE INDEX `tickets_status` ON `tickets` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `tickets_unresolved` ON `tickets` (`company_id`,`at`) WHERE status in ('open', 'inProgress');--> statement-breakpoint
+CREATE INDEX `tickets_company_assignee` ON `tickets` (`company_id`,`assignee_id`,`at`);--> statement-breakpoint
+CREATE INDEX `tickets_company_creator` ON `tickets` (`company_id`,`created_by`,`at`);--> statement-breakpoint
 CREATE INDEX `tickets_assignee` ON `tickets` (`assignee_id`,`status`,`at`);--> statement-breakpoint
 CREATE INDEX `tickets_creator` ON `tickets` (`created_by`,`status`,`at`);--> statement-breakpoint
 CREATE TABLE `vouchers` (

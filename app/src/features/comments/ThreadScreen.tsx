@@ -1,6 +1,6 @@
 import type { Comment, CommentInput } from '@mizan/domain/api/comments';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,17 +25,21 @@ export function ThreadScreen({ children, ...parent }: Parent & { children: React
   const { data, error, loadMore } = useComments(parent);
   const addComment = useAddComment(parent);
   const list = useRef<FlashListRef<Comment>>(null);
-  const awaitsOwnComment = useRef(false);
+  const [sentId, setSentId] = useState<string>();
+  const hasSent = data?.some(({ id }) => id === sentId);
 
   async function send(input: CommentInput): Promise<void> {
-    awaitsOwnComment.current = true;
-    await addComment(input);
+    setSentId((await addComment(input)).id);
   }
 
-  function showOwnComment(): void {
-    if (awaitsOwnComment.current) list.current?.scrollToEnd();
-    awaitsOwnComment.current = false;
-  }
+  // In a long thread, a new comment lies beyond the pages that are loaded.
+  useEffect(() => {
+    if (sentId && !hasSent && !error) loadMore?.();
+  }, [sentId, hasSent, error, loadMore]);
+
+  useEffect(() => {
+    if (hasSent) list.current?.scrollToEnd({ animated: true });
+  }, [sentId, hasSent]);
 
   return (
     <KeyboardAvoidingView
@@ -64,7 +68,6 @@ export function ThreadScreen({ children, ...parent }: Parent & { children: React
         }
         ListFooterComponent={!data || loadMore ? <NotLoaded error={error} /> : undefined}
         onEndReached={loadMore}
-        onContentSizeChange={showOwnComment}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

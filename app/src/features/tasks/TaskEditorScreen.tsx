@@ -27,7 +27,9 @@ export function TaskEditorScreen({ navigation, route }: ScreenProps<'TaskEditor'
   const { control } = editor;
 
   const save = editor.submit(async (input) => {
-    const { id } = await saveTask(input);
+    // The assignee may finish the task while it is being edited, and that must stand.
+    const status = input.status === task?.status ? undefined : input.status;
+    const { id } = await saveTask({ ...input, status });
     showSaved(navigation, 'task', id);
   });
 

@@ -1,5 +1,6 @@
 import type { Task, TaskStatus } from '@mizan/domain/api/tasks';
 import type { ReactNode } from 'react';
+import { useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ChipLook } from '../../ui/Chip';
 import { useFormat } from '../../ui/format';
@@ -19,11 +20,12 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const nameOf = useColleagueName();
+  const isMine = useProfile().user.id === task.assigneeId;
   return (
     <ListRow
       title={task.title}
       details={[
-        nameOf(task.assigneeId),
+        isMine ? strings.assignedToYou : nameOf(task.assigneeId),
         task.dueAt && strings.due(format.day(task.dueAt, 'd MMMM')),
       ]}
       chip={taskChip(task)}

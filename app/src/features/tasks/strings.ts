@@ -14,6 +14,7 @@ export const strings = {
   title: 'العنوان',
   body: 'التفاصيل',
   assignee: 'المكلَّف',
+  assignedToYou: 'مسندة إليك',
   dueAt: 'موعد الإنجاز',
   due: (day: string) => `حتى ${day}`,
   createdBy: 'أنشأها',

@@ -21,7 +21,6 @@ export function Shortcuts({ overview }: { overview: TeamOverview | undefined }):
       <Shortcut
         glyph={CircleCheckBig}
         label={strings.tasks}
-        count={overview?.myOpenTaskCount}
         onPress={() => navigate('Tasks', { status: 'unfinished' })}
       />
       <Shortcut

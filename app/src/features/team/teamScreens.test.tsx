@@ -36,6 +36,20 @@ test('a comment that could not be sent stays in its field', async () => {
   expect(screen.getByLabelText('اكتب تعليقًا')).toHaveDisplayValue('بقي الرف الأخير');
 });
 
+test('saving an edit does not reopen a task that was finished meanwhile', async () => {
+  const { manager, cashier } = await openTeam();
+  const task = await assignTask(manager, cashier);
+  await openApp(manager);
+  await tap('الفريق', 'المهام', task.title, 'تعديل');
+  await type('العنوان', 'جرد المستودع');
+
+  await cashier.patch(`/tasks/${task.id}`, { status: 'done' });
+  await tap('حفظ');
+  await see('جرد المستودع');
+
+  expect((await manager.get(`/tasks/${task.id}`)).status).toBe('done');
+});
+
 test('staff open an urgent ticket', async () => {
   const { owner, cashier } = await openTeam();
   await openApp(cashier);

@@ -55,6 +55,16 @@ test('deleting an event tells its attendees and takes it off the calendar', asyn
   expect(await listedIds(cashier, '/events')).toEqual([]);
 });
 
+test('an attendee is not told of their own move or deletion', async () => {
+  const owner = await openShop();
+  const event = await addEvent(owner, { attendees: [owner] });
+
+  await owner.patch(`/events/${event.id}`, nextDay);
+  await owner.delete(`/events/${event.id}`);
+
+  expect(await toldOf(owner, event)).toEqual([]);
+});
+
 test('a deleted event cannot be changed', async () => {
   const owner = await openShop();
   const event = await addEvent(owner);

@@ -17,7 +17,8 @@ import { selfAndSupervised } from '../colleagues/queries';
 import { mentionsActor } from '../comments/queries';
 import type { Thread } from '../comments/thread';
 
-const isUnfinished = inArray(tasks.status, unfinishedTaskStatuses);
+// Inlined, so that SQLite can match it to the partial index.
+const isUnfinished = inArray(tasks.status, unfinishedTaskStatuses).inlineParams();
 
 export function getTask(context: Context, id: string): Task {
   const found = context.db

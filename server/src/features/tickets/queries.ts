@@ -12,7 +12,8 @@ import { selfAndSupervised } from '../colleagues/queries';
 import { mentionsActor } from '../comments/queries';
 import type { Thread } from '../comments/thread';
 
-const isUnresolved = inArray(tickets.status, unresolvedTicketStatuses);
+// Inlined, so that SQLite can match it to the partial index.
+const isUnresolved = inArray(tickets.status, unresolvedTicketStatuses).inlineParams();
 
 export function getTicket(context: Context, id: string): Ticket {
   const found = context.db
