@@ -1,5 +1,5 @@
-import { sumOf } from '@mizan/domain/money';
 import type { Company } from '@mizan/domain/api/companies';
+import { sumOf } from '@mizan/domain/money';
 import { Refusal } from '@mizan/domain/refusals';
 import { calculateTotals } from '@mizan/domain/totals';
 import { companyAsTrader, partyAsTrader } from '@mizan/domain/traders';

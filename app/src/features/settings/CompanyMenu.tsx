@@ -6,8 +6,8 @@ import {
   canSeeAuditLog,
 } from '@mizan/domain/permissions';
 import Building from 'lucide-react-native/icons/building';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Globe from 'lucide-react-native/icons/globe';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
