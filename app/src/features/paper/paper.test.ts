@@ -102,14 +102,14 @@ test('a reversed voucher says so', () => {
 
 test('a statement adds the other branches to its closing balance', () => {
   expect(textOf(statementSheet(sampleStatement, issuer))).toContain(
-    'رصيد الفروع الأخرى 230.00 ر.س عليه الرصيد الختامي 205.00 ر.س عليه',
+    'رصيد الفروع الأخرى 230.00 عليه الرصيد الختامي 205.00 عليه',
   );
 });
 
 test("a supplier's positive balance is owed to them", () => {
   const statement = { ...sampleStatement, party: { ...cafe, kind: 'supplier' } };
 
-  expect(textOf(statementSheet(statement, issuer))).toContain('الرصيد الختامي 205.00 ر.س له');
+  expect(textOf(statementSheet(statement, issuer))).toContain('الرصيد الختامي 205.00 له');
 });
 
 test("a party's name stays text in a statement's title", () => {

@@ -5,6 +5,7 @@ import type { Day } from '@mizan/domain/days';
 import { companyAsTrader, partyAsTrader } from '@mizan/domain/traders';
 import type { Format } from '../../ui/format';
 import { common } from '../../ui/strings';
+import { currencyNames } from '../auth/strings';
 import { balanceText } from '../parties/balanceChip';
 import { wordsOfKind } from '../parties/strings';
 import { statementLineTitle } from '../statements/naming';
@@ -44,6 +45,7 @@ export function statementSheet(statement: PrintedStatement, issuer: Issuer): Pap
     : strings.until(format.day(to));
   const facts = [
     fact(strings.period, period),
+    fact(strings.currency, currencyNames[company.currency]),
     fact(common.branch, branchId && branchName(branchId)),
   ];
   const [debits, credits] =

@@ -41,6 +41,7 @@ export const strings = {
   period: 'الفترة',
   fromTo: (from: string, to: string) => `من ${from} إلى ${to}`,
   until: (to: string) => `من بداية التعامل إلى ${to}`,
+  currency: 'العملة',
   entry: 'البيان',
   debit: 'مدين',
   credit: 'دائن',
