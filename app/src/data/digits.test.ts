@@ -6,6 +6,7 @@ const inArabic = (body) => noticeInDigits({ title: '', body }, 'arabic').body;
 test.each([
   ['سند قبض بمبلغ 1,250.50 ر.س', 'سند قبض بمبلغ ١٬٢٥٠٫٥٠ ر.س'],
   ['أُلغيت الفاتورة رقم 12', 'أُلغيت الفاتورة رقم ١٢'],
+  ['المهلة 24 ساعة من وقت البيع. العدد: 3', 'المهلة ٢٤ ساعة من وقت البيع. العدد: ٣'],
   ['المتبقي في فرع 2: 1.5 كيس 5kg', 'المتبقي في فرع 2: ١٫٥ كيس 5kg'],
 ])("the figure in %s takes the reader's digits", (body, shown) => {
   expect(inArabic(body)).toBe(shown);

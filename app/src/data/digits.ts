@@ -12,8 +12,9 @@ const figures = {
   amount: `[\\d,]+\\.\\d+ (${SYMBOLS.join('|')})`,
   day: `\\b\\d\\d? (${MONTHS})`,
   time: '\\d+:\\d\\d [صم]',
-  documentNumber: '(الفاتورة|المشتريات) رقم \\d+$',
+  documentNumber: '(الفاتورة|المشتريات|الدائن) رقم \\d+$',
   stockLeft: '(?<=^المتبقي في .+: )[\\d.]+',
+  lateEInvoices: '^المهلة \\d+ ساعة من وقت البيع.*',
 };
 const FIGURE = new RegExp(Object.values(figures).join('|'), 'g');
 
