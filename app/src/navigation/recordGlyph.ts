@@ -28,6 +28,7 @@ const glyphs: Partial<Record<RefType, Glyph>> = {
   invoice: ReceiptText,
   leaveRequest: TreePalm,
   messageThread: MessageCircle,
+  moneyMove: Banknote,
   order: ShoppingBag,
   party: Users,
   product: Package,

@@ -34,7 +34,7 @@ export const resources: Record<string, Resource> = {
   'invoices/returns': { made: 'إصدار', noun: 'إشعار دائن', refType: 'creditNote' },
   'leave-requests': { made: 'تقديم', noun: 'طلب إجازة', refType: 'leaveRequest' },
   'message-threads': { made: 'بدء', noun: 'محادثة عميل', refType: 'messageThread' },
-  'money-moves': { made: 'تسجيل', noun: 'حركة أموال' },
+  'money-moves': { made: 'تسجيل', noun: 'حركة أموال', refType: 'moneyMove' },
   orders: { made: 'استلام', noun: 'طلب من الموقع', refType: 'order' },
   parties: { made: 'إضافة', noun: 'عميل أو مورد', refType: 'party' },
   'period-lock': { made: 'تغيير', noun: 'إقفال الفترة' },
