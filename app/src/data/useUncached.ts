@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { LOCAL } from './queryCache';
+import { Unreachable } from './apiClient';
 import type { Loading } from './reads';
 import { useWorkspace, type Workspace } from './workspace';
+
+const RETRY_MS = 3000;
 
 /** Loads once for each visit and keeps nothing: for a photo, or the figures that a form starts from. */
 export function useUncached<Data>(
@@ -10,10 +12,9 @@ export function useUncached<Data>(
 ): Loading<Data> {
   const workspace = useWorkspace();
   const { data, error } = useQuery({
-    queryKey: [LOCAL, 'uncached', ...key],
+    queryKey: ['uncached', ...key],
     queryFn: () => load(workspace),
-    // Each sync tries again, until there is an answer.
-    enabled: (query) => query.state.data === undefined,
+    refetchInterval: (query) => query.state.error instanceof Unreachable && RETRY_MS,
     gcTime: 0,
   });
   return { data, error };

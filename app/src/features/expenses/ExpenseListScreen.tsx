@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { branchFilterAtom } from '../../data/atoms';
+import { useBranchName, useOwnBranches } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { BranchFilter } from '../../ui/lists/BranchFilter';
@@ -61,10 +62,16 @@ export function ExpenseListScreen({ navigation, route }: ScreenProps<'Expenses'>
 function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
+  const branchName = useBranchName();
+  const hasBranches = useOwnBranches().length > 1;
   return (
     <ListRow
       title={expense.category}
-      details={[format.day(expense.date), expense.note]}
+      details={[
+        format.day(expense.date),
+        hasBranches && branchName(expense.branchId),
+        expense.note,
+      ]}
       amount={expense.amount}
       chip={
         expense.reversedOn ? reversedChip : { label: methodNames[expense.method], tone: 'muted' }
