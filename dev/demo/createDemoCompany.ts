@@ -1,8 +1,8 @@
 import type { Services } from '../../server/src/services';
 import { bankTheTakings } from './banking';
 import { stockTheShelves } from './catalogue';
-import { carryOldDebts, payExpenses } from './money';
 import { fillInCompanyDetails } from './companyDetails';
+import { carryOldDebts, payExpenses } from './money';
 import { readOldNotifications } from './notifications';
 import { buyFromSuppliers } from './purchases';
 import { takeReturnsAndVoid } from './returns';
