@@ -12,12 +12,14 @@ import {
   name,
   queryFlag,
   requiredText,
+  text,
 } from './fields';
 import { listQuerySchema } from './paging';
 
 export const productInputSchema = exactly({
   id,
   sku: requiredText(limits.codeLength),
+  barcode: text(limits.codeLength).nullable(),
   name,
   unit: requiredText(limits.codeLength),
   cost: amount.required('required'),

@@ -1,4 +1,9 @@
 export const sellingRefusals = {
+  barcodeTaken: {
+    status: 409,
+    message: 'Another product has this barcode.',
+    arabic: 'الباركود مستخدم لصنف آخر.',
+  },
   skuTaken: {
     status: 409,
     message: 'Another product has this SKU.',

@@ -1,5 +1,6 @@
 import type { Page } from '@mizan/domain/api/paging';
 import type { Product, ProductQuery } from '@mizan/domain/api/products';
+import { toSkuKey } from '@mizan/domain/arabicText';
 import { canSeeCost, canUseBranch } from '@mizan/domain/permissions';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -16,6 +17,16 @@ const productById = prepared((db) =>
     .where(eq(products.id, param('id'))),
 );
 
+const productByCode = (code: 'skuKey' | 'barcode') =>
+  prepared((db) =>
+    db
+      .select()
+      .from(products)
+      .where(and(eq(products.companyId, param('companyId')), eq(products[code], param('code')))),
+  );
+const productBySku = productByCode('skuKey');
+const productByBarcode = productByCode('barcode');
+
 const levelsOfProduct = prepared((db) =>
   db
     .select({ branchId: stockLevels.branchId, qty: stockLevels.qty })
@@ -25,6 +36,17 @@ const levelsOfProduct = prepared((db) =>
 
 export function findProduct(context: Context, id: string): ProductRow {
   return requireInScope(context, productById(context.db).get({ id }));
+}
+
+export function findProductBySku({ db, company }: Context, sku: string): ProductRow | undefined {
+  return productBySku(db).get({ companyId: company.id, code: toSkuKey(sku) });
+}
+
+export function findProductByBarcode(
+  { db, company }: Context,
+  code: string,
+): ProductRow | undefined {
+  return productByBarcode(db).get({ companyId: company.id, code });
 }
 
 export function getProduct(context: Context, id: string): Product {

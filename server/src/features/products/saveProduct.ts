@@ -1,24 +1,34 @@
+import { tidyNumber } from '@mizan/domain/addresses';
 import type { Product, ProductChanges, ProductInput } from '@mizan/domain/api/products';
 import { toLatinDigits, toSearchText, toSkuKey } from '@mizan/domain/arabicText';
 import { canEditProducts } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { markLevelsOf } from '../../books/lowStock';
 import { recordChange } from '../../changes/recordChange';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
+import { preparedInsert } from '../../db/prepared';
 import { products, type ProductRow } from '../../db/schema/products';
-import { inScope, requirePermission } from '../../db/scope';
-import { findProduct, getProduct, hasEverHadStock } from './queries';
+import { requirePermission } from '../../db/scope';
+import {
+  findProduct,
+  findProductByBarcode,
+  findProductBySku,
+  getProduct,
+  hasEverHadStock,
+} from './queries';
+
+type LookupColumns = Pick<ProductRow, 'sku' | 'skuKey' | 'barcode' | 'searchText'>;
+
+const insertProduct = preparedInsert(products);
 
 export function addProduct(context: Context, { id = newId(), ...input }: ProductInput): Product {
   requirePermission(context, canEditProducts);
-  requireFreeSku(context, input.sku, id);
+  const columns = lookupColumns(input);
+  requireFreeCodes(context, columns, id);
 
-  context.db
-    .insert(products)
-    .values({ ...input, ...lookupColumns(input), id, companyId: context.company.id })
-    .run();
+  insertProduct(context.db, { ...input, ...columns, id, companyId: context.company.id });
   recordChange(context, 'product', id);
   return getProduct(context, id);
 }
@@ -26,12 +36,13 @@ export function addProduct(context: Context, { id = newId(), ...input }: Product
 export function changeProduct(context: Context, changes: ProductChanges, id: string): Product {
   requirePermission(context, canEditProducts);
   const product = { ...findProduct(context, id), ...changes };
-  requireFreeSku(context, product.sku, id);
+  const columns = lookupColumns(product);
+  requireFreeCodes(context, columns, id);
   if (product.isService && hasEverHadStock(context, id)) throw new Refusal('productHasMoves');
 
   context.db
     .update(products)
-    .set({ ...changes, ...lookupColumns(product) })
+    .set({ ...changes, ...columns })
     .where(eq(products.id, id))
     .run();
   markLevelsOf(context, product);
@@ -39,20 +50,20 @@ export function changeProduct(context: Context, changes: ProductChanges, id: str
   return getProduct(context, id);
 }
 
-function lookupColumns({
-  sku,
-  name,
-}: Pick<Product, 'sku' | 'name'>): Pick<ProductRow, 'sku' | 'skuKey' | 'searchText'> {
-  return { sku: toLatinDigits(sku), skuKey: toSkuKey(sku), searchText: toSearchText(name, sku) };
+function lookupColumns(product: Pick<ProductInput, 'sku' | 'name' | 'barcode'>): LookupColumns {
+  const { sku, name } = product;
+  const barcode = tidyNumber(product.barcode) ?? null;
+  return {
+    sku: toLatinDigits(sku),
+    skuKey: toSkuKey(sku),
+    barcode,
+    searchText: toSearchText(name, sku, barcode),
+  };
 }
 
-function requireFreeSku(context: Context, sku: string, ownId: string): void {
-  const other = context.db
-    .select({ id: products.id })
-    .from(products)
-    .where(
-      and(inScope(context, products), eq(products.skuKey, toSkuKey(sku)), ne(products.id, ownId)),
-    )
-    .get();
-  if (other) throw new Refusal('skuTaken', { sku: 'skuTaken' });
+function requireFreeCodes(context: Context, { sku, barcode }: LookupColumns, ownId: string): void {
+  const isOther = (product: ProductRow | undefined): boolean => !!product && product.id !== ownId;
+  if (isOther(findProductBySku(context, sku))) throw new Refusal('skuTaken', { sku: 'skuTaken' });
+  if (barcode && isOther(findProductByBarcode(context, barcode)))
+    throw new Refusal('barcodeTaken', { barcode: 'barcodeTaken' });
 }
