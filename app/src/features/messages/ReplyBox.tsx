@@ -42,6 +42,7 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactNode {
               placeholder={strings.reply}
               value={field.value}
               onChangeText={field.onChange}
+              readOnly={isBusy}
               style={styles.input}
             />
           </FieldBox>
@@ -57,5 +58,5 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  input: { minHeight: TAP_SIZE, maxHeight: 120 },
+  input: { minHeight: TAP_SIZE, maxHeight: 3 * TAP_SIZE, textAlignVertical: 'center' },
 });

@@ -107,6 +107,16 @@ test('an order is invoiced in its own branch', async () => {
   });
 });
 
+test("another branch invoices an archived branch's order", async () => {
+  const shop = await openShop();
+  await shop.addProduct({ sku: 'TEA-250', stock: units(10) });
+  const closed = await shop.addBranch();
+  const order = await (await connectSite(shop, { branchId: closed.id })).order();
+  await shop.post(`/branches/${closed.id}/archive`);
+
+  expect((await convert(shop, order, { branchId: shop.branchId })).number).toBe(1);
+});
+
 test('a rejected order is neither invoiced nor accepted', async () => {
   const { shop, order } = await shopWithOrder();
 
