@@ -8,7 +8,6 @@ import { param, prepared } from '../../db/prepared';
 import { supplierReferences } from '../../db/schema/bills';
 import { documents } from '../../db/schema/documents';
 import { inScope } from '../../db/scope';
-import type { Condition } from '../../db/sql';
 import { getReturnable, listDocuments } from '../documents/queries';
 
 const referenceOfBill = prepared((db) =>
@@ -30,36 +29,42 @@ export function getBill(context: Context, id: string): Bill {
 
 /** A search also finds a bill by the supplier's own number. */
 export function listBills(context: Context, query: DocumentQuery): Page<DocumentSummary> {
-  if (!query.search) return listDocuments(context, 'bill', query);
-  const numbered = context.db
-    .select({ id: supplierReferences.billId })
-    .from(supplierReferences)
-    .where(hasSupplierNumber(context, query.search));
-  return listDocuments(context, 'bill', query, inArray(documents.id, numbered));
+  const { search, ...filters } = query;
+  const bySupplierNumber = search ? findBySupplierNumber(context, search) : [];
+  if (bySupplierNumber.length === 0) return listDocuments(context, 'bill', query);
+
+  // Two lookups, because with an `or` between them SQLite would read every bill.
+  const byOwnNumber = context.db
+    .select({ seq: documents.seq })
+    .from(documents)
+    .where(
+      and(
+        inScope(context, documents),
+        eq(documents.kind, 'bill'),
+        eq(documents.number, Number(toSearchText(search))),
+      ),
+    )
+    .all();
+  const found = [...bySupplierNumber, ...byOwnNumber].map(({ seq }) => seq);
+  return listDocuments(context, 'bill', filters, inArray(documents.seq, found));
 }
 
 /** Looks in every branch, since the same paper can be entered at two. */
 export function hasBillNumbered(context: Context, partyId: string, number: string): boolean {
-  const earlier = context.db
-    .select({ id: documents.id })
-    .from(supplierReferences)
-    // A cross join makes SQLite start from the number, not from all of the supplier's bills.
-    .crossJoin(documents)
-    .where(
-      and(
-        hasSupplierNumber(context, number),
-        eq(documents.id, supplierReferences.billId),
-        eq(documents.partyId, partyId),
-        notInArray(documents.status, ['draft', 'void']),
-      ),
-    )
-    .get();
-  return earlier !== undefined;
+  return findBySupplierNumber(context, number).some(
+    (bill) => bill.partyId === partyId && bill.status !== 'draft' && bill.status !== 'void',
+  );
 }
 
-function hasSupplierNumber(context: Context, number: string): Condition {
-  return and(
-    inScope(context, supplierReferences),
-    eq(supplierReferences.numberKey, toSearchText(number)),
-  );
+function findBySupplierNumber(context: Context, number: string): (typeof documents.$inferSelect)[] {
+  const billIds = context.db
+    .select({ id: supplierReferences.billId })
+    .from(supplierReferences)
+    .where(
+      and(
+        inScope(context, supplierReferences),
+        eq(supplierReferences.numberKey, toSearchText(number)),
+      ),
+    );
+  return context.db.select().from(documents).where(inArray(documents.id, billIds)).all();
 }

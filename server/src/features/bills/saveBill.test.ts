@@ -86,6 +86,16 @@ test("a search finds a bill by the supplier's number", async () => {
   expect((await shop.get('/bills', { search: 'a-17' })).items).toMatchObject([{ id: bill.id }]);
 });
 
+test('a number finds both the bill that has it and the one whose supplier gave it', async () => {
+  const { shop } = await billNumbered('2');
+  await buy(shop);
+  await buy(shop);
+
+  const { items } = await shop.get('/bills', { search: '٢' });
+
+  expect(items.map((bill) => bill.number)).toEqual([2, 1]);
+});
+
 test('staff receive bills in their branch', async () => {
   const shop = await openShop();
   const storekeeper = await shop.hire('staff');

@@ -2,7 +2,7 @@ import type { DocumentQuery, DocumentSummary, TradeDocument } from '@mizan/domai
 import type { Page } from '@mizan/domain/api/paging';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
@@ -115,15 +115,13 @@ export function toSummary(row: DocumentRow): DocumentSummary {
   };
 }
 
-/** `alsoMatching` widens the search beyond numbers and parties. */
 export function listDocuments(
   context: Context,
   kind: DocumentKind,
   query: DocumentQuery,
-  alsoMatching?: Condition,
+  only?: Condition,
 ): Page<DocumentSummary> {
   const paging = pageBy(documents, 'date', 'desc', query);
-  const matching = matchesNumberOrParty(context, documents, query.search);
   const rows = context.db
     .select()
     .from(documents)
@@ -134,7 +132,8 @@ export function listDocuments(
         hasStatus(query.status),
         equalsIfGiven(documents.partyId, query.partyId),
         within(documents.date, query),
-        matching && or(matching, alsoMatching),
+        matchesNumberOrParty(context, documents, query.search),
+        only,
         paging.afterCursor,
       ),
     )
