@@ -1,9 +1,9 @@
-import { createHash, verify, X509Certificate } from 'node:crypto';
+import { createHash, verify } from 'node:crypto';
 import { encodeTaxQr } from '@mizan/domain/taxQr';
 import { DOMParser } from '@xmldom/xmldom';
 import { C14nCanonicalization } from 'xml-crypto';
-import { readCertificate } from '../../server/src/features/eInvoicing/gateway/certificates';
 import { hexDigestOf, withNamespaces } from '../../server/src/features/eInvoicing/xml/signatureXml';
+import { inspectCertificate } from './inspectCertificate';
 
 /** A stamped document as its receiver reads it. */
 export interface Inspection {
@@ -12,6 +12,7 @@ export interface Inspection {
   type: string;
   isSimplified: boolean;
   sellerVatNumber: string;
+  buyerVatNumber: string;
   certificate: string;
   counter: number;
   previousHash: string;
@@ -30,6 +31,7 @@ export function inspectXml(xml: string): Inspection {
     type: `${typeCode?.textContent}/${subtype}`,
     isSimplified: subtype === '02',
     sellerVatNumber: textAt(root, 'cac:AccountingSupplierParty', 'cbc:CompanyID'),
+    buyerVatNumber: textAt(root, 'cac:AccountingCustomerParty', 'cbc:CompanyID'),
     certificate: textAt(root, 'ds:X509Certificate'),
     counter: Number(textAt(referenceNamed(root, 'ICV'), 'cbc:UUID')),
     previousHash: attachmentNamed(root, 'PIH'),
@@ -59,20 +61,14 @@ function stampChecks(
   root: Element,
   { hash, certificate }: Reading,
 ): Record<string, boolean> {
-  const { issuer, serial } = readCertificate(certificate);
-  const { publicKey } = new X509Certificate(bytesOf(certificate));
+  const { issuer, serial, key } = inspectCertificate(certificate);
   const properties = /<xades:SignedProperties.*<\/xades:SignedProperties>/s.exec(xml)?.[0] ?? '';
   const [ofDocument, ofProperties, ofCertificate] = all(root, 'ds:DigestValue').map(
     (digest) => digest.textContent,
   );
   return {
     hash: ofDocument === hash,
-    signature: verify(
-      'sha256',
-      bytesOf(hash),
-      publicKey,
-      bytesOf(textAt(root, 'ds:SignatureValue')),
-    ),
+    signature: verify('sha256', bytesOf(hash), key, bytesOf(textAt(root, 'ds:SignatureValue'))),
     signedProperties: ofProperties === hexDigestOf(withNamespaces(properties)),
     certificateDigest: ofCertificate === hexDigestOf(certificate),
     issuer: textAt(root, 'ds:X509IssuerName') === issuer,
@@ -81,7 +77,7 @@ function stampChecks(
 }
 
 function isQrRight(root: Element, read: Reading): boolean {
-  const certificate = readCertificate(read.certificate);
+  const certificate = inspectCertificate(read.certificate);
   const expected = encodeTaxQr([
     textAt(root, 'cac:AccountingSupplierParty', 'cbc:RegistrationName'),
     read.sellerVatNumber,
@@ -103,7 +99,7 @@ export function parse(xml: string): Element {
   return new DOMParser({ errorHandler }).parseFromString(xml, 'text/xml').documentElement;
 }
 
-export function all(parent: Element | undefined, name: string): Element[] {
+function all(parent: Element | undefined, name: string): Element[] {
   return Array.from(parent?.getElementsByTagName(name) ?? []);
 }
 
@@ -122,7 +118,7 @@ function referenceNamed(root: Element, name: string): Element | undefined {
   );
 }
 
-export function attachmentNamed(root: Element, name: string): string {
+function attachmentNamed(root: Element, name: string): string {
   return textAt(referenceNamed(root, name), 'cbc:EmbeddedDocumentBinaryObject');
 }
 

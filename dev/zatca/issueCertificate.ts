@@ -35,14 +35,6 @@ export function holderOfCertificate(text: string): Holder {
   return AsnConvert.parse(Buffer.from(text, 'base64'), x509.Certificate).tbsCertificate;
 }
 
-export function identityOf({ extensions }: Holder): { unit: string; vatNumber: string } {
-  const value = extensions?.find(({ extnID }) => extnID === x509.id_ce_subjectAltName)?.extnValue;
-  const name = value && AsnConvert.parse(value, x509.SubjectAlternativeName)[0]?.directoryName;
-  const part = (type: string): string =>
-    name?.find(([each]) => each?.type === type)?.[0]?.value.toString() ?? '';
-  return { unit: part(oids.serial), vatNumber: part(oids.userId) };
-}
-
 /** A certificate that lasts a year, as base64. */
 export function issueCertificate(
   { subject, subjectPublicKeyInfo, extensions }: Holder,

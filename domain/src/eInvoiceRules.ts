@@ -16,6 +16,7 @@ export interface EInvoiceProblem<Line> {
   code: RefusalCode;
   /** The line at fault, where it is one line. */
   line?: Line;
+  isAboutBuyer?: boolean;
 }
 
 /** A sale to a VAT-registered buyer is cleared before it is handed over. Any other is reported after. */
@@ -33,9 +34,9 @@ export function findEInvoiceProblem<Line extends TaxedLine>(sale: {
   if (hasAny(findSellerProblems(company))) return { code: 'sellerIncomplete' };
 
   const buyerProblems = findBuyerProblems(party, company);
-  if (buyerProblems.taxNo === 'buyerIsSeller') return { code: 'buyerIsSeller' };
-  if (buyerProblems.taxNo) return { code: 'buyerVatNumberInvalid' };
-  if (hasAny(buyerProblems)) return { code: 'buyerAddressIncomplete' };
+  if (buyerProblems.taxNo === 'buyerIsSeller') return { code: 'buyerIsSeller', isAboutBuyer: true };
+  if (buyerProblems.taxNo) return { code: 'buyerVatNumberInvalid', isAboutBuyer: true };
+  if (hasAny(buyerProblems)) return { code: 'buyerAddressIncomplete', isAboutBuyer: true };
 
   const untaxed = lines.filter((line) => line.taxCategory !== 'standard');
   if (untaxed.length < lines.length && !STANDARD_RATES.includes(vatRate))
