@@ -21,3 +21,10 @@ test.each(Object.keys(environment))('a missing %s is named', (name) => {
 test.each(['short', 'a'.repeat(40)])('the weak secret "%s" is refused', (secret) => {
   expect(() => readSettings({ ...environment, SESSION_SECRET: secret })).toThrow('SESSION_SECRET');
 });
+
+test.each([
+  ['ZATCA_URL', 'http://gateway.example.com'],
+  ['ZATCA_KEY_SECRET', 'short'],
+])('an unsafe %s is refused', (name, value) => {
+  expect(() => readSettings({ ...environment, [name]: value })).toThrow(name);
+});

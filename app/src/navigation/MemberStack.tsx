@@ -5,6 +5,7 @@ import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { eInvoicingScreens } from '../features/eInvoicing/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { hrActionScreens } from '../features/hrActions/screens';
 import { invoiceScreens } from '../features/invoices/screens';
@@ -44,6 +45,7 @@ export function MemberStack(): ReactNode {
       {calendarScreens}
       {companyScreens}
       {hrActionScreens}
+      {eInvoicingScreens}
       {expenseScreens}
       {invoiceScreens}
       {leaveScreens}

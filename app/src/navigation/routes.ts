@@ -2,7 +2,8 @@ import type { Account, EntrySource } from '@mizan/domain/accounts';
 import type { BillInput } from '@mizan/domain/api/bills';
 import type { Branch } from '@mizan/domain/api/branches';
 import type { Figure } from '@mizan/domain/api/dashboard';
-import type { DocumentQuery } from '@mizan/domain/api/documents';
+import type { DocumentQuery, TradeDocument } from '@mizan/domain/api/documents';
+import type { EInvoiceState } from '@mizan/domain/api/eInvoicing';
 import type { CalendarEvent } from '@mizan/domain/api/events';
 import type { ExpenseInput } from '@mizan/domain/api/expenses';
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
@@ -136,6 +137,9 @@ export type Routes = {
   WebsiteConnectionEditor: { connection?: WebsiteConnection };
 
   EInvoicing: { id?: string };
+  PortalCode: { purpose: 'join' | 'renew' };
+  EInvoices: { state?: EInvoiceState };
+  EInvoiceCorrection: { document: TradeDocument };
 
   Appearance: undefined;
   CompanySettings: undefined;

@@ -11,6 +11,7 @@ import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { EInvoicingBanner } from '../eInvoicing/EInvoicingBanner';
 import { QueueBanner } from '../outbox/QueueBanner';
 import { FirstSteps } from './FirstSteps';
 import { MonthCard } from './MonthCard';
@@ -40,6 +41,7 @@ export function DashboardScreen(): ReactNode {
         </Column>
       </Row>
       <QueueBanner />
+      <EInvoicingBanner />
       <Loaded from={useDashboard()}>{(dashboard) => <Figures dashboard={dashboard} />}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { DocumentBody } from '../documents/DocumentBody';
 import { DocumentFacts } from '../documents/DocumentFacts';
 import { recordTitle, statusChip } from '../documents/naming';
 import { SettleButton } from '../documents/SettleButton';
+import { EInvoiceCard } from '../eInvoicing/EInvoiceCard';
 import { SalePaper } from '../paper/SalePaper';
 import { ReturnActions } from '../returns/ReturnActions';
 import { DraftActions } from './DraftActions';
@@ -24,6 +25,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       />
       {invoice.status === 'draft' && <DraftActions draft={invoice} />}
       <SettleButton document={invoice} />
+      <EInvoiceCard document={invoice} />
       <SalePaper sale={invoice} />
       <DocumentBody document={invoice} />
       {invoice.orderId && <OrderLink id={invoice.orderId} />}

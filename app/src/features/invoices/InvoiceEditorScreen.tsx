@@ -16,6 +16,7 @@ import { PaymentEditor } from '../documents/PaymentEditor';
 import { useFormLines } from '../documents/queries';
 import { RunningTotal } from '../documents/RunningTotal';
 import { strings as documentStrings } from '../documents/strings';
+import { SaleProblemBanner } from '../eInvoicing/SaleProblemBanner';
 import { PartyField } from '../parties/PartyField';
 import { ChangeDue } from './ChangeDue';
 import { RunningChargeDifference } from './ChargeDifference';
@@ -75,6 +76,7 @@ function InvoiceEditor({
         />
         <BranchField control={editor.control} name="branchId" />
       </Card>
+      {company.eInvoicing && <SaleProblemBanner />}
       <LinesEditor priceOf={(product) => product.price} />
       <PaymentEditor whenCash={<ChangeDue />} />
       <DocumentOptions />

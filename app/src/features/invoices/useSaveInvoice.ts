@@ -1,12 +1,15 @@
 import type { InvoiceInput } from '@mizan/domain/api/invoices';
 import { requireFittingPayments } from '@mizan/domain/payments';
 import { useDevice } from '../../data/phone';
+import { useProfile } from '../../data/profile';
 import { findParty } from '../../data/replica/parties';
 import { useWorkspace } from '../../data/workspace';
 import { useSubmit } from '../../data/writes';
+import { UserError } from '../../ui/errorText';
 import { toDocumentInput, totalsOf, type DocumentForm } from '../documents/documentForm';
 import { strings as documentStrings } from '../documents/strings';
 import { isStockRefusal } from '../documents/useStockOverride';
+import { findSaleProblem } from '../eInvoicing/saleProblem';
 import { useStockRule } from './useStockRule';
 
 type Intent = Pick<InvoiceInput, 'status' | 'soldAt' | 'overrideStock' | 'sendToOwner'>;
@@ -24,6 +27,7 @@ export function useSaveInvoice(
 ): InvoiceSaving {
   const device = useDevice();
   const workspace = useWorkspace();
+  const { company } = useProfile();
   const submit = useSubmit();
   const stockRule = useStockRule();
 
@@ -47,6 +51,8 @@ export function useSaveInvoice(
   async function issue(form: DocumentForm): Promise<boolean> {
     const soldAt = firstSoldAt ?? device.now().toISOString();
     requireFittingPayments({ ...toDocumentInput(form), ...totalsOf(form) });
+    const problem = await findSaleProblem(workspace, company, form);
+    if (problem) throw new UserError(problem.text);
     if (await stockRule.isShort(form)) return saveDespiteShortage(form, soldAt);
 
     try {

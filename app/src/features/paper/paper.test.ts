@@ -40,6 +40,17 @@ test('a tax invoice outside Saudi Arabia has no QR', () => {
   expect(taxHeading(sampleSale(), { ...issuer.company, currency: 'AED' }).qr).toBeUndefined();
 });
 
+test('an e-invoice carries the QR of its stamp', () => {
+  expect(headingOf({ eInvoice: { needsClearance: false, qr: 'AQID' } }).qr).toBe('AQID');
+});
+
+test('a tax invoice that is not yet cleared says so, and has no QR', () => {
+  expect(headingOf({ party: cafe, eInvoice: { needsClearance: true, qr: null } })).toEqual({
+    title: { arabic: 'فاتورة', english: 'Invoice' },
+    warning: expect.stringContaining('لم تعتمد'),
+  });
+});
+
 test('a draft is provisional, with no QR', () => {
   const { title, qr } = headingOf({ number: null, status: 'draft' });
 

@@ -21,6 +21,7 @@ export interface PrintedSale extends Pick<
   | 'paid'
   | 'payments'
   | 'note'
+  | 'eInvoice'
 > {
   lines: PrintedLine[];
   /** A credit note's invoice. */

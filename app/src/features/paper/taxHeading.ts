@@ -20,10 +20,13 @@ export function taxHeading(sale: PrintedSale, company: Issuer['company']): TaxHe
   const ofKind = sale.kind === 'creditNote' ? titles.creditNote : titles.invoice;
   const warning = sale.status === 'void' ? strings.voided : undefined;
   if (!sale.company.taxNo) return { title: ofKind.plain, warning };
+  if (sale.eInvoice?.needsClearance && !sale.eInvoice.qr)
+    return { title: ofKind.plain, warning: warning ?? strings.notCleared };
 
+  const basicQr = isSaudi(company) ? encodeTaxQr(basicTaxQrFields(sale, company)) : undefined;
   return {
     title: sale.party?.taxNo ? ofKind.standard : ofKind.simplified,
-    qr: isSaudi(company) ? encodeTaxQr(basicTaxQrFields(sale, company)) : undefined,
+    qr: sale.eInvoice?.qr ?? basicQr,
     warning,
   };
 }

@@ -3,15 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { newId } from '../../data/ids';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
-import { AddressFields } from '../../ui/forms/AddressFields';
+import { AddressFields, blankAddress } from '../../ui/forms/AddressFields';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { common } from '../../ui/strings';
 import { useSaveParty } from './queries';
 import { strings } from './strings';
-
-const blankAddress = { street: '', buildingNumber: '', district: '', city: '', postcode: '' };
 
 export function PartyEditorScreen({ navigation, route }: ScreenProps<'PartyEditor'>): ReactNode {
   const { kind, party } = route.params;

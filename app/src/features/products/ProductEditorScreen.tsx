@@ -14,6 +14,7 @@ import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Pair } from '../../ui/layout';
 import { optionsOf } from '../../ui/options';
+import { ExemptionReasonField } from '../eInvoicing/ExemptionReasonField';
 import { useSaveProduct } from './queries';
 import { strings, taxCategoryNames } from './strings';
 
@@ -29,8 +30,9 @@ function startingValues(product: Product | undefined): Partial<ProductInput> {
       taxCategory: 'standard',
       isService: false,
     };
-  const { name, sku, unit, price, cost, reorderLevel, taxCategory, isService } = product;
-  return { name, sku, unit, price, cost, reorderLevel, taxCategory, isService };
+  const { name, sku, unit, price, cost, reorderLevel, taxCategory, exemptionReason, isService } =
+    product;
+  return { name, sku, unit, price, cost, reorderLevel, taxCategory, exemptionReason, isService };
 }
 
 export function ProductEditorScreen({
@@ -84,6 +86,7 @@ export function ProductEditorScreen({
             options={optionsOf(taxCategories, taxCategoryNames)}
           />
         )}
+        <ExemptionReasonField />
       </Card>
       <Card>
         <SwitchField

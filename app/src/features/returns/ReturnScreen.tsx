@@ -14,6 +14,7 @@ import { DocumentLines } from '../documents/DocumentLines';
 import { recordTitle, statusChip } from '../documents/naming';
 import { SettleButton } from '../documents/SettleButton';
 import { Settlements } from '../documents/Settlements';
+import { EInvoiceCard } from '../eInvoicing/EInvoiceCard';
 import { SalePaper } from '../paper/SalePaper';
 import { PartyLink } from '../parties/PartyLink';
 import { AllocateButton } from '../vouchers/AllocateButton';
@@ -40,6 +41,7 @@ function ReturnDetail({ note }: { note: ReturnNote }): ReactNode {
       <Headline title={recordTitle(note, format)} amount={note.total} chip={statusChip(note)} />
       <SettleButton document={note} />
       {partyId && <AllocateButton partyId={partyId} creditId={note.id} />}
+      <EInvoiceCard document={note} />
       {note.kind === 'creditNote' && <SalePaper sale={note} />}
       <RowGroup>
         {partyId && party && <PartyLink id={partyId} name={party.name} />}

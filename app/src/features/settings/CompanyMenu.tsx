@@ -2,12 +2,15 @@ import {
   canChangeCompany,
   canManageBranches,
   canManageConnections,
+  canManageEInvoicing,
   canManageUsers,
   canSeeAuditLog,
 } from '@mizan/domain/permissions';
+import { isSaudi } from '@mizan/domain/saudiNumbers';
 import Building from 'lucide-react-native/icons/building';
 import Globe from 'lucide-react-native/icons/globe';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
@@ -19,7 +22,7 @@ import { strings } from './strings';
 
 export function CompanyMenu(): ReactNode {
   const { navigate } = useAppNavigation();
-  const { user } = useProfile();
+  const { user, company } = useProfile();
   return (
     <RowGroup title={strings.company}>
       {canChangeCompany(user) && (
@@ -27,6 +30,13 @@ export function CompanyMenu(): ReactNode {
           glyph={Building}
           title={strings.companySettings}
           onPress={() => navigate('CompanySettings')}
+        />
+      )}
+      {canManageEInvoicing(user) && isSaudi(company) && company.vatRegistered && (
+        <ListRow
+          glyph={ShieldCheck}
+          title={strings.eInvoicing}
+          onPress={() => navigate('EInvoicing', {})}
         />
       )}
       {canManageBranches(user) && (

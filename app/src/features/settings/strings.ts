@@ -19,6 +19,7 @@ export const strings = {
   expenses: 'المصروفات',
 
   company: 'إعدادات المنشأة',
+  eInvoicing: 'الفوترة الإلكترونية',
   companySettings: 'بيانات المنشأة والضريبة',
   website: 'ربط الموقع',
   branches: 'الفروع',

@@ -14,12 +14,26 @@ export const addressWords = {
   postcode: 'الرمز البريدي',
 };
 
-/** A card that edits the `address` of the form around it. */
-export function AddressFields({ title = addressWords.address }: { title?: string }): ReactNode {
-  const { control } = useFormContext<{ address: Address }>();
+export const blankAddress = {
+  street: '',
+  buildingNumber: '',
+  district: '',
+  city: '',
+  postcode: '',
+};
+
+/** A card that edits the address at `path` in the form around it. */
+export function AddressFields({
+  title = addressWords.address,
+  path = 'address',
+}: {
+  title?: string;
+  path?: string;
+}): ReactNode {
+  const { control } = useFormContext();
   const part = (name: keyof Address) => ({
     control,
-    name: `address.${name}` as const,
+    name: `${path}.${name}`,
     label: addressWords[name],
   });
 
