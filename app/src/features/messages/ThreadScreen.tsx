@@ -66,12 +66,7 @@ function Handled({ thread }: { thread: MessageThread }): ReactNode {
       {thread.handled ? (
         <Chip label={strings.handled} tone="muted" />
       ) : (
-        <ActionButton
-          look="secondary"
-          glyph={Check}
-          label={strings.markHandled}
-          action={markHandled}
-        />
+        <ActionButton look="plain" glyph={Check} label={strings.markHandled} action={markHandled} />
       )}
     </View>
   );
