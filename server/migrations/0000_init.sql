@@ -189,6 +189,29 @@ CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> st
 CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
+CREATE TABLE `drawer_closings` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`expected` integer NOT NULL,
+	`counted` integer NOT NULL,
+	`synced_late` integer DEFAULT 0 NOT NULL,
+	`day` text NOT NULL,
+	`note` text NOT NULL,
+	`search_text` text NOT NULL,
+	`date` text NOT NULL,
+	`at` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_by_name` text NOT NULL,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `drawer_closings_id_unique` ON `drawer_closings` (`id`);--> statement-breakpoint
+CREATE INDEX `drawer_closings_at` ON `drawer_closings` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `drawer_closings_branch` ON `drawer_closings` (`branch_id`,`at`);--> statement-breakpoint
 CREATE TABLE `e_invoice_secrets` (
 	`unit_id` text PRIMARY KEY NOT NULL,
 	`sealed` text NOT NULL,
@@ -697,6 +720,40 @@ CREATE TABLE `wrong_guesses` (
 );
 --> statement-breakpoint
 CREATE INDEX `wrong_guesses_email` ON `wrong_guesses` (`email`,`at`);--> statement-breakpoint
+CREATE TABLE `stock_count_lines` (
+	`count_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`counted` integer NOT NULL,
+	`counted_at` text NOT NULL,
+	`difference` integer DEFAULT 0 NOT NULL,
+	`value` integer DEFAULT 0 NOT NULL,
+	`is_outdated` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`count_id`, `product_id`),
+	FOREIGN KEY (`count_id`) REFERENCES `stock_counts`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stock_counts` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`company_id` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`status` text NOT NULL,
+	`line_count` integer NOT NULL,
+	`at` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_by_name` text NOT NULL,
+	`search_text` text NOT NULL,
+	`decided_on` text,
+	`decided_by_name` text,
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stock_counts_id_unique` ON `stock_counts` (`id`);--> statement-breakpoint
+CREATE INDEX `stock_counts_at` ON `stock_counts` (`company_id`,`at`);--> statement-breakpoint
+CREATE INDEX `stock_counts_branch` ON `stock_counts` (`branch_id`,`at`);--> statement-breakpoint
 CREATE TABLE `stock_transfer_lines` (
 	`transfer_id` text NOT NULL,
 	`position` integer NOT NULL,

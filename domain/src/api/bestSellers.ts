@@ -1,0 +1,4 @@
+export interface BestSellers {
+  /** Best first. The phone has the products themselves, and staff are sent no figures. */
+  productIds: string[];
+}
