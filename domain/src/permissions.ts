@@ -39,6 +39,7 @@ export const canSeeReports: Question = isOwnerOrManager;
 export const canMoveMoney: Question = isOwnerOrManager;
 export const canEditProducts: Question = isOwnerOrManager;
 export const canAdjustStock: Question = isOwnerOrManager;
+export const canPostCounts: Question = isOwnerOrManager;
 export const canReverse: Question = isOwnerOrManager;
 export const canSetOpeningBalances: Question = isOwnerOrManager;
 export const canTakeReturns: Question = isOwnerOrManager;

@@ -2,6 +2,7 @@ import { accessRefusals } from './refusals/access';
 import { bookRefusals } from './refusals/books';
 import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
+import { countingRefusals } from './refusals/counting';
 import { eInvoicingRefusals } from './refusals/eInvoicing';
 import { moneyRefusals } from './refusals/money';
 import { requestRefusals } from './refusals/requests';
@@ -26,6 +27,7 @@ export const refusals = {
   ...sellingRefusals,
   ...eInvoicingRefusals,
   ...moneyRefusals,
+  ...countingRefusals,
   ...buyingRefusals,
   ...returnRefusals,
   ...websiteRefusals,

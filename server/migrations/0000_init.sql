@@ -435,6 +435,7 @@ CREATE TABLE `product_sales` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `product_sales_best` ON `product_sales` (`branch_id`,`month`,`qty`);--> statement-breakpoint
 CREATE TABLE `tax_totals` (
 	`company_id` text NOT NULL,
 	`date` text NOT NULL,

@@ -1,11 +1,13 @@
 import type { Router } from 'express';
 import { auditRoutes } from './features/audit/routes';
 import { authRouter } from './features/auth/routes';
+import { bestSellerRoutes } from './features/bestSellers/routes';
 import { billRoutes } from './features/bills/routes';
 import { branchRoutes } from './features/branches/routes';
 import { colleagueRoutes } from './features/colleagues/routes';
 import { companyRoutes, newCompanyRouter } from './features/companies/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
+import { drawerClosingRoutes } from './features/drawerClosings/routes';
 import { eInvoicingRouter, eInvoicingRoutes } from './features/eInvoicing/routes';
 import { eventRoutes } from './features/events/routes';
 import { expensePhotoRouter, expenseRoutes } from './features/expenses/routes';
@@ -20,9 +22,11 @@ import { orderRoutes } from './features/orders/routes';
 import { partyRoutes } from './features/parties/routes';
 import { periodLockRoutes } from './features/periodLock/routes';
 import { productRoutes } from './features/products/routes';
+import { readinessRoutes } from './features/readiness/routes';
 import { reportRoutes } from './features/reports/routes';
 import { returnRoutes } from './features/returns/routes';
 import { stockRoutes } from './features/stock/routes';
+import { stockCountRoutes } from './features/stockCounts/routes';
 import { syncRouter } from './features/sync/routes';
 import { taskRoutes } from './features/tasks/routes';
 import { teamRoutes } from './features/team/routes';
@@ -37,11 +41,13 @@ import type { Services } from './services';
 /** JSON in and out, for a signed-in member of a company. */
 export const routes: Route[] = [
   ...auditRoutes,
+  ...bestSellerRoutes,
   ...billRoutes,
   ...branchRoutes,
   ...colleagueRoutes,
   ...companyRoutes,
   ...dashboardRoutes,
+  ...drawerClosingRoutes,
   ...eInvoicingRoutes,
   ...eventRoutes,
   ...hrActionRoutes,
@@ -56,8 +62,10 @@ export const routes: Route[] = [
   ...partyRoutes,
   ...periodLockRoutes,
   ...productRoutes,
+  ...readinessRoutes,
   ...reportRoutes,
   ...returnRoutes,
+  ...stockCountRoutes,
   ...stockRoutes,
   ...taskRoutes,
   ...teamRoutes,

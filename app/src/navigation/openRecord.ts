@@ -14,6 +14,8 @@ const screenOf = {
   websiteConnection: 'WebsiteConnection',
   party: 'Party',
   product: 'Product',
+  drawerClosing: 'DrawerClosing',
+  stockCount: 'StockCount',
   stockTransfer: 'StockTransfer',
   user: 'User',
   voucher: 'Voucher',

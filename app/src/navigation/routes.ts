@@ -52,7 +52,7 @@ export type Routes = {
   Outbox: undefined;
 
   Invoices: DocumentFilters;
-  Invoice: { id: string };
+  Invoice: { id: string; justSold?: { branchId: string; change: number } };
   InvoiceEditor: { initial?: Partial<InvoiceInput> };
 
   Bills: DocumentFilters;
@@ -80,6 +80,10 @@ export type Routes = {
   MoneyMove: { id: string };
   MoneyMoveEditor: { initial?: Partial<MoneyMoveInput> };
 
+  DrawerClosings: undefined;
+  DrawerClosing: { id: string };
+  DrawerClosingEditor: undefined;
+
   Reports: undefined;
   FigureRecords: { figure: Figure; period?: Period; branchId?: string };
   Profit: { period?: Period };
@@ -106,6 +110,9 @@ export type Routes = {
   StockTransfer: { id: string };
   StockTransferEditor: { product?: Product };
   LowStock: undefined;
+  StockCounts: undefined;
+  StockCount: { id: string };
+  StockCountEditor: { branchId?: string };
 
   Parties: { kind: PartyKind };
   Party: { id: string };

@@ -12,6 +12,8 @@ export type RefType =
   | 'moneyMove'
   | 'party'
   | 'product'
+  | 'drawerClosing'
+  | 'stockCount'
   | 'stockTransfer'
   | 'user'
   | 'voucher'

@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { countingChecks } from './checks/counting';
 import { eInvoicingChecks } from './checks/eInvoicing';
 import { expenseChecks } from './checks/expenses';
 import { journalChecks } from './checks/journal';
@@ -19,6 +20,7 @@ const checks: Record<string, string> = {
   ...returnChecks,
   ...moneyMoveChecks,
   ...stockChecks,
+  ...countingChecks,
   ...numberingChecks,
   ...eInvoicingChecks,
 };

@@ -68,6 +68,7 @@ export const productSales = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.month, table.productId, table.branchId] }),
+    index('product_sales_best').on(table.branchId, table.month, table.qty),
   ],
 );
 

@@ -3,13 +3,11 @@ import { monthSoFar } from '@mizan/domain/days';
 import { negate } from '@mizan/domain/money';
 import { last30Days, sameDaysOfLastMonth } from '@mizan/domain/periods';
 import { canChangeHeldSale, canSeeReports } from '@mizan/domain/permissions';
-import { and, count, eq } from 'drizzle-orm';
 import { netDebit } from '../../books/accountTotals';
 import { readOpenTotals } from '../../books/openTotals';
 import type { Context } from '../../context';
-import { documents } from '../../db/schema/documents';
-import { inScope } from '../../db/scope';
-import { hasStatus, listDocuments } from '../documents/queries';
+import { countHeldSales } from '../documents/countHeldSales';
+import { listDocuments } from '../documents/queries';
 import { listNextEvents } from '../events/queries';
 import { countInbox } from '../inbox/queries';
 import { countLeaveToDecide } from '../leave/queries';
@@ -54,15 +52,4 @@ function describeDay(context: Context, branchId: string | undefined): DayDashboa
     hasCustomers: listParties(context, { kind: 'customer', limit: '1' }).items.length > 0,
     hasInvoices: listDocuments(context, 'invoice', { limit: '1' }).items.length > 0,
   };
-}
-
-function countHeldSales(context: Context, branchId: string | undefined): number {
-  const counted = context.db
-    .select({ sales: count() })
-    .from(documents)
-    .where(
-      and(inScope(context, documents, branchId), eq(documents.kind, 'invoice'), hasStatus('held')),
-    )
-    .get();
-  return counted?.sales ?? 0;
 }

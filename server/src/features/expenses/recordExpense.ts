@@ -9,6 +9,7 @@ import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
 import { expenses } from '../../db/schema/expenses';
 import { requireBranch } from '../../db/scope';
+import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { expenseRecorded } from './notices';
 import { requireUnusedPhoto } from './photos';
 import { getExpense } from './queries';
@@ -35,6 +36,7 @@ export function recordExpense(context: Context, input: ExpenseInput): Expense {
   });
   const expense = getExpense(context, id);
   postEntry(context, 'expense', expense, entryLinesOf(expense));
+  amendClosingAfter(context, expense, [{ method: expense.method, amount: -expense.amount }]);
 
   notify(context, expenseRecorded(context, expense));
   return expense;

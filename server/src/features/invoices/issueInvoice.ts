@@ -7,10 +7,13 @@ import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid, putOnAccount } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
+import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { queueInvoice } from '../eInvoicing/queueEInvoice';
+import { amendCountsAfter } from '../stockCounts/amendCounts';
 
 export function issueInvoice(context: Context, draft: NewDocument, overrideStock?: boolean): void {
   requireFittingPayments(draft);
+  amendCountsAfter(context, draft);
   requireStock(context, draft.branchId, draft.lines, overrideStock);
 
   const invoice = numberDocument(context, draft);
@@ -31,5 +34,6 @@ export function issueInvoice(context: Context, draft: NewDocument, overrideStock
   ]);
   addToProductSales(context, invoice, lines);
   if (invoice.partyId) putOnAccount(context, invoice, invoice.partyId, 'receipt');
+  else amendClosingAfter(context, invoice, invoice.payments);
   queueInvoice(context, invoice);
 }

@@ -10,16 +10,19 @@ import { LIFETIME_SECONDS } from '../../http/tokens';
 import { getUser } from './queries';
 
 export function listPhones(context: Context, userId: string): Page<SignedInPhone> {
-  const user = getUser(context, userId);
+  return singlePage(phonesOf(context, getUser(context, userId).id));
+}
+
+export function phonesOf(context: Context, userId: string): SignedInPhone[] {
   const expiredBefore = subSeconds(context.now, LIFETIME_SECONDS).toISOString();
   const { id, deviceName, createdAt, lastSyncAt } = sessions;
   const rows = context.db
     .select({ id, deviceName, createdAt, lastSyncAt })
     .from(sessions)
-    .where(and(eq(sessions.userId, user.id), gt(createdAt, expiredBefore)))
+    .where(and(eq(sessions.userId, userId), gt(createdAt, expiredBefore)))
     .orderBy(desc(lastSyncAt))
     .all();
-  return singlePage(rows.map((row) => ({ ...row, isCurrent: row.id === context.sessionId })));
+  return rows.map((row) => ({ ...row, isCurrent: row.id === context.sessionId }));
 }
 
 /** Answers with the user whose phone it was. */

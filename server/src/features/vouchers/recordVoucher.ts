@@ -13,6 +13,7 @@ import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
 import { vouchers } from '../../db/schema/vouchers';
 import { requireBranch } from '../../db/scope';
+import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { getParty } from '../parties/queries';
 import { voucherRecorded } from './notices';
 
@@ -49,6 +50,7 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
   };
   insertVoucher(context.db, { ...voucher, companyId: context.company.id });
   postEntry(context, type, voucher, entryLinesOf(voucher, party.kind));
+  amendClosingAfter(context, voucher, [{ method, amount: type === 'receipt' ? amount : -amount }]);
 
   const balanceChange = type === settlingType[party.kind] ? -amount : amount;
   addOpenItem(context, { ...voucher, kind: type, dueDate: null, amount: balanceChange });
