@@ -76,6 +76,14 @@ describe.each([
     );
   });
 
+  test('goods with no VAT say why', () => {
+    const sale = sampleSale({}, [
+      { ...tea, taxCategory: 'zeroRated', exemptionReason: 'VATEX-SA-35' },
+    ]);
+
+    expect(textOf(layOut(sale, issuer))).toContain('الأدوية والمعدات الطبية');
+  });
+
   test('a credit note names its invoice and its reason', () => {
     expect(textOf(layOut(sampleCreditNote, issuer))).toContain(
       'عن الفاتورة: رقم 1042 بتاريخ 5 يناير 2027 السبب: عبوات تالفة',

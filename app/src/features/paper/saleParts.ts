@@ -1,3 +1,4 @@
+import { exemptionOf } from '@mizan/domain/exemptionReasons';
 import { sumOf } from '@mizan/domain/money';
 import { taxCategories } from '@mizan/domain/totals';
 import type { Format } from '../../ui/format';
@@ -34,9 +35,11 @@ export function saleFacts(sale: PrintedSale, { format, branchName }: Issuer): Co
 
 export function saleRemarks(sale: PrintedSale): Content {
   const methods = new Set(sale.payments.map(({ method }) => methodNames[method]));
+  const exemptions = new Set(sale.lines.flatMap((line) => exemptionOf(line)?.text ?? []));
   return [
     fact(common.method, [...methods].join('، ')),
     fact(strings.prices, showsVat(sale) && sale.pricesIncludeVat && strings.withVat),
+    fact(strings.whyNoVat, [...exemptions].join('، ')),
     fact(common.note, !sale.original && sale.note),
   ];
 }

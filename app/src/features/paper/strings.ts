@@ -27,6 +27,7 @@ export const strings = {
   vat: 'الضريبة',
   prices: 'أسعار الوحدات',
   withVat: 'شاملة الضريبة',
+  whyNoVat: 'سبب الإعفاء أو النسبة الصفرية',
   totalWithVat: 'الإجمالي مع الضريبة',
   ofWhich: { standard: 'منه خاضع للضريبة', zeroRated: 'منه بنسبة صفرية', exempt: 'منه معفى' },
   paidOrReturned: 'المدفوع والمرتجع',
