@@ -68,11 +68,29 @@ export function matchingTotals(
   );
 }
 
-export interface SourceTotal {
+export interface AccountTotal {
   account: Account;
-  source: EntrySource;
   debit: number;
   credit: number;
+}
+
+export interface SourceTotal extends AccountTotal {
+  source: EntrySource;
+}
+
+/** Read in the index's own order, so it is quicker than by source, which has to be sorted. */
+export function totalsByAccount(
+  context: Context,
+  accounts: readonly Account[],
+  filter: TotalFilter,
+): AccountTotal[] {
+  const { account, debit, credit } = accountTotals;
+  return context.db
+    .select({ account, debit: sum(debit), credit: sum(credit) })
+    .from(accountTotals)
+    .where(matchingTotals(context, accounts, filter))
+    .groupBy(account)
+    .all();
 }
 
 export function totalsBySource(
@@ -94,20 +112,17 @@ export function totalsBefore(
   context: Context,
   accounts: readonly Account[],
   { from, ...filter }: TotalFilter,
-): SourceTotal[] {
-  return from ? totalsBySource(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
+): AccountTotal[] {
+  return from ? totalsByAccount(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
 }
 
-/** Debits less credits on one account, from one source or from all. */
-export function debitOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
-  return sumOf(
-    totals.filter((total) => total.account === account && (!source || total.source === source)),
-    (total) => total.debit - total.credit,
-  );
+/** Debits less credits on one account. */
+export function debitOf(totals: AccountTotal[], account: Account): number {
+  return sumOf(totals, (total) => (total.account === account ? total.debit - total.credit : 0));
 }
 
-export function creditOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
-  return negate(debitOf(totals, account, source));
+export function creditOf(totals: AccountTotal[], account: Account): number {
+  return negate(debitOf(totals, account));
 }
 
 /** Debits less credits on some accounts, within the actor's branches. */

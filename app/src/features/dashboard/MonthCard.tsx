@@ -48,7 +48,7 @@ export function MonthCard({ dashboard }: { dashboard: FullDashboard }): ReactNod
         {bars.some((bar) => bar.amount !== 0) && (
           <Tappable onPress={() => navigate('SalesByPeriod', { period: last30Days(month.to) })}>
             <BarChart
-              description={format.digits(strings.last30Days)}
+              title={format.digits(periodWords.last30Days)}
               bars={bars}
               strongFrom={dailySales.findIndex((day) => day.from >= month.from)}
               height={80}

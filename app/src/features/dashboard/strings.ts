@@ -45,7 +45,6 @@ export const strings = {
   lowerBy: (rate: string) => `أقل ${rate}`,
   unchanged: 'دون تغيّر',
   lastMonthWas: (amount: string) => `مقابل ${amount} في الأيام نفسها من الشهر الماضي`,
-  last30Days: 'مبيعات آخر 30 يومًا',
   receivables: 'الذمم المدينة',
   receivablesHint: 'لك عند العملاء',
   payables: 'الذمم الدائنة',

@@ -1,4 +1,4 @@
-import { agingBuckets } from '@mizan/domain/aging';
+import { agingBuckets, amountDue } from '@mizan/domain/aging';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { AgedParty, Aging } from '@mizan/domain/api/reports';
 import { accountOfParty } from '@mizan/domain/balances';
@@ -70,6 +70,7 @@ function PartyRow({ party, kind, asOf }: RowProps): ReactNode {
   const format = useFormat();
   const remind = useReminder(party, kind, asOf);
   const { run, failure } = useAction();
+  const due = amountDue(party);
   const oldest = oldestFirst.find((bucket) => party[bucket] !== 0) ?? 'credit';
 
   return (
@@ -77,7 +78,7 @@ function PartyRow({ party, kind, asOf }: RowProps): ReactNode {
       <Column fills>
         <ListRow
           title={party.name}
-          details={[failure]}
+          details={[due > 0 && strings.amountDue(format.amount(due)), failure]}
           amount={party.balance}
           chip={bucketChip(oldest, format)}
           onPress={() => navigate('PartyAging', { partyId: party.id, kind, asOf })}

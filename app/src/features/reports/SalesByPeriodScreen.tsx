@@ -15,7 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { noSales } from './parts/emptyStates';
 import { ReportControls } from './parts/ReportControls';
 import { usePeriod, useReport } from './queries';
-import { strings } from './strings';
+import { stepTitles, strings } from './strings';
 
 const rowPatterns: Record<Step, string> = { day: 'EEEE d MMMM', month: 'MMMM yyyy', year: 'yyyy' };
 const barPatterns: Record<Step, string> = { ...rowPatterns, day: 'd MMMM' };
@@ -51,7 +51,7 @@ function Sales({ sales, step, rows }: SalesByPeriod): ReactNode {
       <Headline title={strings.salesBeforeVat} amount={sales} />
       {bars.length > 1 && (
         <Card>
-          <BarChart description={strings.salesChart} bars={bars} />
+          <BarChart title={stepTitles[step]} bars={bars} />
         </Card>
       )}
       <RowGroup>

@@ -1,5 +1,6 @@
 import type { Figure } from '@mizan/domain/api/dashboard';
 import type { PartyKind } from '@mizan/domain/api/parties';
+import type { Step } from '@mizan/domain/periods';
 
 export const strings = {
   reports: 'التقارير',
@@ -30,7 +31,6 @@ export const strings = {
   endOfLastYear: 'نهاية السنة الماضية',
 
   salesBeforeVat: 'صافي المبيعات قبل الضريبة',
-  salesChart: 'رسم بياني للمبيعات',
   noSales: 'لا مبيعات في هذه الفترة',
   noRecords: 'لا حركات في هذه الفترة',
   widenPeriod: 'اختر فترة أطول أو فرعًا آخر.',
@@ -42,6 +42,7 @@ export const strings = {
 
   byAge: 'حسب التأخر عن الاستحقاق',
   openDocuments: 'المستندات غير المسددة',
+  amountDue: (amount: string) => `المستحق ${amount}`,
   dueOn: (day: string) => `الاستحقاق ${day}`,
   noDebts: 'لا أرصدة مفتوحة',
   noDebtsHint: 'كل المستندات مسددة حتى هذا التاريخ.',
@@ -80,6 +81,12 @@ export const strings = {
   totalOf: (name: string) => `إجمالي ${name}`,
   liabilitiesAndEquity: 'الالتزامات وحقوق الملكية',
   balanceOf: (amount: string) => `الرصيد ${amount}`,
+};
+
+export const stepTitles: Record<Step, string> = {
+  day: 'المبيعات اليومية',
+  month: 'المبيعات الشهرية',
+  year: 'المبيعات السنوية',
 };
 
 export const agingTitles: Record<PartyKind, string> = {

@@ -4,6 +4,7 @@ import { useFormat } from '../format';
 import { Column, Divider, Row } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../theme';
+import { strings } from './strings';
 
 export interface Bar {
   label: string;
@@ -11,8 +12,7 @@ export interface Bar {
 }
 
 interface Props {
-  /** What a screen reader says in place of the picture. */
-  description: string;
+  title: string;
   /** Oldest first. They are laid out as a row, which mirrors with the rest of the screen. */
   bars: Bar[];
   /** Bars before this one are drawn paler. */
@@ -20,19 +20,25 @@ interface Props {
   height?: number;
 }
 
-export function BarChart({ description, bars, strongFrom = 0, height = 128 }: Props): ReactNode {
+export function BarChart({ title, bars, strongFrom = 0, height = 128 }: Props): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const highest = Math.max(0, ...bars.map((bar) => bar.amount));
   const lowest = Math.min(0, ...bars.map((bar) => bar.amount));
   const scale = height / (highest - lowest || 1);
+  const peak = strings.highest(format.amount(highest));
 
   return (
-    <Column gap="xs" accessible role="img" aria-label={description}>
+    <Column gap="xs" accessible role="img" aria-label={`${title}، ${peak}`}>
       <Column>
-        <Text variant="tag" color="muted">
-          {format.amount(highest)}
-        </Text>
+        <Row style={styles.axis}>
+          <Text variant="tag" color="muted">
+            {title}
+          </Text>
+          <Text variant="tag" color="muted">
+            {peak}
+          </Text>
+        </Row>
         <Divider />
         <View style={[styles.plot, { height }]}>
           {bars.map(({ amount }, index) => (

@@ -48,7 +48,8 @@ export function listFigureRecords(context: Context, query: FigureQuery): FigureR
 }
 
 function totalOf(place: Place, totals: SourceTotal[]): number {
-  const debit = sumOf(place.accounts, (account) => debitOf(totals, account, place.source));
+  const own = totals.filter(({ source }) => !place.source || source === place.source);
+  const debit = sumOf(place.accounts, (account) => debitOf(own, account));
   return onItsSide(place, debit);
 }
 

@@ -8,7 +8,7 @@ import {
   matchingTotals,
   netDebit,
   totalsBefore,
-  totalsBySource,
+  totalsByAccount,
   type TotalFilter,
 } from '../../books/accountTotals';
 import type { Context } from '../../context';
@@ -19,7 +19,7 @@ import { moneyMoves } from '../../db/schema/moneyMoves';
 import { openItems, parties } from '../../db/schema/parties';
 import { products, stockAdjustments } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
-import { equalsIfGiven, sum, type Condition } from '../../db/sql';
+import { equalsIfGiven, sum, within, type Condition } from '../../db/sql';
 import { movementOf } from './balances';
 
 /** Newest first, each line with the balance after it. */
@@ -40,7 +40,7 @@ export function getLedger(context: Context, query: LedgerQuery): Ledger {
 export function getMovement(context: Context, query: LedgerQuery): Movement {
   const { account } = query;
   const before = totalsBefore(context, [account], query);
-  return movementOf(account, before, totalsBySource(context, [account], query));
+  return movementOf(account, before, totalsByAccount(context, [account], query));
 }
 
 export function listPostings(
@@ -51,11 +51,12 @@ export function listPostings(
 ): Page<Posting> {
   const { seq, date, branchId, source, refId, number } = journalEntries;
   const paging = pageBy(journalEntries, 'date', direction, query);
+  const unread = direction === 'asc' ? { from: paging.lastKey } : { to: paging.lastKey };
   // The kept totals say which days to read, so the journal needs no index by account.
   const activeDays = context.db
     .select({ date: accountTotals.date })
     .from(accountTotals)
-    .where(matchingTotals(context, accounts, query));
+    .where(and(matchingTotals(context, accounts, query), within(accountTotals.date, unread)));
 
   const rows = context.db
     .select({

@@ -6,12 +6,13 @@ import { readExpenseTotals } from './expenseTotals';
 
 export function getProfit(context: Context, query: ReportQuery): Profit {
   const totals = totalsBySource(context, ['sales', 'costOfGoods', 'expenses'], query);
+  const creditNotes = totals.filter((total) => total.source === 'creditNote');
   const sales = creditOf(totals, 'sales');
   const costOfGoods = debitOf(totals, 'costOfGoods');
   const expenses = debitOf(totals, 'expenses');
 
   return {
-    returns: debitOf(totals, 'sales', 'creditNote'),
+    returns: debitOf(creditNotes, 'sales'),
     sales,
     costOfGoods,
     grossProfit: sales - costOfGoods,

@@ -86,9 +86,12 @@ test('sales by product are paged from the best seller down, under the whole tota
   expect(second).toMatchObject({ sales: riyals(80), nextCursor: null });
 });
 
-test("a product's row opens its invoices and credit notes", async () => {
+test.each([
+  ['product', { stock: units(3) }],
+  ['service', { isService: true }],
+])("a %s's row opens its invoices and credit notes", async (_kind, fields) => {
   const shop = await openShop();
-  const tea = await shop.addProduct({ stock: units(3) });
+  const tea = await shop.addProduct(fields);
   await returnFrom(shop, await shop.sell({ product: tea, qty: units(3) }));
   await shop.sell();
 

@@ -9,12 +9,13 @@ import type {
 import { monthOf, monthSoFar, shiftDay, type Day } from '@mizan/domain/days';
 import { sumOf } from '@mizan/domain/money';
 import { endOfLastMonth, endOfMonth } from '@mizan/domain/periods';
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { documentLines, documents } from '../../db/schema/documents';
 import { productSales } from '../../db/schema/journal';
+import { stockMoves } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
 import { sum, within, type Condition } from '../../db/sql';
 import { findProduct } from '../products/queries';
@@ -103,18 +104,38 @@ function soldOnDays(context: Context, query: ReportQuery): Sold[] {
 /** The invoices and credit notes behind one product's row. */
 export function listProductLines(context: Context, query: ProductLinesQuery): Page<ProductLine> {
   const { seq, id, kind, number, date } = documents;
-  const { productId, qty, net } = documentLines;
+  const { documentId, productId, qty, net } = documentLines;
   const paging = pageBy(documents, 'date', 'desc', query);
   const rows = context.db
     .select({ seq, id, kind, number, date, qty: lessReturns(qty), sales: lessReturns(net) })
-    .from(documents)
-    .innerJoin(documentLines, eq(documentLines.documentId, id))
-    .where(and(isSaleOrReturn(context, query), eq(productId, query.productId), paging.afterCursor))
+    .from(documentLines)
+    // A cross join makes SQLite start from the lines.
+    .crossJoin(documents)
+    .where(
+      and(
+        inArray(documentId, documentsToRead(context, query)),
+        eq(id, documentId),
+        isSaleOrReturn(context, query),
+        eq(productId, query.productId),
+        paging.afterCursor,
+      ),
+    )
     .groupBy(date, seq)
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
   return paging.toPage(rows, ({ seq, ...line }) => line);
+}
+
+/** Stock moves have an index by product, which document lines do not. A service has no moves. */
+function documentsToRead(context: Context, query: ProductLinesQuery): SQLWrapper {
+  const { db } = context;
+  if (findProduct(context, query.productId).isService)
+    return db.select({ id: documents.id }).from(documents).where(isSaleOrReturn(context, query));
+  return db
+    .select({ id: stockMoves.refId })
+    .from(stockMoves)
+    .where(and(eq(stockMoves.productId, query.productId), within(stockMoves.date, query)));
 }
 
 function isSaleOrReturn(context: Context, query: ReportQuery): Condition {

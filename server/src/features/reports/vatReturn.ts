@@ -7,7 +7,6 @@ import {
   creditOf,
   debitOf,
   netDebit,
-  totalsBefore,
   totalsBySource,
   type SourceTotal,
 } from '../../books/accountTotals';
@@ -28,7 +27,7 @@ interface Traded {
 /** The VAT itself comes from its two accounts, so the return cannot differ from the books. */
 export function getVatReturn(context: Context, query: ReportQuery): VatReturn {
   const { vatCollected, vatPaid, due } = vatOf(totalsBySource(context, vatAccounts, query));
-  const dueBefore = vatOf(totalsBefore(context, vatAccounts, query)).due;
+  const dueInAll = vatOf(totalsBySource(context, vatAccounts, { ...query, from: undefined })).due;
   const payments = netDebit(context, vatAccounts, {
     branchId: query.branchId,
     source: 'moneyMove',
@@ -41,7 +40,7 @@ export function getVatReturn(context: Context, query: ReportQuery): VatReturn {
     vatCollected,
     vatPaid,
     due,
-    unpaid: Math.max(dueBefore + due - payments, 0),
+    unpaid: Math.max(dueInAll - payments, 0),
   };
 }
 

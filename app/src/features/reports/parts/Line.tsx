@@ -21,7 +21,8 @@ interface Props {
 /** One line of a report. */
 export function Line({ label, detail, amount, share, isTotal, onPress }: Props): ReactNode {
   const colors = useColors();
-  const backgroundColor = isTotal ? colors.accentSoft : colors.surface;
+  const totalColor = amount < 0 ? colors.dangerSoft : colors.accentSoft;
+  const backgroundColor = isTotal ? totalColor : colors.surface;
 
   const content = (
     <Column gap="sm" style={[styles.line, { backgroundColor }]}>

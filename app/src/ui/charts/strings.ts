@@ -1,0 +1,3 @@
+export const strings = {
+  highest: (amount: string) => `الأعلى ${amount}`,
+};
