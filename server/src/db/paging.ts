@@ -8,6 +8,8 @@ const DEFAULT_PAGE_SIZE = 50;
 
 interface Paging<Key extends string> {
   afterCursor: Condition;
+  /** The key of the last row seen. Undefined on the first page. */
+  lastKey: string | undefined;
   order: SQL[];
   limit: number;
   toPage<Row extends Record<Key, string> & { seq: number }, Item>(
@@ -31,6 +33,7 @@ export function pageBy<Key extends string>(
   return {
     afterCursor:
       last && sql`(${table[key]}, ${table.seq}) ${comesAfter} (${last.value}, ${last.seq})`,
+    lastKey: last?.value,
     order: [sort(table[key]), sort(table.seq)],
     // The extra row only tells whether there is another page.
     limit: size + 1,
