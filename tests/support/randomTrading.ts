@@ -26,11 +26,14 @@ export async function tradeAtRandom(shop, { seed, steps, afterEach = undefined }
   const start = shop.server.now().getTime();
 
   const done = [];
-  while (done.length < steps) {
+  const deck = [];
+  for (let tries = 0; done.length < steps; tries++) {
+    if (tries % draws.length === 0) deck.push(...draws);
     shop.server.setTime(start + (FOUR_MONTHS_MS * done.length) / steps);
-    const name = random.pick(draws);
-    // An operation answers with nothing while there is no record for it to act on.
+    const name = random.pick(deck);
+    // An operation with no record to act on answers with nothing, and stays in the deck.
     if (!(await operations[name](trader))) continue;
+    deck.splice(deck.indexOf(name), 1);
     done.push(name);
     await afterEach?.({ step: done.length, name });
   }

@@ -2,7 +2,7 @@ import type { Bill } from '@mizan/domain/api/bills';
 import type { DocumentQuery, DocumentSummary } from '@mizan/domain/api/documents';
 import type { Page } from '@mizan/domain/api/paging';
 import { toSearchText } from '@mizan/domain/arabicText';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { param, prepared } from '../../db/prepared';
 import { supplierReferences } from '../../db/schema/bills';
