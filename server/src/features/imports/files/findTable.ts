@@ -1,0 +1,79 @@
+import type { ImportList } from '@mizan/domain/api/imports';
+import { listTitles } from '@mizan/domain/importWords';
+import { limits } from '@mizan/domain/limits';
+import { Refusal } from '@mizan/domain/refusals';
+import { csvSheets } from './csvSheets';
+import { headerKey, matchColumns } from './headers';
+import { tidyText, type Sheet, type SheetRow } from './sheet';
+import { xlsxSheets } from './xlsxSheets';
+
+export interface Table {
+  sheet: Sheet;
+  header: SheetRow;
+  rows: SheetRow[];
+}
+
+const ROWS_TO_SEARCH = 30;
+const TOTAL_LABELS = [
+  'الإجمالي',
+  'الإجمالي العام',
+  'المجموع',
+  'المجموع الكلي',
+  'total',
+  'totals',
+  'grand total',
+  'sum',
+].map(headerKey);
+
+/** Finds the list in a file: its sheet or separator, its header, and the rows under that. */
+export function findTable(list: ImportList, bytes: Uint8Array): Table {
+  const { sheet, header } = findHeader(list, sheetsOf(bytes));
+  // Enough to tell a full file, with its title and its totals, from one that is too long.
+  const rows = sheet
+    .readRows(ROWS_TO_SEARCH + limits.importRows + 2)
+    .filter((row) => row.number > header.number);
+  if (isTotals(rows.at(-1))) rows.pop();
+  if (rows.length > limits.importRows) throw new Refusal('fileHasTooManyRows');
+  if (rows.length === 0) throw new Refusal('fileHasNoRows');
+
+  // A printed report repeats its header on every page.
+  const isHeader = (row: SheetRow): boolean =>
+    header.cells.every((title, column) => row.cells[column] === title);
+  return { sheet, header, rows: rows.filter((row) => !isHeader(row)) };
+}
+
+// By content, since phones report a CSV under half a dozen media types, one of them Excel's.
+function sheetsOf(bytes: Uint8Array): Sheet[] {
+  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  const isOldOrLockedWorkbook = signature === 'd0cf11e0';
+  if (isOldOrLockedWorkbook) throw new Refusal('fileUnreadable');
+  return signature === '504b0304' ? xlsxSheets(bytes) : csvSheets(bytes);
+}
+
+/** The row with the most known headers or, where none is known, the first of the widest. */
+function findHeader(list: ImportList, sheets: Sheet[]): Pick<Table, 'sheet' | 'header'> {
+  const named = sheets.filter((sheet) => isNamedFor(list, sheet));
+  const candidates = (named.length > 0 ? named : sheets).flatMap((sheet) =>
+    sheet.readRows(ROWS_TO_SEARCH).map((row) => {
+      const cells = row.cells.slice(0, limits.importColumns);
+      const known = Object.keys(matchColumns(list, cells)).length;
+      return { sheet, header: { ...row, cells }, known, width: cells.filter(tidyText).length };
+    }),
+  );
+  const [best] = candidates.sort(
+    (first, second) => second.known - first.known || second.width - first.width,
+  );
+  if (!best) throw new Refusal('fileHasNoRows');
+  return best;
+}
+
+function isNamedFor(list: ImportList, { name }: Sheet): boolean {
+  // «الموردين» is as common as «الموردون».
+  return [list, listTitles[list]].map(headerKey).includes(headerKey(name).replace(/ين$/, 'ون'));
+}
+
+function isTotals(row: SheetRow | undefined): boolean {
+  const words = (row?.cells ?? []).map(headerKey).filter((key) => /^\D+$/.test(key));
+  const [first] = row?.cells.filter(tidyText) ?? [];
+  return words.length === 1 && TOTAL_LABELS.includes(headerKey(first));
+}

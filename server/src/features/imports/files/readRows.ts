@@ -1,0 +1,111 @@
+import {
+  importFields,
+  type ColumnMatching,
+  type ImportField,
+  type ImportList,
+  type RowProblem,
+} from '@mizan/domain/api/imports';
+import { toSkuKey } from '@mizan/domain/arabicText';
+import type { CurrencyCode } from '@mizan/domain/currencies';
+import { toInternational } from '@mizan/domain/phones';
+import { ValidationError } from 'yup';
+import {
+  amountFields,
+  partyRowSchema,
+  productRowSchema,
+  quantityFields,
+  type Value,
+} from '../fields';
+import type { Table } from './findTable';
+import { findMarks } from './numbers';
+import { readCell, type Conventions } from './readCell';
+import { excerptOf, holdsAnything, tidyText, type Cell, type SheetRow } from './sheet';
+
+type Values = Partial<Record<ImportField, Value>>;
+type Fault = Pick<RowProblem, 'field' | 'code' | 'repeats'>;
+
+/** Each row's values and problems. The values of a row with no problem fit its list's schema. */
+export function* readRows(
+  list: ImportList,
+  table: Table,
+  columns: ColumnMatching,
+  currency: CurrencyCode,
+): Generator<{ number: number; values: Values; problems: RowProblem[] }> {
+  const cellOf = (row: SheetRow, field: ImportField): Cell => row.cells[columns[field] ?? -1] ?? '';
+  const numbers = [...amountFields, ...quantityFields].flatMap((field) =>
+    table.rows.map((row) => cellOf(row, field)),
+  );
+  const marks = findMarks(numbers, table.sheet.separator);
+  const firstRows = new Map<string, number>();
+
+  for (const row of table.rows) {
+    const conventions = { currency, marks, unit: tidyText(cellOf(row, 'unit')) };
+    const { values, faults } = readValues(list, (field) => cellOf(row, field), conventions);
+    faults.push(...checkValues(list, values));
+    for (const [field, identity] of identitiesOf(list, values, currency)) {
+      const repeats = firstRows.get(`${field} ${identity}`);
+      if (repeats) faults.push({ field, code: 'repeatedInFile', repeats });
+      else firstRows.set(`${field} ${identity}`, row.number);
+    }
+
+    const splitFault = checkSplit(table, row);
+    const problems = (splitFault ? [splitFault] : faults).map((fault) => ({
+      row: row.number,
+      ...fault,
+      value: fault.field && excerptOf(cellOf(row, fault.field)),
+    }));
+    yield { number: row.number, values: problems.length > 0 ? {} : values, problems };
+  }
+}
+
+/** A CSV row that split in the wrong places, so that none of its cells can be trusted. */
+function checkSplit({ sheet, header }: Table, row: SheetRow): Fault | undefined {
+  if (row.hasBrokenQuotes) return { code: 'brokenQuotes' };
+  const overflows = sheet.separator && holdsAnything(row.cells.slice(header.cells.length));
+  return overflows ? { code: 'moreCellsThanHeaders' } : undefined;
+}
+
+function readValues(
+  list: ImportList,
+  cellOf: (field: ImportField) => Cell,
+  conventions: Conventions,
+): { values: Values; faults: Fault[] } {
+  const values: Values = {};
+  const faults: Fault[] = [];
+  for (const field of importFields[list]) {
+    const reading = readCell(field, cellOf(field), conventions);
+    if ('problem' in reading) faults.push({ field, code: reading.problem });
+    else values[field] = reading.value;
+  }
+  return { values, faults };
+}
+
+function checkValues(list: ImportList, values: Values): Fault[] {
+  const schema = list === 'products' ? productRowSchema : partyRowSchema;
+  try {
+    schema.validateSync(values, { strict: true, abortEarly: false, disableStackTrace: true });
+    return [];
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return error.inner.map(({ path, message }) => ({
+      field: importFields[list].find((field) => field === path),
+      code: message,
+    }));
+  }
+}
+
+/** What no two rows of a file may share. */
+function identitiesOf(
+  list: ImportList,
+  values: Values,
+  currency: CurrencyCode,
+): [ImportField, Value][] {
+  const { barcode, sku = barcode, name, phone = '', mizanId } = values;
+  const identities: [ImportField, Value][] = [];
+  if (sku) identities.push(['sku', toSkuKey(String(sku))]);
+  if (barcode) identities.push(['barcode', barcode]);
+  if (mizanId) identities.push(['mizanId', mizanId]);
+  else if (name && list !== 'products')
+    identities.push(['name', `${name} ${toInternational(String(phone), currency) ?? phone}`]);
+  return identities;
+}

@@ -1,0 +1,29 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+const BATCH_MS = 12;
+// Long enough for a waiting request to take its several turns of the event loop.
+const PAUSE_MS = 2;
+
+/**
+ * Hands `work` the rows a few milliseconds' worth at a time, and lets other requests in between.
+ * `work` must go through the whole of each batch.
+ */
+export async function inBatches<Row>(
+  rows: Iterator<Row>,
+  work: (batch: Iterable<Row>) => void,
+): Promise<void> {
+  let next = rows.next();
+
+  function* batch(): Generator<Row> {
+    const end = performance.now() + BATCH_MS;
+    while (!next.done && performance.now() < end) {
+      yield next.value;
+      next = rows.next();
+    }
+  }
+
+  while (!next.done) {
+    work(batch());
+    await pause(PAUSE_MS);
+  }
+}
