@@ -21,6 +21,13 @@ export const limits = {
   eInvoiceCount: 1000,
   /** A plain zip holds 65,535 files. */
   eInvoiceExport: 50_000,
+  importRows: 50_000,
+  importColumns: 200,
+  importSheets: 20,
+  /** Listed in one answer. The rest are only counted. */
+  importProblems: 1000,
+  importBytes: 20 * 1024 * 1024,
+  importUnpackedBytes: 80 * 1024 * 1024,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,

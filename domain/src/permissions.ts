@@ -40,6 +40,8 @@ export const canMoveMoney: Question = isOwnerOrManager;
 export const canEditProducts: Question = isOwnerOrManager;
 export const canAdjustStock: Question = isOwnerOrManager;
 export const canPostCounts: Question = isOwnerOrManager;
+/** And export the same lists. */
+export const canImport: Question = isOwnerOrManager;
 export const canReverse: Question = isOwnerOrManager;
 export const canSetOpeningBalances: Question = isOwnerOrManager;
 export const canTakeReturns: Question = isOwnerOrManager;

@@ -4,6 +4,7 @@ import { buyingRefusals } from './refusals/buying';
 import { companyRefusals } from './refusals/company';
 import { countingRefusals } from './refusals/counting';
 import { eInvoicingRefusals } from './refusals/eInvoicing';
+import { importRefusals } from './refusals/imports';
 import { moneyRefusals } from './refusals/money';
 import { requestRefusals } from './refusals/requests';
 import { returnRefusals } from './refusals/returns';
@@ -26,6 +27,7 @@ export const refusals = {
   ...bookRefusals,
   ...sellingRefusals,
   ...eInvoicingRefusals,
+  ...importRefusals,
   ...moneyRefusals,
   ...countingRefusals,
   ...buyingRefusals,

@@ -23,22 +23,35 @@ const answerByKey = prepared((db) =>
 export function answerOnce(context: Context, request: Request, write: () => object): object {
   const key = request.get('Idempotency-Key');
   if (!key) return write();
-  if (key.length > MAX_KEY_LENGTH)
-    throw new Refusal('invalidInput', { 'Idempotency-Key': 'tooLong' });
+  const earlier = earlierAnswer(context, request);
+  if (earlier) return earlier;
 
   const { db, actor, company } = context;
-  const requestHash = createHash('sha256')
-    .update(JSON.stringify([request.method, request.path, request.body]))
-    .digest('base64');
-
-  const stored = answerByKey(db).get({ companyId: company.id, key });
-  if (stored) {
-    const maySeeAnswer = stored.userId === actor.id || canSendOthersQueue(actor);
-    if (stored.requestHash !== requestHash || !maySeeAnswer) throw new Refusal('keyReused');
-    return stored.answer;
-  }
-
+  const requestHash = hashOf(request);
   const answer = write();
   storeAnswer(db, { companyId: company.id, key, userId: actor.id, requestHash, answer });
   return answer;
+}
+
+/** What was answered the first time, where the request repeats an idempotency key. */
+export function earlierAnswer(
+  { db, actor, company }: Context,
+  request: Request,
+): object | undefined {
+  const key = request.get('Idempotency-Key');
+  if (!key) return undefined;
+  if (key.length > MAX_KEY_LENGTH)
+    throw new Refusal('invalidInput', { 'Idempotency-Key': 'tooLong' });
+
+  const stored = answerByKey(db).get({ companyId: company.id, key });
+  if (!stored) return undefined;
+  const maySeeAnswer = stored.userId === actor.id || canSendOthersQueue(actor);
+  if (stored.requestHash !== hashOf(request) || !maySeeAnswer) throw new Refusal('keyReused');
+  return stored.answer;
+}
+
+function hashOf({ method, path, body }: Request): string {
+  return createHash('sha256')
+    .update(JSON.stringify([method, path, body]))
+    .digest('base64');
 }
