@@ -17,7 +17,7 @@ const TAG_BYTES = 16;
  */
 export function createVault(secret: string, template: string): Vault {
   const key = Buffer.from(hkdfSync('sha256', secret, '', template, 32));
-  // Reading a private key costs more than signing with it, so each is read once.
+  // Kept, so that a sale does not decrypt and parse its key again.
   const opened = new Map<string, Credentials | undefined>();
 
   return {
