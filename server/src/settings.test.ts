@@ -28,3 +28,7 @@ test.each([
 ])('an unsafe %s is refused', (name, value) => {
   expect(() => readSettings({ ...environment, [name]: value })).toThrow(name);
 });
+
+test('a blank setting counts as unset', () => {
+  expect(readSettings({ ...environment, ZATCA_URL: '' }).ZATCA_URL).toBeUndefined();
+});

@@ -22,5 +22,6 @@ export type Settings = InferType<typeof schema>;
 
 /** Throws yup's ValidationError, with a message for each setting that is missing or weak. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  return schema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  return schema.validateSync(Object.fromEntries(given), { abortEarly: false, stripUnknown: true });
 }
