@@ -9,6 +9,10 @@ import { storedAnswers } from '../db/schema/activity';
 
 const MAX_KEY_LENGTH = 200;
 
+interface KeyedRequest extends Pick<Request, 'method' | 'path' | 'body'> {
+  get(header: 'Idempotency-Key'): string | undefined;
+}
+
 const storeAnswer = preparedInsert(storedAnswers);
 const answerByKey = prepared((db) =>
   db
@@ -20,7 +24,7 @@ const answerByKey = prepared((db) =>
 );
 
 /** Runs inside the write's transaction, so a record and its answer are stored together or not at all. */
-export function answerOnce(context: Context, request: Request, write: () => object): object {
+export function answerOnce(context: Context, request: KeyedRequest, write: () => object): object {
   const key = request.get('Idempotency-Key');
   if (!key) return write();
   const earlier = earlierAnswer(context, request);
