@@ -70,6 +70,7 @@ export function matchingTotals(
 
 export interface AccountTotal {
   account: Account;
+  source?: EntrySource;
   debit: number;
   credit: number;
 }
@@ -116,13 +117,16 @@ export function totalsBefore(
   return from ? totalsByAccount(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
 }
 
-/** Debits less credits on one account. */
-export function debitOf(totals: AccountTotal[], account: Account): number {
-  return sumOf(totals, (total) => (total.account === account ? total.debit - total.credit : 0));
+/** Debits less credits on one account. Only totals read by source can be narrowed to one. */
+export function debitOf(totals: AccountTotal[], account: Account, source?: EntrySource): number {
+  return sumOf(
+    totals.filter((total) => total.account === account && (!source || total.source === source)),
+    (total) => total.debit - total.credit,
+  );
 }
 
-export function creditOf(totals: AccountTotal[], account: Account): number {
-  return negate(debitOf(totals, account));
+export function creditOf(totals: AccountTotal[], account: Account, source?: EntrySource): number {
+  return negate(debitOf(totals, account, source));
 }
 
 /** Debits less credits on some accounts, within the actor's branches. */

@@ -48,8 +48,7 @@ export function listFigureRecords(context: Context, query: FigureQuery): FigureR
 }
 
 function totalOf(place: Place, totals: SourceTotal[]): number {
-  const own = totals.filter(({ source }) => !place.source || source === place.source);
-  const debit = sumOf(place.accounts, (account) => debitOf(own, account));
+  const debit = sumOf(place.accounts, (account) => debitOf(totals, account, place.source));
   return onItsSide(place, debit);
 }
 

@@ -6,13 +6,12 @@ import { readExpenseTotals } from './expenseTotals';
 
 export function getProfit(context: Context, query: ReportQuery): Profit {
   const totals = totalsBySource(context, ['sales', 'costOfGoods', 'expenses'], query);
-  const creditNotes = totals.filter((total) => total.source === 'creditNote');
   const sales = creditOf(totals, 'sales');
   const costOfGoods = debitOf(totals, 'costOfGoods');
   const expenses = debitOf(totals, 'expenses');
 
   return {
-    returns: debitOf(creditNotes, 'sales'),
+    returns: debitOf(totals, 'sales', 'creditNote'),
     sales,
     costOfGoods,
     grossProfit: sales - costOfGoods,
