@@ -29,6 +29,12 @@ export const limits = {
   importBytes: 20 * 1024 * 1024,
   importUnpackedBytes: 80 * 1024 * 1024,
   pageSize: 200,
+  /** For each user, never each address, since a shop's phones share one. */
+  requestsPerMinute: 60_000,
+  /** For each website connection. Only signed ones count, so a stranger cannot use them up. */
+  deliveriesPerMinute: 6000,
+  streamsPerUser: 50,
   bodyBytes: 1024 * 1024,
+  bodyDepth: 32,
   photoBytes: 10 * 1024 * 1024,
 };

@@ -3,11 +3,12 @@ import helmet from 'helmet';
 import { createStreams } from './changes/streams';
 import { answerError, answerNotFound } from './http/errors';
 import { mountRoutes } from './http/mountRoutes';
+import { createRates } from './http/rates';
 import { routers, routes } from './routes';
 import type { ServerParts, Services } from './services';
 
 export function createServer(parts: ServerParts): { app: Express; services: Services } {
-  const services = { ...parts, streams: createStreams() };
+  const services = { ...parts, streams: createStreams(), rates: createRates(parts.clock) };
   const app = express();
   app.disable('etag');
   app.use(helmet());

@@ -3,6 +3,7 @@ import type { Streams } from './changes/streams';
 import type { Database } from './db/database';
 import type { EInvoicingParts } from './features/eInvoicing/parts';
 import type { FileStore } from './fileStore';
+import type { Rates } from './http/rates';
 import type { Mailer } from './mailer';
 
 /** What the server needs from outside. `main.ts` hands in the real parts. */
@@ -19,4 +20,5 @@ export interface ServerParts {
 
 export interface Services extends ServerParts {
   streams: Streams;
+  rates: Rates;
 }

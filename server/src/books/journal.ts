@@ -6,6 +6,7 @@ import { preparedInsert } from '../db/prepared';
 import { journalEntries, journalLines } from '../db/schema/journal';
 import { addToAccountTotal } from './accountTotals';
 import { requireOpenDay } from './dating';
+import { requirePostable } from './requirePostable';
 
 export interface EntryLine {
   account: Account;
@@ -43,6 +44,7 @@ export function postEntry(
   requireOpenDay(context, date);
   const lines = allLines.filter((line) => line.amount !== 0);
   if (lines.length === 0) return;
+  for (const line of lines) requirePostable(line.amount);
   if (sumOf(lines, (line) => line.amount) !== 0) {
     throw new Error(`The entry for ${source} ${refId} does not balance`);
   }

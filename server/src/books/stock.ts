@@ -17,6 +17,7 @@ import { products, stockLevels, stockMoves } from '../db/schema/products';
 import { requireInScope, requirePermission } from '../db/scope';
 import type { PostedRecord } from './journal';
 import { watchLevel } from './lowStock';
+import { requirePostable } from './requirePostable';
 
 /** The record that moves stock, and why it does. */
 export type Mover = PostedRecord & Pick<typeof stockMoves.$inferSelect, 'reason' | 'source' | 'at'>;
@@ -160,6 +161,7 @@ function moveStock(
 ): void {
   const { db, company, actor } = context;
   const { id: refId, branchId, reason, source, date, at } = mover;
+  requirePostable(move.value);
   insertMove(db, {
     ...move,
     companyId: company.id,

@@ -13,6 +13,7 @@ export interface Stream {
 export interface Streams {
   add(stream: Stream): void;
   remove(stream: Stream): void;
+  countOf(userId: string): number;
   /** Tells a company's phones that there is something to pull, without saying what. */
   announceChange(companyId: string): void;
   deliver(userId: string, notification: Notification, seq: number): void;
@@ -32,6 +33,7 @@ export function createStreams(): Streams {
   return {
     add: (stream) => open.add(stream),
     remove: (stream) => open.delete(stream),
+    countOf: (userId) => where((stream) => stream.userId === userId).length,
 
     announceChange(companyId) {
       if (companiesToTell.has(companyId)) return;

@@ -1,3 +1,4 @@
+import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
@@ -21,6 +22,7 @@ export async function requireSession(services: Services, request: Request): Prom
   const id = await sessionIdOf(services, token);
   const session = sessionById(services.db).get({ id });
   if (!session) throw new Refusal('signedOut');
+  services.rates.count(session.userId ?? session.id, limits.requestsPerMinute);
   return session;
 }
 

@@ -10,8 +10,10 @@ import type { Route } from './route';
 
 export function mountRoutes(app: Express, services: Services, routes: Route[]): void {
   for (const route of routes) {
-    app[route.method](route.path, readJson, async (request, response) => {
-      const context = contextOf(services, await requireSession(services, request));
+    app[route.method](route.path, async (request, response) => {
+      const session = await requireSession(services, request);
+      if (route.method !== 'get') await readJson(request, response);
+      const context = contextOf(services, session);
       const answer =
         route.method === 'get'
           ? route.run(context, { ...request.query }, idOf(request))

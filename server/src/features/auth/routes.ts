@@ -23,6 +23,11 @@ function perQuarterHour(
   });
 }
 
+const readBody: RequestHandler = async (request, response, next) => {
+  await readJson(request, response);
+  next();
+};
+
 function emailOf(request: Request): string {
   return validate(codeRequestSchema, request.body).email.toLowerCase();
 }
@@ -33,7 +38,7 @@ export function authRouter(services: Services): Router {
   router.post(
     '/auth/request-code',
     perQuarterHour(REQUESTS_PER_ADDRESS),
-    readJson,
+    readBody,
     perQuarterHour(CODES_PER_EMAIL, emailOf),
     async (request, response) => {
       await requestCode(services, validate(codeRequestSchema, request.body));
@@ -44,7 +49,7 @@ export function authRouter(services: Services): Router {
   router.post(
     '/auth/verify-code',
     perQuarterHour(REQUESTS_PER_ADDRESS),
-    readJson,
+    readBody,
     async (request, response) => {
       response.json(await verifyCode(services, validate(codeEntrySchema, request.body)));
     },

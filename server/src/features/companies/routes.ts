@@ -24,8 +24,9 @@ export const companyRoutes = [
 ];
 
 export function newCompanyRouter(services: Services): Router {
-  return Router().post('/companies', readJson, async (request, response) => {
+  return Router().post('/companies', async (request, response) => {
     const session = await requireSession(services, request);
+    await readJson(request, response);
     const input = validate(newCompanySchema, request.body);
     const owner = services.db.transaction(() => becomeOwner(services, session, request, input));
     response.status(201).json(await describeSignIn(services, session.id, owner));

@@ -31,8 +31,8 @@ export const eInvoicingRoutes = [
 /** The routes that wait on the gateway, or stream. */
 export function eInvoicingRouter(services: Services): Router {
   return Router()
-    .post('/e-invoicing/join', readJson, withPortalCode(services, join))
-    .post('/e-invoicing/renew', readJson, withPortalCode(services, renew))
+    .post('/e-invoicing/join', withPortalCode(services, join))
+    .post('/e-invoicing/renew', withPortalCode(services, renew))
     .get('/e-invoices/export', async (request, response) => {
       const context = contextOf(services, await requireSession(services, request));
       const zip = exportXml(context, validate(xmlExportSchema, { ...request.query }));
@@ -45,6 +45,7 @@ function withPortalCode(services: Services, command: typeof join): RequestHandle
     const session = await requireSession(services, request);
     const context = contextOf(services, session);
     requirePermission(context, canManageEInvoicing);
+    await readJson(request, response);
     const input = validate(portalCodeSchema, request.body);
 
     await inTurn(context.company.id, () => command(services, contextOf(services, session), input));

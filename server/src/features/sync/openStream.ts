@@ -1,3 +1,5 @@
+import { limits } from '@mizan/domain/limits';
+import { Refusal } from '@mizan/domain/refusals';
 import type { Response } from 'express';
 import type { Stream, Streams } from '../../changes/streams';
 
@@ -9,6 +11,9 @@ export function openStream(
   listener: Omit<Stream, 'send' | 'close'>,
   response: Response,
 ): Stream {
+  if (streams.countOf(listener.userId) >= limits.streamsPerUser)
+    throw new Refusal('tooManyRequests');
+
   const heartbeat = setInterval(() => stream.send('heartbeat', {}), HEARTBEAT_MS);
   const stream: Stream = {
     ...listener,

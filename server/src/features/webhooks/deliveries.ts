@@ -26,13 +26,14 @@ export function noteRefused(context: Context, connection: ConnectionRow, refusal
     notify(context, orderRefused(context, connection, code));
 }
 
-/** Anyone who knows the address can send these, so they cost one write a minute at most. */
+/** A flood, or what anyone who knows the address can send, costs one write a minute at most. */
 export function isRepeatedNoise(
   { now }: Context,
   { lastDelivery }: ConnectionRow,
   refusal: Refusal,
 ): boolean {
-  if (!couldBeAnyone(refusal) || !lastDelivery?.refusal) return false;
+  const isNoise = couldBeAnyone(refusal) || refusal.code === 'tooManyRequests';
+  if (!isNoise || !lastDelivery?.refusal) return false;
   return differenceInMinutes(now, lastDelivery.at) < 1;
 }
 

@@ -13,7 +13,7 @@ import { findConnection } from '../websiteConnections/queries';
 import { readMessage, readRepliesCursor } from './custom';
 import { isRepeatedNoise, noteAccepted, noteRefused } from './deliveries';
 import { readOrder } from './readOrder';
-import { rawBodyOf, readSignedJson } from './signatures';
+import { rawBodyOf, readDelivery } from './signatures';
 import { isPing } from './woocommerce';
 
 const readRaw = raw({ type: () => true, limit: limits.bodyBytes });
@@ -36,11 +36,11 @@ export function webhookRouter(services: Services): Router {
 
 function takeOrder(services: Services, request: Request): object {
   const { context, connection } = addresseeOf(services, request);
-  const { kind, secret, pricesIncludeVat } = connection;
+  const { kind, pricesIncludeVat } = connection;
   if (kind === 'woocommerce' && isPing(rawBodyOf(request))) return ignored;
 
   const site = { currency: context.company.currency, pricesIncludeVat };
-  const order = readOrder(kind, readSignedJson(request, kind, secret), site);
+  const order = readOrder(kind, readDelivery(services, request, kind, connection), site);
   return commit(services, context, () => {
     noteAccepted(context, connection.id);
     return order ? receiveOrder(context, connection, order) : ignored;
@@ -49,7 +49,7 @@ function takeOrder(services: Services, request: Request): object {
 
 function takeMessage(services: Services, request: Request): object {
   const { context, connection } = addresseeOf(services, request);
-  const message = readMessage(readSignedJson(request, 'custom', connection.secret));
+  const message = readMessage(readDelivery(services, request, 'custom', connection));
   return commit(services, context, () => {
     noteAccepted(context, connection.id);
     return receiveMessage(context, connection, message);
@@ -58,7 +58,7 @@ function takeMessage(services: Services, request: Request): object {
 
 function handOverReplies(services: Services, request: Request): object {
   const { context, connection } = addresseeOf(services, request);
-  const after = readRepliesCursor(readSignedJson(request, 'custom', connection.secret));
+  const after = readRepliesCursor(readDelivery(services, request, 'custom', connection));
   const items = listReplies(context, connection.id, after);
   // Sites ask often, and every commit makes the company's phones reload.
   if (items.length > 0) commit(services, context, () => markCollected(context, items));

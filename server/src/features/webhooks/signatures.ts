@@ -1,8 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { ConnectionKind } from '@mizan/domain/api/websiteConnections';
+import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import type { Request } from 'express';
-import { trimStrings } from '../../http/input';
+import type { ConnectionRow } from '../../db/schema/websiteConnections';
+import { tidyJson } from '../../http/tidyJson';
+import type { Services } from '../../services';
 
 /** Each kind sends the HMAC-SHA256 of the raw body. */
 const signatures: Record<ConnectionKind, { header: string; encoding: 'hex' | 'base64' }> = {
@@ -16,10 +19,20 @@ export function rawBodyOf(request: Request): Buffer {
 }
 
 /** Nothing is parsed until the signature has been checked. */
-export function readSignedJson(request: Request, kind: ConnectionKind, secret: string): unknown {
+export function readDelivery(
+  { rates }: Services,
+  request: Request,
+  kind: ConnectionKind,
+  { id, secret }: ConnectionRow,
+): unknown {
   if (!isSigned(request, kind, secret)) throw new Refusal('badSignature');
+  rates.count(id, limits.deliveriesPerMinute);
+  return tidyJson(parseJson(rawBodyOf(request)));
+}
+
+function parseJson(body: Buffer): unknown {
   try {
-    return JSON.parse(rawBodyOf(request).toString(), trimStrings);
+    return JSON.parse(body.toString());
   } catch {
     throw new Refusal('invalidInput', { request: 'notJson' });
   }
