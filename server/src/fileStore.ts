@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { open, readFile, rename, writeFile } from 'node:fs/promises';
+import { open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Files that never change once they are stored. */
@@ -21,8 +21,12 @@ export function openFileStore(folder: string): FileStore {
     async put(bytes) {
       const name = nameByContent(bytes);
       const partial = path.join(folder, `${randomUUID()}.partial`);
-      await writeFile(partial, bytes, { mode: 0o600, flush: true });
-      await rename(partial, path.join(folder, name));
+      try {
+        await writeFile(partial, bytes, { mode: 0o600, flush: true });
+        await rename(partial, path.join(folder, name));
+      } finally {
+        await rm(partial, { force: true });
+      }
       await flushFolder(folder);
       return name;
     },
@@ -30,7 +34,7 @@ export function openFileStore(folder: string): FileStore {
   };
 }
 
-async function flushFolder(folder: string): Promise<void> {
+export async function flushFolder(folder: string): Promise<void> {
   // Windows cannot flush a folder.
   if (process.platform === 'win32') return;
   const handle = await open(folder);

@@ -29,6 +29,11 @@ export const requestRefusals = {
     message: 'Too many requests. Try again later.',
     arabic: 'محاولات كثيرة. انتظر قليلًا ثم أعد المحاولة.',
   },
+  storageFailed: {
+    status: 503,
+    message: 'The server could not write to its disk, which may be full. Try again later.',
+    arabic: 'تعذّر الحفظ على الخادم، وقد تكون مساحته امتلأت. أبلغ مسؤول الخادم ثم أعد المحاولة.',
+  },
   serverError: {
     status: 500,
     message: 'The server could not complete the request.',

@@ -31,6 +31,7 @@ export async function sessionIdOf(parts: TokenParts, token: string): Promise<str
   try {
     const { payload } = await jwtVerify<{ sid: string }>(token, Buffer.from(parts.sessionSecret), {
       algorithms: ['HS256'],
+      requiredClaims: ['exp', 'sid'],
       currentDate: parts.clock(),
     });
     return payload.sid;
