@@ -517,6 +517,16 @@ CREATE TABLE `money_moves` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `money_moves_id_unique` ON `money_moves` (`id`);--> statement-breakpoint
 CREATE INDEX `money_moves_date` ON `money_moves` (`company_id`,`date`);--> statement-breakpoint
+CREATE TABLE `number_gaps` (
+	`company_id` text NOT NULL,
+	`series` text NOT NULL,
+	`first` integer NOT NULL,
+	`last` integer NOT NULL,
+	`restored_at` text NOT NULL,
+	PRIMARY KEY(`company_id`, `series`, `first`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `orders` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

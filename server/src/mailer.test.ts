@@ -1,31 +1,33 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { cleanUpAfterTest } from '@mizan/tests/cleanUp';
 import { startServer } from '@mizan/tests/server';
-import { SMTPServer } from 'smtp-server';
-import { createSmtpMailer } from './mailer';
+import { startSmtp } from '@mizan/tests/smtp';
+import { createSmtpMailer, mustEncrypt } from './mailer';
+
+const FROM = 'mizan@example.com';
+const email = 'someone@example.com';
 
 test('the code that arrives over SMTP signs the user in', async () => {
-  let message;
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, done) {
-      message = await text(stream);
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  cleanUpAfterTest(() => new Promise((resolve) => smtp.close(resolve)));
-  const mailer = createSmtpMailer(
-    `smtp://127.0.0.1:${smtp.server.address().port}`,
-    'mizan@example.com',
-  );
-  const { anonymous } = await startServer({ mailer });
-  const email = 'someone@example.com';
+  const smtp = await startSmtp();
+  const { anonymous } = await startServer({ mailer: createSmtpMailer(smtp.url, FROM) });
 
   await anonymous.post('/auth/request-code', { email });
-  const [code] = /\d{6}/.exec(Buffer.from(message.split('\r\n\r\n')[1], 'base64').toString());
+  const [code] = smtp.codes;
 
   expect(await anonymous.post('/auth/verify-code', { email, code })).toHaveProperty('token');
+});
+
+test('a mail server that never answers is given up on', async () => {
+  const smtp = await startSmtp();
+  smtp.mood = 'silent';
+
+  const sent = createSmtpMailer(smtp.url, FROM, 200).send({ to: email, subject: '', text: '' });
+
+  await expect(sent).rejects.toThrow(/too long|timeout|never received/);
+});
+
+test.each([
+  ['smtp://mizan:password@mail.example.com:587', true],
+  ['smtp://mizan:password@127.0.0.1', false],
+  ['smtp://relay.example.com', false],
+])('that %s must be encrypted is %s', (url, expected) => {
+  expect(mustEncrypt(url)).toBe(expected);
 });

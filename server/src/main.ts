@@ -1,33 +1,62 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
-import { pino, type Logger } from 'pino';
-import { ValidationError } from 'yup';
+import { once } from 'node:events';
+import type { Logger } from 'pino';
+import { keepBackingUp } from './backups/keepBackingUp';
+import { openBooks } from './backups/openBooks';
 import { createServer } from './createServer';
-import { openDatabase } from './db/database';
+import { filesIn, lockFolder } from './dataDir';
 import type { EInvoicingParts } from './features/eInvoicing/parts';
 import { keepTendingEInvoicing } from './features/eInvoicing/tendEInvoicing';
 import { openFileStore } from './fileStore';
+import { finishRequests } from './http/finishRequests';
+import { createLog } from './log';
 import { createSmtpMailer } from './mailer';
+import { runProgram } from './operatorError';
 import { readSettings, type Settings } from './settings';
 
-async function start(): Promise<void> {
+const WAIT_FOR_LAST_SERVER_MS = 5000;
+// Longer than proxies keep an idle connection, so that none sends a request into one that is closing.
+const KEEP_ALIVE_MS = 130_000;
+
+runProgram('Mizan cannot start:', async () => {
   const settings = readSettings(process.env);
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const log = pino();
+  const { DATA_DIR } = settings;
+  // What the server writes is for its own user alone, even in a folder that others can read.
+  process.umask(0o077);
+  lockFolder(DATA_DIR, `Another server or a restore is using ${DATA_DIR}`, WAIT_FOR_LAST_SERVER_MS);
+
+  const log = createLog();
   const { app, services } = createServer({
-    db: openDatabase(path.join(settings.DATA_DIR, 'mizan.sqlite')),
-    files: openFileStore(path.join(settings.DATA_DIR, 'files')),
+    db: await openBooks(settings, log),
+    files: openFileStore(filesIn(DATA_DIR)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: () => new Date(),
     log,
     sessionSecret: settings.SESSION_SECRET,
     eInvoicing: await setUpEInvoicing(settings, log),
   });
+  app.set('trust proxy', settings.TRUST_PROXY ?? false);
+
+  const server = app.listen({ port: settings.PORT, host: settings.LISTEN_ON });
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  await once(server, 'listening');
+  const stop = signalToStop();
+  log.info({ address: server.address() }, 'listening');
   keepTendingEInvoicing(services);
-  const server = app.listen(settings.PORT, (error) => {
-    if (error) throw error;
-    log.info({ address: server.address() }, 'listening');
-  });
+  keepBackingUp(settings, log, stop);
+
+  await once(stop, 'abort');
+  log.info('stopping');
+  await finishRequests(server, services.streams);
+  services.db.$client.close();
+  // This ends the e-invoice sender too. Its queue is in the database, for the next start.
+  process.exit(0);
+});
+
+function signalToStop(): AbortSignal {
+  const controller = new AbortController();
+  // Not `once`: under npm, a Ctrl-C arrives twice.
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => controller.abort());
+  return controller.signal;
 }
 
 async function setUpEInvoicing(
@@ -39,9 +68,3 @@ async function setUpEInvoicing(
   const { createEInvoicingParts } = await import('./features/eInvoicing/createEInvoicingParts');
   return createEInvoicingParts({ url: settings.ZATCA_URL, fetch, log }, settings.ZATCA_KEY_SECRET);
 }
-
-start().catch((error: unknown) => {
-  if (!ValidationError.isError(error)) throw error;
-  console.error(['Mizan cannot start:', ...error.errors].join('\n  '));
-  process.exitCode = 1;
-});

@@ -32,3 +32,20 @@ test.each([
 test('a blank setting counts as unset', () => {
   expect(readSettings({ ...environment, ZATCA_URL: '' }).ZATCA_URL).toBeUndefined();
 });
+
+test.each([
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '1'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['LISTEN_ON', 'everywhere'],
+  ['BACKUP_MINUTES', 'hourly'],
+  ['MAIL_FROM', '<mizan@example.com> Mizan'],
+])('%s=%s is refused', (name, value) => {
+  expect(() => readSettings({ ...environment, [name]: value })).toThrow(name);
+});
+
+test('proxies are named by address or subnet', () => {
+  const TRUST_PROXY = 'loopback, 192.0.2.7, 2001:db8::/32';
+
+  expect(readSettings({ ...environment, TRUST_PROXY })).toMatchObject({ TRUST_PROXY });
+});

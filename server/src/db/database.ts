@@ -1,18 +1,38 @@
-import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import { MIGRATIONS_FOLDER, requireKnownSchema } from './schemaVersion';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
-export function openDatabase(file: string): Database {
+// The write-ahead log grows while a backup or an export reads, and SQLite would leave it that size.
+const LOG_BYTES_KEPT = 64 * 1024 * 1024;
+
+export function openDatabase(file: string, migrationsFolder = MIGRATIONS_FOLDER): Database {
   const client = new Sqlite(file);
+  requireKnownSchema(client, migrationsFolder);
   client.pragma('journal_mode = WAL');
+  client.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`);
   // An answered write has reached the disk, so it survives a power cut.
   client.pragma('synchronous = FULL');
-  client.pragma('foreign_keys = ON');
 
   const db = drizzle({ client, casing: 'snake_case' });
-  migrate(db, { migrationsFolder: path.join(__dirname, '../../migrations') });
+  // A migration that rebuilds a table needs them off, and cannot say so inside its transaction.
+  client.pragma('foreign_keys = OFF');
+  migrate(db, { migrationsFolder });
+  client.pragma('foreign_keys = ON');
   return db;
+}
+
+/** Looks into a database without changing or migrating it. */
+export function readDatabase<Result>(
+  file: string,
+  read: (client: Sqlite.Database) => Result,
+): Result {
+  const client = new Sqlite(file, { readonly: true });
+  try {
+    return read(client);
+  } finally {
+    client.close();
+  }
 }

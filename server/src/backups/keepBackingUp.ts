@@ -1,0 +1,48 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import type { Logger } from 'pino';
+import { listBackups, type Backup } from './backupFolder';
+
+interface Schedule {
+  BACKUP_DIR: string;
+  BACKUP_MINUTES: number;
+}
+
+const MINUTE_MS = 60_000;
+const RETRY_MS = 5 * MINUTE_MS;
+
+/** The schedule follows the folder, so restarts neither skip a backup nor add one. */
+export function keepBackingUp(schedule: Schedule, log: Logger, signal: AbortSignal): void {
+  const { BACKUP_DIR, BACKUP_MINUTES } = schedule;
+
+  async function repeat(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        const wait = timeUntilDue(listBackups(BACKUP_DIR), BACKUP_MINUTES, new Date());
+        await setTimeout(wait, undefined, { signal });
+        await backUpInOwnProcess(log, signal);
+      } catch (error) {
+        if (signal.aborted) return;
+        log.error({ err: error }, 'the backup failed');
+        await setTimeout(RETRY_MS);
+      }
+    }
+  }
+
+  if (BACKUP_MINUTES > 0) void repeat();
+}
+
+export function timeUntilDue(backups: Backup[], everyMinutes: number, now: Date): number {
+  // One dated ahead was taken by a wrong clock, and must not put off the others.
+  const latest = backups.filter(({ at }) => at <= now).at(-1);
+  return latest ? Math.max(0, latest.at.getTime() + everyMinutes * MINUTE_MS - now.getTime()) : 0;
+}
+
+async function backUpInOwnProcess(log: Logger, signal: AbortSignal): Promise<void> {
+  const program = ['--import', 'tsx', path.join(__dirname, 'backupProgram.ts'), '--scheduled'];
+  const { stdout, stderr } = await promisify(execFile)(process.execPath, program, { signal });
+  if (stderr) log.warn(stderr.trim());
+  log.info({ file: stdout.trim() }, 'backed up');
+}

@@ -1,0 +1,43 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { OperatorError, runProgram } from '../operatorError';
+import { readFolders } from '../settings';
+import { listBackups } from './backupFolder';
+import { restore, type Restored } from './restore';
+
+const USAGE = 'Name one backup: npm run restore -- FILE [--last invoice=1042] [--despite-problems]';
+
+runProgram('Nothing was restored:', async () => {
+  const { DATA_DIR, BACKUP_DIR } = readFolders(process.env);
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { last: { type: 'string', multiple: true }, 'despite-problems': { type: 'boolean' } },
+  });
+  const [file, another] = positionals;
+  if (!file || another)
+    throw new OperatorError(
+      [USAGE, ...listBackups(BACKUP_DIR).map((each) => each.file)].join('\n'),
+    );
+
+  report(
+    await restore({
+      dataDir: DATA_DIR,
+      // npm runs scripts in the project's root, and says here where the command was typed.
+      backup: path.resolve(process.env.INIT_CWD ?? '', file),
+      now: new Date(),
+      lastNumbers: values.last,
+      despiteProblems: values['despite-problems'],
+    }),
+  );
+});
+
+function report({ problems, nextNumbers, knowsLastNumbers, replacedIn }: Restored): void {
+  console.log(problems.length > 0 ? 'Restored, with problems:' : 'Restored. The books agree.');
+  for (const problem of problems) console.log(`  ${problem}`);
+  if (replacedIn) console.log(`The replaced database is in ${replacedIn}`);
+
+  console.log('The next numbers are:');
+  for (const { owner, series, next } of nextNumbers) console.log(`  ${owner} ${series} ${next}`);
+  if (!knowsLastNumbers)
+    console.log('If later ones were handed out, restore again with --last before starting.');
+}

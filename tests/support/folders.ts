@@ -1,0 +1,19 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { databaseIn, filesIn } from '../../server/src/dataDir';
+import { openDatabase } from '../../server/src/db/database';
+import { openFileStore } from '../../server/src/fileStore';
+import { cleanUpAfterTest } from './cleanUp';
+
+export function makeFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'mizan-'));
+  cleanUpAfterTest(() => rmSync(folder, { recursive: true, force: true, maxRetries: 5 }));
+  return folder;
+}
+
+/** Parts for `startServer` that keep their data in a folder, as the production server's do. */
+export function partsOnDisk(dataDir) {
+  mkdirSync(dataDir, { recursive: true });
+  return { db: openDatabase(databaseIn(dataDir)), files: openFileStore(filesIn(dataDir)) };
+}
