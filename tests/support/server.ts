@@ -36,6 +36,7 @@ export async function startServer({ checksBooks = true, ...parts } = {}) {
   const url = `http://127.0.0.1:${listener.address().port}`;
   const server = {
     url,
+    app,
     services,
     db: services.db,
     mails,
