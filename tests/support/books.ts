@@ -10,13 +10,3 @@ export async function download(member, path, query = {}) {
   const response = await member.request('get', path).query(query).responseType('blob');
   return response.body.toString();
 }
-
-export function spend(member, fields) {
-  const expense = { branchId: member.branchId, category: 'نثريات', method: 'cash', ...fields };
-  return member.post('/expenses', expense);
-}
-
-export function setOpeningBalance(member, party, amount, fields = {}) {
-  const balance = { branchId: member.branchId, amount, ...fields };
-  return member.post(`/parties/${party.id}/opening-balance`, balance);
-}

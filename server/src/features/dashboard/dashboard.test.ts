@@ -1,5 +1,5 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { spend } from '@mizan/tests/books';
+import { spend } from '@mizan/tests/money';
 import { openShop } from '@mizan/tests/shop';
 import { buy, returnFrom } from '@mizan/tests/trade';
 

@@ -1,5 +1,6 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { lockThrough, moveMoney, setOpeningBalance, spend } from '@mizan/tests/books';
+import { lockThrough, moveMoney } from '@mizan/tests/books';
+import { setOpeningBalance, spend } from '@mizan/tests/money';
 import { openShop } from '@mizan/tests/shop';
 import { buy, returnFrom, voidDocument } from '@mizan/tests/trade';
 

@@ -1,5 +1,5 @@
 import { riyals } from '@mizan/tests/amounts';
-import { setOpeningBalance } from '@mizan/tests/books';
+import { setOpeningBalance } from '@mizan/tests/money';
 import { openShop } from '@mizan/tests/shop';
 import { buy } from '@mizan/tests/trade';
 

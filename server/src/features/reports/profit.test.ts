@@ -1,5 +1,6 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { moveMoney, spend } from '@mizan/tests/books';
+import { moveMoney } from '@mizan/tests/books';
+import { spend } from '@mizan/tests/money';
 import { openShop } from '@mizan/tests/shop';
 import { returnFrom } from '@mizan/tests/trade';
 
