@@ -1,4 +1,4 @@
-import { quarterSoFar, sameDaysOfLastMonth, splitPeriod } from './periods';
+import { quarterSoFar, sameDaysOfLastMonth, splitPeriod, wholeMonthsOf } from './periods';
 
 test.each([
   ['2027-03-10', '2027-02-01', '2027-02-10'],
@@ -23,4 +23,27 @@ test('a period split by month keeps its own first and last days', () => {
     { from: '2027-02-01', to: '2027-02-28' },
     { from: '2027-03-01', to: '2027-03-05' },
   ]);
+});
+
+test('a period is its whole months and the days around them', () => {
+  expect(wholeMonthsOf({ from: '2026-01-15', to: '2026-04-10' }, '2026-06-01')).toEqual({
+    months: { from: '2026-02', to: '2026-03' },
+    days: [
+      { from: '2026-01-15', to: '2026-01-31' },
+      { from: '2026-04-01', to: '2026-04-10' },
+    ],
+  });
+});
+
+test('a period with no whole month is only days', () => {
+  const period = { from: '2026-01-15', to: '2026-02-10' };
+
+  expect(wholeMonthsOf(period, '2026-06-01')).toEqual({ days: [period] });
+});
+
+test('the month so far is whole', () => {
+  expect(wholeMonthsOf({ from: '2026-06-01', to: '2026-06-12' }, '2026-06-12')).toEqual({
+    months: { from: '2026-06', to: '2026-06' },
+    days: [],
+  });
 });

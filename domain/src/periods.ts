@@ -62,3 +62,24 @@ export function isWithin(day: Day, { from, to }: Period): boolean {
 export function last30Days(today: Day): Period {
   return { from: shiftDay(today, -29), to: today };
 }
+
+export interface MonthsAndDays {
+  /** The first and last as YYYY-MM. Undefined where the period holds no whole month. */
+  months?: Partial<Period>;
+  /** What is left before and after them. */
+  days: Partial<Period>[];
+}
+
+/** Nothing is dated after today, so a month that runs up to today counts as whole. */
+export function wholeMonthsOf({ from, to }: Partial<Period>, today: Day): MonthsAndDays {
+  const first = from && shiftDay(endOfMonth(shiftDay(from, -1)), 1);
+  const last = to && to < today ? endOfLastMonth(shiftDay(to, 1)) : to;
+  if (first && last && first > last) return { days: [{ from, to }] };
+
+  const before = first && first !== from ? [{ from, to: shiftDay(first, -1) }] : [];
+  const after = last && last !== to ? [{ from: shiftDay(last, 1), to }] : [];
+  return {
+    months: { from: first && monthOf(first), to: last && monthOf(last) },
+    days: [...before, ...after],
+  };
+}

@@ -1,52 +1,59 @@
 import type { Account, EntrySource } from '@mizan/domain/accounts';
-import { shiftDay, type Day, type Period } from '@mizan/domain/days';
+import { monthOf, shiftDay, type Day, type Period } from '@mizan/domain/days';
 import { negate, sumOf } from '@mizan/domain/money';
-import { and, inArray, sql } from 'drizzle-orm';
+import { wholeMonthsOf } from '@mizan/domain/periods';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../context';
 import { param, prepared } from '../db/prepared';
-import { accountTotals } from '../db/schema/journal';
-import { inScope } from '../db/scope';
-import { equalsIfGiven, sum, within, type Condition } from '../db/sql';
+import { accountMonths, accountTotals } from '../db/schema/journal';
+import { inScope, inScopeOfParams, scopeParams } from '../db/scope';
+import { equalsIfGiven, periodParams, sum, within, withinParams, type Condition } from '../db/sql';
 
-interface Posting {
-  account: Account;
+type Posting = Omit<typeof accountTotals.$inferSelect, 'companyId' | 'debit' | 'credit'> & {
   amount: number;
-  branchId: string;
-  date: Day;
-  source: EntrySource;
+};
+
+const posted = {
+  companyId: param('companyId'),
+  account: param('account'),
+  branchId: param('branchId'),
+  source: param('source'),
+  debit: param('debit'),
+  credit: param('credit'),
+};
+const added = { debit: sql`debit + excluded.debit`, credit: sql`credit + excluded.credit` };
+
+type Totals = typeof accountTotals | typeof accountMonths;
+
+function keyOf(table: Totals, period: SQLiteColumn): SQLiteColumn[] {
+  return [table.companyId, table.account, period, table.branchId, table.source];
 }
 
-const addToTotal = prepared((db) =>
+const addToDay = prepared((db) =>
   db
     .insert(accountTotals)
-    .values({
-      companyId: param('companyId'),
-      account: param('account'),
-      date: param('date'),
-      branchId: param('branchId'),
-      source: param('source'),
-      debit: param('debit'),
-      credit: param('credit'),
-    })
-    .onConflictDoUpdate({
-      target: [
-        accountTotals.companyId,
-        accountTotals.account,
-        accountTotals.date,
-        accountTotals.branchId,
-        accountTotals.source,
-      ],
-      set: { debit: sql`debit + excluded.debit`, credit: sql`credit + excluded.credit` },
-    }),
+    .values({ ...posted, date: param('date') })
+    .onConflictDoUpdate({ target: keyOf(accountTotals, accountTotals.date), set: added }),
 );
 
-export function addToAccountTotal(context: Context, posting: Posting): void {
-  addToTotal(context.db).run({
-    ...posting,
-    companyId: context.company.id,
+const addToMonth = prepared((db) =>
+  db
+    .insert(accountMonths)
+    .values({ ...posted, month: param('month') })
+    .onConflictDoUpdate({ target: keyOf(accountMonths, accountMonths.month), set: added }),
+);
+
+export function addToAccountTotal({ db, company }: Context, posting: Posting): void {
+  const row = {
+    companyId: company.id,
+    month: monthOf(posting.date),
     debit: Math.max(posting.amount, 0),
     credit: Math.max(-posting.amount, 0),
-  });
+    ...posting,
+  };
+  addToDay(db).run(row);
+  addToMonth(db).run(row);
 }
 
 export interface TotalFilter extends Partial<Period> {
@@ -68,44 +75,56 @@ export function matchingTotals(
   );
 }
 
-export interface AccountTotal {
+export interface SourceTotal {
   account: Account;
-  source?: EntrySource;
+  source: EntrySource;
   debit: number;
   credit: number;
 }
 
-export interface SourceTotal extends AccountTotal {
-  source: EntrySource;
-}
+const sumsOver = (table: Totals, period: SQLiteColumn) =>
+  prepared((db) =>
+    db
+      .select({
+        account: table.account,
+        source: table.source,
+        debit: sum(table.debit),
+        credit: sum(table.credit),
+      })
+      .from(table)
+      .where(and(inScopeOfParams(table), eq(table.account, param('account')), withinParams(period)))
+      .groupBy(table.source),
+  );
+const sumsOverDays = sumsOver(accountTotals, accountTotals.date);
+const sumsOverMonths = sumsOver(accountMonths, accountMonths.month);
 
-/** Read in the index's own order, so it is quicker than by source, which has to be sorted. */
-export function totalsByAccount(
-  context: Context,
-  accounts: readonly Account[],
-  filter: TotalFilter,
-): AccountTotal[] {
-  const { account, debit, credit } = accountTotals;
-  return context.db
-    .select({ account, debit: sum(debit), credit: sum(credit) })
-    .from(accountTotals)
-    .where(matchingTotals(context, accounts, filter))
-    .groupBy(account)
-    .all();
-}
-
+/** One total for each account and source, from whole months and the days around them. */
 export function totalsBySource(
   context: Context,
   accounts: readonly Account[],
   filter: TotalFilter,
 ): SourceTotal[] {
-  const { account, source, debit, credit } = accountTotals;
-  return context.db
-    .select({ account, source, debit: sum(debit), credit: sum(credit) })
-    .from(accountTotals)
-    .where(matchingTotals(context, accounts, filter))
-    .groupBy(account, source)
-    .all();
+  const scope = scopeParams(context, filter.branchId);
+  const read = (sums: typeof sumsOverDays, period: Partial<Period>): SourceTotal[] =>
+    accounts.flatMap((account) =>
+      sums(context.db).all({ account, ...scope, ...periodParams(period) }),
+    );
+  const { months, days } = wholeMonthsOf(filter, context.today);
+  const parts = [
+    ...(months ? read(sumsOverMonths, months) : []),
+    ...days.flatMap((period) => read(sumsOverDays, period)),
+  ];
+  return merge(parts.filter(({ source }) => !filter.source || source === filter.source));
+}
+
+function merge(parts: SourceTotal[]): SourceTotal[] {
+  const totals = new Map<string, SourceTotal>();
+  for (const part of parts) {
+    const key = `${part.account} ${part.source}`;
+    const { debit = 0, credit = 0 } = totals.get(key) ?? {};
+    totals.set(key, { ...part, debit: debit + part.debit, credit: credit + part.credit });
+  }
+  return [...totals.values()];
 }
 
 /** All that was posted before the filter's first day. */
@@ -113,19 +132,19 @@ export function totalsBefore(
   context: Context,
   accounts: readonly Account[],
   { from, ...filter }: TotalFilter,
-): AccountTotal[] {
-  return from ? totalsByAccount(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
+): SourceTotal[] {
+  return from ? totalsBySource(context, accounts, { ...filter, to: shiftDay(from, -1) }) : [];
 }
 
-/** Debits less credits on one account. Only totals read by source can be narrowed to one. */
-export function debitOf(totals: AccountTotal[], account: Account, source?: EntrySource): number {
+/** Debits less credits on one account, from one source or from all. */
+export function debitOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
   return sumOf(
     totals.filter((total) => total.account === account && (!source || total.source === source)),
     (total) => total.debit - total.credit,
   );
 }
 
-export function creditOf(totals: AccountTotal[], account: Account, source?: EntrySource): number {
+export function creditOf(totals: SourceTotal[], account: Account, source?: EntrySource): number {
   return negate(debitOf(totals, account, source));
 }
 
@@ -135,10 +154,5 @@ export function netDebit(
   accounts: readonly Account[],
   filter: TotalFilter,
 ): number {
-  const row = context.db
-    .select({ net: sum(sql`${accountTotals.debit} - ${accountTotals.credit}`) })
-    .from(accountTotals)
-    .where(matchingTotals(context, accounts, filter))
-    .get();
-  return row?.net ?? 0;
+  return sumOf(totalsBySource(context, accounts, filter), (total) => total.debit - total.credit);
 }

@@ -5,6 +5,7 @@ import { checkBooks } from './checkBooks';
 test.each([
   [`update journal_lines set amount = 1 where account = 'cash'`, 'every entry balances'],
   ['update account_totals set debit = 1', 'kept account totals equal the journal'],
+  ['update account_months set debit = 1', 'kept account months equal their days'],
   ['update document_lines set vat = 1', 'a document adds up from its lines'],
   ['update product_sales set net = 1', 'kept product sales equal the lines sold'],
   ['update tax_totals set net = 1', 'kept tax totals equal the lines traded'],

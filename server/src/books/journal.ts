@@ -57,8 +57,8 @@ export function postEntry(
     refId,
     number,
   });
-  for (const line of lines) {
-    insertLine(db, { entrySeq, ...line });
-    addToAccountTotal(context, { ...line, branchId, date, source });
+  for (const { account, amount } of lines) {
+    insertLine(db, { entrySeq, account, amount });
+    addToAccountTotal(context, { account, amount, branchId, date, source });
   }
 }

@@ -65,14 +65,14 @@ interface NewOpenItem extends Omit<OpenItem, 'remaining'> {
 /** The only way in which a party's balance changes. */
 export function addOpenItem(context: Context, item: NewOpenItem): void {
   const { db, company } = context;
-  const { id, partyId, amount } = item;
-  const row = { ...item, companyId: company.id, remaining: amount };
-  insertItem(db, row);
+  const { id, kind, number, partyId, branchId, date, dueDate, amount, reversesId } = item;
+  const place = { companyId: company.id, partyId, branchId, date };
+  insertItem(db, { id, kind, number, dueDate, amount, remaining: amount, reversesId, ...place });
   addToBalance(db).run({ partyId, amount });
-  addToDayTotal(db).run({ ...row, added: Math.max(amount, 0), deducted: Math.max(-amount, 0) });
+  addToDayTotal(db).run({ added: Math.max(amount, 0), deducted: Math.max(-amount, 0), ...place });
   addToOpenTotal(context, item, amount);
   recordChange(context, 'party', partyId);
-  recordChange(context, 'openItem', id);
+  recordChange(context, 'openItem', id, amount === 0);
 }
 
 export function findOpenItem(context: Context, id: string): OpenItemRow {
@@ -88,7 +88,7 @@ export function setRemaining(context: Context, item: OpenItem, remaining: number
   const { id, kind, amount } = item;
   addToOpenTotal(context, item, remaining - item.remaining);
   updateRemaining(context.db).run({ id, remaining });
-  recordChange(context, 'openItem', id);
+  recordChange(context, 'openItem', id, remaining === 0);
 
   if (kind === 'invoice' || kind === 'bill' || kind === 'creditNote' || kind === 'supplierReturn') {
     const paid = Math.abs(amount - remaining);

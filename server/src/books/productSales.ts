@@ -46,5 +46,6 @@ export function addToProductSales(context: Context, record: PostedRecord, lines:
     branchId: record.branchId,
     month: monthOf(record.date),
   };
-  for (const line of lines) addToMonth(context.db).run({ ...line, ...place });
+  for (const { productId, qty, net, cost } of lines)
+    addToMonth(context.db).run({ productId, qty, net, cost, ...place });
 }

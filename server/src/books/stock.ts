@@ -162,8 +162,11 @@ function moveStock(
   const { db, company, actor } = context;
   const { id: refId, branchId, reason, source, date, at } = mover;
   requirePostable(move.value);
+  const { productId, qty, value } = move;
   insertMove(db, {
-    ...move,
+    productId,
+    qty,
+    value,
     companyId: company.id,
     userId: actor.id,
     refId,
@@ -173,8 +176,8 @@ function moveStock(
     date,
     at,
   });
-  const level = addToLevel(db).get({ ...move, branchId });
+  const level = addToLevel(db).get({ productId, branchId, qty });
   const product = addToHolding(db).get(move);
-  watchLevel(context, product, level, move.qty);
-  recordChange(context, 'product', move.productId);
+  watchLevel(context, product, level, qty);
+  recordChange(context, 'product', productId);
 }

@@ -21,11 +21,10 @@ const isNumber = (value: unknown): value is number => typeof value === 'number';
 
 export function summarize(input: Fields, answer: Fields): AuditSummary {
   // An invoice or a bill goes by its party's name.
-  const party = typeof answer.party === 'object' ? answer.party : null;
-  const named: Fields = { ...input, ...party, ...answer };
+  const party: Fields = typeof answer.party === 'object' ? { ...answer.party } : {};
   return {
     kind: [answer.kind, answer.type].find(isText),
-    name: NAMES.map((field) => named[field]).find(isText),
+    name: NAMES.map((field) => answer[field] ?? party[field] ?? input[field]).find(isText),
     number: isNumber(answer.number) ? answer.number : undefined,
     amount: AMOUNTS.map((field) => answer[field]).find(isNumber),
     outcome: outcomeOf(input, answer),

@@ -22,10 +22,14 @@ export function preparedInsert<Table extends SQLiteTable>(
 ): (db: Database, row: Table['$inferInsert']) => number {
   const columns = Object.entries(getTableColumns(table));
   const params = Object.fromEntries(columns.map(([key]) => [key, param(key)]));
+  const defaults = Object.fromEntries(
+    columns.map(([key, column]) => [key, column.default ?? null]),
+  );
   const insert = prepared((db) => db.insert<SQLiteTable>(table).values(params));
 
   return (db, row: Record<string, unknown>) => {
-    const values = columns.map(([key, column]) => [key, row[key] ?? column.default ?? null]);
-    return Number(insert(db).run(Object.fromEntries(values)).lastInsertRowid);
+    const values: Record<string, unknown> = { ...defaults };
+    for (const key in defaults) values[key] = row[key] ?? defaults[key];
+    return Number(insert(db).run(values).lastInsertRowid);
   };
 }

@@ -1,6 +1,6 @@
 import { canSeeAllBranches, canUseBranch, type Member } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../context';
 import { param, prepared } from './prepared';
@@ -23,10 +23,31 @@ interface ScopedRow {
 export function inScope(context: Context, table: ScopedTable, chosenBranchId?: string): Condition {
   const inCompany = eq(table.companyId, context.company.id);
   if (!table.branchId) return inCompany;
-  if (chosenBranchId)
-    return and(inCompany, eq(table.branchId, requireBranch(context, chosenBranchId).id));
-  if (canSeeAllBranches(context.actor)) return inCompany;
-  return and(inCompany, inArray(table.branchId, context.actor.branchIds));
+  const branchIds = branchesInScope(context, chosenBranchId);
+  return and(inCompany, branchIds && inArray(table.branchId, branchIds));
+}
+
+/** `inScope` for a prepared statement, which is then run with `scopeParams`. */
+export function inScopeOfParams({ companyId, branchId }: Required<ScopedTable>): Condition {
+  const branchIds = param('branchIds');
+  return and(
+    eq(companyId, param('companyId')),
+    sql`(${branchIds} is null or instr(${branchIds}, ${branchId}) > 0)`,
+  );
+}
+
+export function scopeParams(
+  context: Context,
+  chosenBranchId?: string,
+): { companyId: string; branchIds: string | null } {
+  const branchIds = branchesInScope(context, chosenBranchId)?.join() ?? null;
+  return { companyId: context.company.id, branchIds };
+}
+
+/** Undefined stands for every branch. */
+function branchesInScope(context: Context, chosenBranchId?: string): string[] | undefined {
+  if (chosenBranchId) return [requireBranch(context, chosenBranchId).id];
+  return canSeeAllBranches(context.actor) ? undefined : context.actor.branchIds;
 }
 
 export function requireInScope<Row extends ScopedRow>(context: Context, row: Row | undefined): Row {

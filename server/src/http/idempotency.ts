@@ -40,7 +40,7 @@ export function answerOnce(context: Context, request: KeyedRequest, write: () =>
 /** What was answered the first time, where the request repeats an idempotency key. */
 export function earlierAnswer(
   { db, actor, company }: Context,
-  request: Request,
+  request: KeyedRequest,
 ): object | undefined {
   const key = request.get('Idempotency-Key');
   if (!key) return undefined;
@@ -54,7 +54,7 @@ export function earlierAnswer(
   return stored.answer;
 }
 
-function hashOf({ method, path, body }: Request): string {
+function hashOf({ method, path, body }: KeyedRequest): string {
   return createHash('sha256')
     .update(JSON.stringify([method, path, body]))
     .digest('base64');

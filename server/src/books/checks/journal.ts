@@ -20,6 +20,12 @@ export const journalChecks = {
     `select json_array(branch_id, account, date, source), amount from ${journal}`,
   ),
 
+  'kept account months equal their days': agree(
+    `select json_array(branch_id, account, month, source), debit - credit from account_months`,
+    `select json_array(branch_id, account, substr(date, 1, 7), source), debit - credit
+     from account_totals`,
+  ),
+
   'a document adds up from its lines': `
     select id from documents left join document_lines on id = document_id group by id
     having subtotal is not sum(net) or documents.vat <> sum(document_lines.vat)

@@ -13,10 +13,12 @@ export const changes = sqliteTable(
     companyId: companyId(),
     entity: text({ enum: ['product', 'party', 'openItem'] }).notNull(),
     entityId: text().notNull(),
+    /** A settled open item, which only a phone that may hold it needs to hear of. */
+    settled: flag(),
   },
   (table) => [
     uniqueIndex('changes_entity').on(table.entityId, table.entity, table.companyId),
-    index('changes_company').on(table.companyId),
+    index('changes_company').on(table.companyId, table.settled),
   ],
 );
 

@@ -53,8 +53,14 @@ export const documents = sqliteTable(
       .on(table.orderId)
       .where(sql`order_id is not null`),
     index('documents_date').on(table.companyId, table.kind, table.date),
-    index('documents_status').on(table.companyId, table.kind, table.status, table.date),
-    index('documents_party').on(table.partyId, table.date),
+    index('documents_branch').on(table.companyId, table.kind, table.branchId, table.date),
+    // A cash sale is in none of the indexes below, so it has that many fewer pages to write.
+    index('documents_status')
+      .on(table.companyId, table.kind, table.status, table.branchId, table.date)
+      .where(sql`status <> 'paid'`),
+    index('documents_party')
+      .on(table.partyId, table.companyId, table.kind, table.date)
+      .where(sql`party_id is not null`),
     index('documents_original')
       .on(table.originalId)
       .where(sql`original_id is not null`),

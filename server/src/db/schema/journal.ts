@@ -54,6 +54,42 @@ export const accountTotals = sqliteTable(
   ],
 );
 
+/** The same by month, so that years are summed from few rows. */
+export const accountMonths = sqliteTable(
+  'account_months',
+  {
+    companyId: companyId(),
+    account: text().$type<Account>().notNull(),
+    month: text().notNull(),
+    branchId: branchId(),
+    source: text().$type<EntrySource>().notNull(),
+    debit: integer().notNull(),
+    credit: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      columns: [table.companyId, table.account, table.month, table.branchId, table.source],
+    }),
+  ],
+);
+
+/** Expenses less reversals, before VAT, summed as they are posted. */
+export const expenseMonths = sqliteTable(
+  'expense_months',
+  {
+    companyId: companyId(),
+    month: text().notNull(),
+    branchId: branchId(),
+    category: text().notNull(),
+    net: integer().notNull(),
+    /** The part of `net` on which VAT was paid. */
+    taxedNet: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.month, table.branchId, table.category] }),
+  ],
+);
+
 /** Invoice lines less credit note lines, summed as they are posted. */
 export const productSales = sqliteTable(
   'product_sales',

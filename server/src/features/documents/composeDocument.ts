@@ -42,8 +42,6 @@ export function composeDocument(
   if (totals.total > limits.amount) throw new Refusal('totalTooLarge');
 
   return {
-    ...totals,
-    ...dateRecord(context, madeAt),
     id: input.id ?? newId(),
     companyId: company.id,
     branchId: input.branchId,
@@ -63,6 +61,8 @@ export function composeDocument(
     payments: input.payments ?? [],
     note: input.note ?? '',
     createdBy: actor.id,
+    ...totals,
+    ...dateRecord(context, madeAt),
   };
 }
 
@@ -76,7 +76,9 @@ function describeLine(
     line.productId,
   );
   return {
-    ...line,
+    productId: line.productId,
+    qty: line.qty,
+    unitPrice: line.unitPrice,
     discount: line.discount ?? 0,
     position,
     sku,

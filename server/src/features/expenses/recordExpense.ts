@@ -2,6 +2,7 @@ import { accountOfMethod } from '@mizan/domain/accounts';
 import type { Expense, ExpenseInput } from '@mizan/domain/api/expenses';
 import { toSearchText } from '@mizan/domain/arabicText';
 import { dateOn, dateRecord } from '../../books/dating';
+import { addToExpenseMonth } from '../../books/expenseMonths';
 import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
 import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
@@ -38,6 +39,7 @@ export function recordExpense(context: Context, input: ExpenseInput): Expense {
   postEntry(context, 'expense', expense, entryLinesOf(expense));
   amendClosingAfter(context, expense, [{ method: expense.method, amount: -expense.amount }]);
 
+  addToExpenseMonth(context, expense, expense.date, 1);
   notify(context, expenseRecorded(context, expense));
   return expense;
 }

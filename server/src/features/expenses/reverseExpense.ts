@@ -4,6 +4,7 @@ import { canReverse } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import { dateRecord } from '../../books/dating';
+import { addToExpenseMonth } from '../../books/expenseMonths';
 import { postEntry } from '../../books/journal';
 import { oppositeOf } from '../../books/reversals';
 import { notify } from '../../changes/notify';
@@ -26,6 +27,7 @@ export function reverseExpense(context: Context, { reason }: ReversalInput, id: 
     .where(eq(expenses.id, id))
     .run();
   postEntry(context, 'expense', { ...expense, date }, oppositeOf(entryLinesOf(expense)));
+  addToExpenseMonth(context, expense, date, -1);
 
   notify(context, expenseReversed(context, expense, reason));
   return getExpense(context, id);

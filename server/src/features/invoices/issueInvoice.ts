@@ -17,7 +17,8 @@ export function issueInvoice(context: Context, draft: NewDocument, overrideStock
   requireStock(context, draft.branchId, draft.lines, overrideStock);
 
   const invoice = numberDocument(context, draft);
-  const sale: Mover = { ...invoice, reason: 'sale', source: 'invoice' };
+  const { id, branchId, date, at } = invoice;
+  const sale: Mover = { id, branchId, date, at, reason: 'sale', source: 'invoice' };
   const lines = invoice.lines.map((line) => ({
     ...line,
     cost: line.isService ? 0 : takeFromStock(context, sale, line.productId, line.qty),

@@ -13,8 +13,8 @@ import {
   creditOf,
   debitOf,
   totalsBefore,
-  totalsByAccount,
-  type AccountTotal,
+  totalsBySource,
+  type SourceTotal,
 } from '../../books/accountTotals';
 import type { Context } from '../../context';
 import { requirePermission } from '../../db/scope';
@@ -25,8 +25,8 @@ const results: Account[] = ['sales', 'costOfGoods', 'expenses'];
 
 export function movementOf(
   account: Account,
-  before: AccountTotal[],
-  during: AccountTotal[],
+  before: SourceTotal[],
+  during: SourceTotal[],
 ): Movement {
   const own = during.filter((total) => total.account === account);
   const opening = debitOf(before, account);
@@ -41,7 +41,7 @@ export function movementOf(
 export function getTrialBalance(context: Context, query: ReportQuery): TrialBalance {
   requirePermission(context, canSeeWholeBooks);
   const before = totalsBefore(context, accounts, query);
-  const during = totalsByAccount(context, accounts, query);
+  const during = totalsBySource(context, accounts, query);
 
   const rows = accounts.map((account) => ({ account, ...movementOf(account, before, during) }));
   return {
@@ -53,7 +53,7 @@ export function getTrialBalance(context: Context, query: ReportQuery): TrialBala
 
 export function getBalanceSheet(context: Context, { asOf }: AsOfQuery): BalanceSheet {
   requirePermission(context, canSeeWholeBooks);
-  const totals = totalsByAccount(context, accounts, { to: asOf });
+  const totals = totalsBySource(context, accounts, { to: asOf });
   const owed = (account: Account): number => creditOf(totals, account);
   const retainedProfit = sumOf(results, owed);
   const equity = sideOf(['equity'], owed);

@@ -1,9 +1,11 @@
 import type { ReportQuery } from '@mizan/domain/api/reports';
 import { negate } from '@mizan/domain/money';
+import { wholeMonthsOf } from '@mizan/domain/periods';
 import { and, isNotNull, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
 import { expenses } from '../../db/schema/expenses';
+import { expenseMonths } from '../../db/schema/journal';
 import { inScope } from '../../db/scope';
 import { sum, within } from '../../db/sql';
 
@@ -14,8 +16,27 @@ interface ExpenseTotal {
   taxedNet: number;
 }
 
-/** A category has a row for what was spent in the period, and one for what was reversed in it. */
+/** A category can have several rows: for whole months, for the days around them and for reversals. */
 export function readExpenseTotals(context: Context, query: ReportQuery): ExpenseTotal[] {
+  const { branchId } = query;
+  const { months, days } = wholeMonthsOf(query, context.today);
+  return [
+    ...(months ? spentInMonths(context, { ...months, branchId }) : []),
+    ...days.flatMap((period) => spentOnDays(context, { ...period, branchId })),
+  ];
+}
+
+function spentInMonths(context: Context, months: ReportQuery): ExpenseTotal[] {
+  const { category, month, net, taxedNet } = expenseMonths;
+  return context.db
+    .select({ category, net: sum(net), taxedNet: sum(taxedNet) })
+    .from(expenseMonths)
+    .where(and(inScope(context, expenseMonths, months.branchId), within(month, months)))
+    .groupBy(category)
+    .all();
+}
+
+function spentOnDays(context: Context, query: ReportQuery): ExpenseTotal[] {
   const reversed = totalsByDate(context, query, expenses.reversedOn).map((total) => ({
     category: total.category,
     net: negate(total.net),

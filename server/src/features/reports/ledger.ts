@@ -8,7 +8,7 @@ import {
   matchingTotals,
   netDebit,
   totalsBefore,
-  totalsByAccount,
+  totalsBySource,
   type TotalFilter,
 } from '../../books/accountTotals';
 import type { Context } from '../../context';
@@ -40,7 +40,7 @@ export function getLedger(context: Context, query: LedgerQuery): Ledger {
 export function getMovement(context: Context, query: LedgerQuery): Movement {
   const { account } = query;
   const before = totalsBefore(context, [account], query);
-  return movementOf(account, before, totalsByAccount(context, [account], query));
+  return movementOf(account, before, totalsBySource(context, [account], query));
 }
 
 export function listPostings(

@@ -6,9 +6,8 @@ import type {
   ReportQuery,
   SalesByProduct,
 } from '@mizan/domain/api/reports';
-import { monthOf, monthSoFar, shiftDay, type Day } from '@mizan/domain/days';
 import { sumOf } from '@mizan/domain/money';
-import { endOfLastMonth, endOfMonth } from '@mizan/domain/periods';
+import { wholeMonthsOf } from '@mizan/domain/periods';
 import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
@@ -54,29 +53,17 @@ export function getSalesByProduct(context: Context, query: PagedReportQuery): Sa
 }
 
 /** Whole months come from the kept totals, and only the days around them from documents. */
-function readSold(context: Context, { from, to, branchId }: ReportQuery): Sold[] {
-  const wholeFrom = from && startOfWholeMonths(from);
-  // Nothing is dated after today, so a month that runs up to today is whole.
-  const wholeTo = to && to < context.today ? endOfLastMonth(shiftDay(to, 1)) : to;
-  if (wholeFrom && wholeTo && wholeFrom > wholeTo)
-    return soldOnDays(context, { from, to, branchId });
-
-  const before = wholeFrom && { from, to: shiftDay(wholeFrom, -1), branchId };
-  const after = wholeTo && { from: shiftDay(wholeTo, 1), to, branchId };
+function readSold(context: Context, query: ReportQuery): Sold[] {
+  const { branchId } = query;
+  const { months, days } = wholeMonthsOf(query, context.today);
   return [
-    ...(before ? soldOnDays(context, before) : []),
-    ...soldInMonths(context, { from: wholeFrom, to: wholeTo, branchId }),
-    ...(after ? soldOnDays(context, after) : []),
+    ...(months ? soldInMonths(context, { ...months, branchId }) : []),
+    ...days.flatMap((period) => soldOnDays(context, { ...period, branchId })),
   ];
 }
 
-function startOfWholeMonths(from: Day): Day {
-  return from === monthSoFar(from).from ? from : shiftDay(endOfMonth(from), 1);
-}
-
-function soldInMonths(context: Context, { from, to, branchId }: ReportQuery): Sold[] {
+function soldInMonths(context: Context, { branchId, ...months }: ReportQuery): Sold[] {
   const { productId, month, qty, net, cost } = productSales;
-  const months = { from: from && monthOf(from), to: to && monthOf(to) };
   return context.db
     .select({ id: productId, qty: sum(qty), sales: sum(net), cost: sum(cost) })
     .from(productSales)

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { Changes, ChangesQuery } from '@mizan/domain/api/changes';
-import { and, gt, inArray, ne } from 'drizzle-orm';
+import { and, inArray, ne } from 'drizzle-orm';
 import { toOpenItem } from '../../books/openItems';
 import type { Entity } from '../../changes/recordChange';
 import type { Context } from '../../context';
-import { changes } from '../../db/schema/activity';
 import { openItems, parties } from '../../db/schema/parties';
 import { products } from '../../db/schema/products';
 import { inScope } from '../../db/scope';
@@ -13,28 +12,22 @@ import { currentPosition, listUnreadAfter, toNotification } from '../notificatio
 import { toParty } from '../parties/queries';
 import { toProduct } from '../products/queries';
 import { getProfile } from '../users/queries';
+import { endOfFeed, PAGE_SIZE, readFeed, type Change } from './changeFeed';
 
-const PAGE_SIZE = 1000;
 // About as many as a phone's tray keeps. The feed has the rest.
 const MOST_PUSHED = 50;
 
-// The user's view, then a position in the change feed, then one among the notifications.
-const CURSOR = /^(\w+)\.(\d{1,15})\.(\d{1,15})$/;
-
-type ChangeRow = typeof changes.$inferSelect;
+// The user's view, a position in the change feed, one among the notifications, and where the feed
+// ended when the replica was begun.
+const CURSOR = /^(\w+)\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/;
 
 export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Changes {
   const view = fingerprintView(context);
-  const [, cursorView, cursorSeq, notifiedSeq] = CURSOR.exec(cursor) ?? [];
+  const [, cursorView, cursorSeq, notifiedSeq, begunSeq] = CURSOR.exec(cursor) ?? [];
   const after = cursorView === view ? Number(cursorSeq) : 0;
+  const begunAt = cursorView === view ? Number(begunSeq) : endOfFeed(context);
 
-  const rows = context.db
-    .select()
-    .from(changes)
-    .where(and(inScope(context, changes), gt(changes.seq, after)))
-    .orderBy(changes.seq)
-    .limit(PAGE_SIZE)
-    .all();
+  const rows = readFeed(context, after, begunAt);
   const records = loadRecords(context, rows);
   const presentIds = new Set(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
   // A phone that has just signed in is not alerted to what came before.
@@ -47,7 +40,7 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
     profile: getProfile(context),
     reminders: listReminders(context),
     removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
-    cursor: `${view}.${rows.at(-1)?.seq ?? after}.${currentPosition(context)}`,
+    cursor: `${view}.${rows.at(-1)?.seq ?? after}.${currentPosition(context)}.${begunAt}`,
     hasMore: rows.length === PAGE_SIZE,
   };
 }
@@ -60,7 +53,7 @@ function fingerprintView({ company, actor }: Context): string {
 
 function loadRecords(
   context: Context,
-  rows: ChangeRow[],
+  rows: Change[],
 ): Pick<Changes, 'products' | 'parties' | 'openItems'> {
   const { db } = context;
   const idsOf = (entity: Entity): string[] =>

@@ -34,7 +34,6 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
   const party = getParty(context, partyId);
 
   const voucher: VoucherSummary = {
-    ...dateRecord(context, input.at),
     id,
     type,
     number: takeNextNumber(context, type),
@@ -47,8 +46,9 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
     createdBy: context.actor.id,
     reversedOn: null,
     reversalReason: null,
+    ...dateRecord(context, input.at),
   };
-  insertVoucher(context.db, { ...voucher, companyId: context.company.id });
+  insertVoucher(context.db, { companyId: context.company.id, ...voucher });
   postEntry(context, type, voucher, entryLinesOf(voucher, party.kind));
   amendClosingAfter(context, voucher, [{ method, amount: type === 'receipt' ? amount : -amount }]);
 
