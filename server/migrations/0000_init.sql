@@ -17,11 +17,12 @@ CREATE TABLE `changes` (
 	`company_id` text NOT NULL,
 	`entity` text NOT NULL,
 	`entity_id` text NOT NULL,
+	`settled` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `changes_entity` ON `changes` (`entity_id`,`entity`,`company_id`);--> statement-breakpoint
-CREATE INDEX `changes_company` ON `changes` (`company_id`);--> statement-breakpoint
+CREATE INDEX `changes_company` ON `changes` (`company_id`,`settled`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -186,8 +187,9 @@ CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-br
 CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`number`);--> statement-breakpoint
 CREATE UNIQUE INDEX `documents_order` ON `documents` (`order_id`) WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
-CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`);--> statement-breakpoint
-CREATE INDEX `documents_party` ON `documents` (`party_id`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_branch` ON `documents` (`company_id`,`kind`,`branch_id`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`branch_id`,`date`) WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX `documents_party` ON `documents` (`party_id`,`company_id`,`kind`,`date`) WHERE party_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
 CREATE TABLE `drawer_closings` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -368,6 +370,19 @@ CREATE UNIQUE INDEX `leave_requests_id_unique` ON `leave_requests` (`id`);--> st
 CREATE INDEX `leave_requests_company` ON `leave_requests` (`company_id`,`at`);--> statement-breakpoint
 CREATE INDEX `leave_requests_status` ON `leave_requests` (`company_id`,`status`,`at`);--> statement-breakpoint
 CREATE INDEX `leave_requests_user` ON `leave_requests` (`company_id`,`user_id`,`at`);--> statement-breakpoint
+CREATE TABLE `account_months` (
+	`company_id` text NOT NULL,
+	`account` text NOT NULL,
+	`month` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`source` text NOT NULL,
+	`debit` integer NOT NULL,
+	`credit` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `account`, `month`, `branch_id`, `source`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `account_totals` (
 	`company_id` text NOT NULL,
 	`account` text NOT NULL,
@@ -387,6 +402,18 @@ CREATE TABLE `counters` (
 	`last` integer NOT NULL,
 	PRIMARY KEY(`company_id`, `series`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `expense_months` (
+	`company_id` text NOT NULL,
+	`month` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`category` text NOT NULL,
+	`net` integer NOT NULL,
+	`taxed_net` integer NOT NULL,
+	PRIMARY KEY(`company_id`, `month`, `branch_id`, `category`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE TABLE `journal_entries` (
