@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { pino } from 'pino';
 import { filesIn } from '../../server/src/dataDir';
-import { units } from '../support/amounts';
+import { riyals, units } from '../support/amounts';
 import { JPEG, uploadPhoto } from '../support/money';
 import { START, startProduction } from '../support/production';
 import { startServer } from '../support/server';
@@ -10,10 +10,13 @@ import { openShop } from '../support/shop';
 // In blocks of 512 bytes. No file of the server's may grow past it, as on a disk with 1.5 MB free.
 const ON_SMALL_DISK = `ulimit -f 3000; ${START}`;
 
+const sellForCash = (shop, product) =>
+  shop.sell({ product, customer: null, payments: [{ method: 'cash', amount: riyals(23) }] });
+
 async function sellUntilRefused(shop) {
   const product = await shop.addProduct({ stock: units(1000) });
   for (let sold = 0; sold < 1000; sold++) {
-    const refusal = await shop.sell({ product, customer: null }).then(
+    const refusal = await sellForCash(shop, product).then(
       () => undefined,
       (error) => error,
     );
@@ -49,7 +52,7 @@ test('once a full disk has room again, the next sale takes the next number', asy
   sqlite.pragma('max_page_count = 1000000');
 
   expect(refusal.code).toBe('storageFailed');
-  expect((await shop.sell({ product, customer: null })).number).toBe(sold + 1);
+  expect((await sellForCash(shop, product)).number).toBe(sold + 1);
 });
 
 test('an SMTP outage refuses sign-in clearly, stops no sale, and ends without a restart', async () => {

@@ -1,0 +1,20 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Context } from '../../context';
+import type { FileStore } from '../../fileStore';
+import { listFiles } from './listFiles';
+import { openSnapshot } from './snapshot';
+import { writeZip } from './zip';
+
+/** All the company's data as a zip, made only as fast as it is read. */
+export async function* exportCompany(context: Context, store: FileStore): AsyncGenerator<Buffer> {
+  const snapshot = openSnapshot(context);
+  try {
+    for await (const bytes of writeZip(listFiles(context, snapshot, store), context.now)) {
+      if (bytes.length > 0) yield bytes;
+      // Sales are served between the steps.
+      await setImmediate();
+    }
+  } finally {
+    snapshot.close();
+  }
+}

@@ -1,0 +1,31 @@
+import { pipeline } from 'node:stream/promises';
+import { canExportCompany } from '@mizan/domain/permissions';
+import { Refusal } from '@mizan/domain/refusals';
+import { Router } from 'express';
+import { recordAudit } from '../../changes/audit';
+import { requirePermission } from '../../db/scope';
+import { contextOf, requireSession } from '../../http/authenticate';
+import type { Services } from '../../services';
+import { exportCompany } from './exportCompany';
+
+// The write-ahead log grows for as long as an export's snapshot is open.
+const STALL_MS = 60_000;
+
+export function companyExportRouter(services: Services): Router {
+  const beingExported = new Set<string>();
+
+  return Router().get('/company/export', async (request, response) => {
+    const context = contextOf(services, await requireSession(services, request));
+    const { id } = context.company;
+    requirePermission(context, canExportCompany);
+    if (beingExported.has(id)) throw new Refusal('exportUnderWay');
+    recordAudit(context, 'GET /company/export', id, {});
+
+    beingExported.add(id);
+    response.attachment(`mizan-${context.today}.zip`).set('Cache-Control', 'no-store');
+    response.setTimeout(STALL_MS, () => response.destroy());
+    await pipeline(exportCompany(context, services.files), response)
+      .catch((error: unknown) => services.log.warn({ err: error }, 'an export was cut short'))
+      .finally(() => beingExported.delete(id));
+  });
+}
