@@ -15,7 +15,11 @@ export function createStandInDevice(essentials: Essentials): Device {
     onAppStateChange: () => () => undefined,
     notifications: createFakeNotifications(),
     security: createFakeSecurity(),
-    files: { pick: async () => null, share: async () => undefined },
+    files: {
+      pick: async () => null,
+      share: async () => undefined,
+      begin: () => ({ append: () => undefined, share: async () => undefined }),
+    },
     printer: {
       readFonts: async () => ({ regular: '', bold: '' }),
       share: async () => undefined,

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Files } from '../../app/src/device/Files';
+import type { Bytes, Files } from '../../app/src/device/Files';
 
 export const browserFiles: Files = {
   async pick(mediaTypes) {
@@ -13,10 +13,17 @@ export const browserFiles: Files = {
     };
   },
 
-  async share({ name, mediaType, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes], { type: mediaType }));
-    link.download = name;
-    link.click();
+  share: ({ name, mediaType, bytes }) => download(name, mediaType, [bytes]),
+
+  begin(name, mediaType) {
+    const parts: Bytes[] = [];
+    return { append: (bytes) => parts.push(bytes), share: () => download(name, mediaType, parts) };
   },
 };
+
+async function download(name: string, mediaType: string, parts: Bytes[]): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob(parts, { type: mediaType }));
+  link.download = name;
+  link.click();
+}

@@ -33,6 +33,7 @@ export const canLockPeriods: Question = isOwner;
 export const canSeeWholeBooks: Question = isOwner;
 export const canManageEInvoicing: Question = isOwner;
 export const canChangeCompany: Question = isOwner;
+export const canExportCompany: Question = isOwner;
 
 export const canSeeCost: Question = isOwnerOrManager;
 export const canSeeReports: Question = isOwnerOrManager;

@@ -6,6 +6,7 @@ import { billRoutes } from './features/bills/routes';
 import { branchRoutes } from './features/branches/routes';
 import { colleagueRoutes } from './features/colleagues/routes';
 import { companyRoutes, newCompanyRouter } from './features/companies/routes';
+import { companyExportRouter } from './features/companyExport/routes';
 import { dashboardRoutes } from './features/dashboard/routes';
 import { drawerClosingRoutes } from './features/drawerClosings/routes';
 import { eInvoicingRouter, eInvoicingRoutes } from './features/eInvoicing/routes';
@@ -78,6 +79,7 @@ export const routes: Route[] = [
 /** Routes that need the request itself: they have no member yet, stream, or carry files. */
 export const routers: ((services: Services) => Router)[] = [
   authRouter,
+  companyExportRouter,
   eInvoicingRouter,
   expensePhotoRouter,
   newCompanyRouter,

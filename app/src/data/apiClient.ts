@@ -1,6 +1,6 @@
 import { isRefusalCode, Refusal, type RefusalBody } from '@mizan/domain/refusals';
 import type { Device } from '../device/Device';
-import type { FileContent } from '../device/Files';
+import type { Bytes, FileContent } from '../device/Files';
 
 export type QueryParams = Record<string, string | undefined>;
 type Payload = Omit<FileContent, 'name'>;
@@ -16,6 +16,8 @@ export interface ApiClient {
   get<Answer>(path: string, query?: QueryParams): Promise<Answer>;
   write<Answer>(write: Write): Promise<Answer>;
   download(path: string, query?: QueryParams): Promise<Payload>;
+  /** Takes as long as it needs, while parts keep coming. */
+  downloadInParts(path: string, onPart: (bytes: Bytes) => void): Promise<void>;
   /** Posts a file as the body, under its media type. */
   upload<Answer>(path: string, file: Payload, query?: QueryParams): Promise<Answer>;
 }
@@ -34,7 +36,7 @@ interface ClientOptions {
 interface Exchange<Answer> extends RequestInit {
   path: string;
   timeout: number;
-  read(response: Response): Promise<Answer>;
+  read(response: Response, restartTimer: () => void): Promise<Answer>;
 }
 
 // fetch has no timeout of its own on iOS.
@@ -55,7 +57,11 @@ export function createApiClient(
   }: Exchange<Answer>): Promise<Answer> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, timeout);
+    let timer = setTimeout(abort, timeout);
+    const restartTimer = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(abort, timeout);
+    };
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
@@ -67,7 +73,7 @@ export function createApiClient(
         signal: controller.signal,
       });
       if (!response.ok) throw await readRefusal(response);
-      return await read(response);
+      return await read(response, restartTimer);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
@@ -109,6 +115,16 @@ export function createApiClient(
       }),
     download: (path, query) =>
       request({ path: withQuery(path, query), timeout: FILE_TIMEOUT_MS, read: readFile }),
+    downloadInParts: (path, onPart) =>
+      request({
+        path,
+        timeout: FILE_TIMEOUT_MS,
+        read: (response, restartTimer) =>
+          readParts(response, (bytes) => {
+            restartTimer();
+            onPart(bytes);
+          }),
+      }),
     upload: (path, { mediaType, bytes }, query) =>
       request({
         method: 'POST',
@@ -124,6 +140,12 @@ export function createApiClient(
 async function readFile(response: Response): Promise<Payload> {
   const [mediaType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
   return { mediaType, bytes: new Uint8Array(await response.arrayBuffer()) };
+}
+
+async function readParts({ body }: Response, onPart: (bytes: Bytes) => void): Promise<void> {
+  if (!body) throw new Error('The answer has no body');
+  const reader = body.getReader();
+  for (let part = await reader.read(); !part.done; part = await reader.read()) onPart(part.value);
 }
 
 // Anything but our own JSON came from a proxy or a Wi-Fi sign-in page, and refuses nothing.

@@ -14,9 +14,16 @@ export interface PickedFile {
   read(): Promise<Bytes>;
 }
 
+/** Written part by part, so that it is never whole in memory. */
+export interface GrowingFile {
+  append(bytes: Bytes): void;
+  share(): Promise<void>;
+}
+
 export interface Files {
   /** Null when the user picks nothing. */
   pick(mediaTypes: string[]): Promise<PickedFile | null>;
   /** Opens the share sheet. */
   share(file: FileContent): Promise<void>;
+  begin(name: string, mediaType: string): GrowingFile;
 }

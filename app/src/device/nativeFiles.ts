@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Files } from './Files';
+import type { Files, GrowingFile } from './Files';
 
 export const nativeFiles: Files = {
   async pick(mediaTypes) {
@@ -18,10 +18,20 @@ export const nativeFiles: Files = {
   },
 
   async share({ name, mediaType, bytes }) {
-    // The name may hold a user's text, which must not become a path.
-    const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
-    file.create({ overwrite: true });
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType: mediaType });
+    const file = begin(name, mediaType);
+    file.append(bytes);
+    await file.share();
   },
+
+  begin,
 };
+
+function begin(name: string, mediaType: string): GrowingFile {
+  // The name may hold a user's text, which must not become a path.
+  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
+  file.create({ overwrite: true });
+  return {
+    append: (bytes) => file.write(bytes, { append: true }),
+    share: () => shareAsync(file.uri, { mimeType: mediaType }),
+  };
+}

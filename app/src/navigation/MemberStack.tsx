@@ -5,6 +5,7 @@ import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { companyExportScreens } from '../features/companyExport/screens';
 import { eInvoicingScreens } from '../features/eInvoicing/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { hrActionScreens } from '../features/hrActions/screens';
@@ -40,6 +41,7 @@ export function MemberStack(): ReactNode {
     <Stack.Navigator screenOptions={stackOptions}>
       {tabsScreen}
       {auditScreens}
+      {companyExportScreens}
       {billScreens}
       {branchScreens}
       {calendarScreens}

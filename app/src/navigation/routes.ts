@@ -158,6 +158,7 @@ export type Routes = {
   UserDeactivation: { user: User };
   OwnName: undefined;
   AuditLog: undefined;
+  CompanyExport: undefined;
   LockSetting: undefined;
 };
 

@@ -4,6 +4,11 @@ export const companyRefusals = {
     message: 'The currency is fixed once anything is recorded in it.',
     arabic: 'لا يمكن تغيير العملة بعد تسجيل أول عملية.',
   },
+  exportUnderWay: {
+    status: 409,
+    message: "The company's data is already being exported.",
+    arabic: 'يجري الآن تصدير آخر لبيانات المنشأة. انتظر حتى ينتهي ثم أعد المحاولة.',
+  },
   branchHoldsStock: {
     status: 422,
     message: 'A branch that holds stock cannot be archived.',

@@ -70,6 +70,7 @@ export const stepVerbs: Record<string, string> = {
   comments: 'تعليق على',
   correction: 'تصحيح',
   decision: 'البت في',
+  export: 'تصدير',
   'hand-over': 'نقل الملكية إلى',
   handled: 'تغيير حالة',
   join: 'تفعيل',

@@ -1,5 +1,6 @@
 import {
   canChangeCompany,
+  canExportCompany,
   canManageBranches,
   canManageConnections,
   canManageEInvoicing,
@@ -8,6 +9,7 @@ import {
 } from '@mizan/domain/permissions';
 import { isSaudi } from '@mizan/domain/saudiNumbers';
 import Building from 'lucide-react-native/icons/building';
+import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -53,6 +55,13 @@ export function CompanyMenu(): ReactNode {
           glyph={Globe}
           title={strings.website}
           onPress={() => navigate('WebsiteConnections')}
+        />
+      )}
+      {canExportCompany(user) && (
+        <ListRow
+          glyph={Download}
+          title={strings.companyExport}
+          onPress={() => navigate('CompanyExport')}
         />
       )}
     </RowGroup>

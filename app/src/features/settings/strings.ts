@@ -23,6 +23,7 @@ export const strings = {
   companySettings: 'بيانات المنشأة والضريبة',
   website: 'ربط الموقع',
   branches: 'الفروع',
+  companyExport: 'تصدير البيانات',
   auditLog: 'سجل العمليات',
   users: 'المستخدمون',
 
