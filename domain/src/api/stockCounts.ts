@@ -5,9 +5,11 @@ import { linesOf } from './documents';
 import { choice, exactly, id, instant, integer, requiredId } from './fields';
 import { listQuerySchema } from './paging';
 
+export const countedQuantity = integer(0, limits.quantity).required('required');
+
 const countedLineSchema = exactly({
   productId: requiredId,
-  qty: integer(0, limits.quantity).required('required'),
+  qty: countedQuantity,
   /** When the shelf held that much. Left out, it is now. */
   countedAt: instant,
 });

@@ -1,4 +1,6 @@
+import { tidyNumber } from '@mizan/domain/addresses';
 import type { Product } from '@mizan/domain/api/products';
+import { toSkuKey } from '@mizan/domain/arabicText';
 import { sumOf } from '@mizan/domain/money';
 import { readRecords, type LocalDatabase } from '../localDatabase';
 import { searchTable, type Search } from './search';
@@ -42,6 +44,30 @@ export async function findProducts(
   );
   const products = await lessQueuedSales(database, stored, editedId);
   return new Map(products.map((product) => [product.id, product]));
+}
+
+/** By barcode or, since shops print their own labels too, by SKU. */
+export async function findProductByCode(
+  database: LocalDatabase,
+  code: string,
+): Promise<Product | undefined> {
+  const findBy = async (key: string, value: string): Promise<Product | undefined> =>
+    (
+      await readRecords<Product>(database, `select json from products where ${key} = ?`, [value])
+    )[0];
+  const barcode = tidyNumber(code) ?? '';
+
+  return (
+    (await findBy(`json ->> 'barcode'`, barcode)) ??
+    (await findBy(`json ->> 'barcode'`, otherReadingOf(barcode))) ??
+    (await findBy(`upper(json ->> 'sku')`, toSkuKey(code)))
+  );
+}
+
+// The same bars read as a 12-digit UPC on one scanner, and with a zero in front on another.
+function otherReadingOf(barcode: string): string {
+  if (/^\d{12}$/.test(barcode)) return `0${barcode}`;
+  return /^0\d{12}$/.test(barcode) ? barcode.slice(1) : barcode;
 }
 
 /** In one branch, or in all that the user sees. */

@@ -1,65 +1,66 @@
 import { lineAmount } from '@mizan/domain/totals';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState, type ReactNode } from 'react';
-import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Amount } from '../../ui/Amount';
+import { IconButton } from '../../ui/Button';
 import { useFormat } from '../../ui/format';
 import { Problem } from '../../ui/forms/FieldFrame';
-import { NumberField } from '../../ui/forms/NumberField';
+import { NumberInput } from '../../ui/forms/NumberField';
 import { Icon } from '../../ui/Icon';
 import { Column, Pair, Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
-import { pricedLine, type DocumentForm } from './documentForm';
+import { pricedLine, type FormLine } from './documentForm';
 import { QuantityStepper } from './QuantityStepper';
 import { strings } from './strings';
 
-interface Props {
+interface Props extends FormLine {
   index: number;
   opensPrice: boolean;
+  qtyProblem?: string;
+  priceProblem?: string;
+  discountProblem?: string;
+  onChange(index: number, changes: Partial<FormLine>): void;
   onRemove(index: number): void;
 }
 
-/** Watches only its own line, so typing in one row renders no other. */
+/** Takes plain values and does not watch the form, so a change to one row renders no other. */
 export const LineEditor = memo(function LineEditor({
   index,
   opensPrice,
+  qtyProblem,
+  priceProblem,
+  discountProblem,
+  onChange,
   onRemove,
+  ...line
 }: Props): ReactNode {
   const format = useFormat();
-  const { control } = useFormContext<DocumentForm>();
-  const line = useWatch({ control, name: `lines.${index}` });
-  const qty = useController({ control, name: `lines.${index}.qty` });
-  const problems = useFormState({ control, name: `lines.${index}` }).errors.lines?.[index];
   const [isOpen, setIsOpen] = useState(opensPrice);
   const priced = pricedLine(line);
-  const showsPrice = isOpen || Boolean(problems?.unitPrice ?? problems?.discount);
+  const remove = (): void => onRemove(index);
+  // A problem opens the row, which then stays open while it is being mended.
+  if (!isOpen && (priceProblem ?? discountProblem)) setIsOpen(true);
 
   return (
-    <Column gap="sm" style={styles.line}>
-      <Row>
-        <Column fills>
-          <Text variant="strong" numberOfLines={2}>
-            {line.name}
-          </Text>
-        </Column>
-        <Amount value={lineAmount(priced)} />
-      </Row>
-      <Row>
+    <Column gap="xs" style={styles.line}>
+      <Row gap="sm">
         <Tappable
           aria-label={strings.changePriceOf(line.name)}
-          aria-expanded={showsPrice}
+          aria-valuetext={format.money(lineAmount(priced))}
+          aria-expanded={isOpen}
           onPress={() => setIsOpen(!isOpen)}
-          style={styles.price}
+          style={styles.summary}
         >
+          <Text variant="label" numberOfLines={2}>
+            {line.name}
+          </Text>
           <Row gap="sm">
-            <Icon glyph={Pencil} size={16} color="accent" />
-            <Text
-              variant="caption"
-              color="muted"
-            >{`${format.money(line.unitPrice || 0)} / ${line.unit}`}</Text>
+            <Amount value={lineAmount(priced)} />
+            <Icon glyph={Pencil} size={14} color="accent" />
           </Row>
           {priced.discount > 0 && (
             <Text variant="caption" color="accent">
@@ -69,34 +70,48 @@ export const LineEditor = memo(function LineEditor({
         </Tappable>
         <QuantityStepper
           name={line.name}
-          value={qty.field.value}
-          onChange={qty.field.onChange}
-          onRemove={() => onRemove(index)}
+          value={line.qty}
+          onChange={(qty) => onChange(index, { qty: qty ?? NaN })}
+          onRemove={isOpen ? undefined : remove}
         />
       </Row>
-      <Problem code={problems?.qty?.message} />
-      {showsPrice && (
-        <Pair>
-          <NumberField
-            control={control}
-            name={`lines.${index}.unitPrice`}
-            kind="money"
-            label={strings.unitPrice}
+      <Problem code={qtyProblem} />
+      {isOpen && (
+        <Row gap="xs" style={styles.details}>
+          <Column fills>
+            <Pair>
+              <NumberInput
+                kind="money"
+                label={strings.unitPrice}
+                hint={strings.per(line.unit)}
+                value={line.unitPrice}
+                problem={priceProblem}
+                onChange={(unitPrice) => onChange(index, { unitPrice: unitPrice ?? NaN })}
+              />
+              <NumberInput
+                kind="money"
+                label={strings.discount}
+                value={line.discount}
+                problem={discountProblem}
+                whenEmpty={0}
+                onChange={(discount) => onChange(index, { discount: discount ?? 0 })}
+              />
+            </Pair>
+          </Column>
+          <IconButton
+            label={strings.removeLine(line.name)}
+            glyph={Trash}
+            color="danger"
+            onPress={remove}
           />
-          <NumberField
-            control={control}
-            name={`lines.${index}.discount`}
-            kind="money"
-            label={strings.discount}
-            whenEmpty={0}
-          />
-        </Pair>
+        </Row>
       )}
     </Column>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  price: { flex: 1 },
+  line: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  summary: { flex: 1 },
+  details: { marginEnd: -space.sm },
 });

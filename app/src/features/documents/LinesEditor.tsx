@@ -1,66 +1,81 @@
 import type { Product } from '@mizan/domain/api/products';
 import { ONE_UNIT } from '@mizan/domain/money';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
-import { Button } from '../../ui/Button';
-import { RowGroup, Section } from '../../ui/Card';
+import { useCallback, type ComponentType, type ReactNode } from 'react';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { RowGroup } from '../../ui/Card';
 import { Problem } from '../../ui/forms/FieldFrame';
-import { ProductPicker } from '../products/ProductPicker';
-import { toFormLine, type DocumentForm } from './documentForm';
+import { Column } from '../../ui/layout';
+import { ProductAdder } from '../products/ProductAdder';
+import { toFormLine, type DocumentForm, type FormLine } from './documentForm';
 import { LineEditor } from './LineEditor';
-import { strings } from './strings';
+
+export interface ShortcutsProps {
+  branchId: string;
+  lines: FormLine[];
+  onAdd(product: Product): void;
+}
 
 interface Props {
   priceOf(product: Product): number;
   /** For a bill, whose prices are copied from the supplier's paper line by line. */
   opensPrices?: boolean;
+  /** Products that are added with one tap. */
+  Shortcuts?: ComponentType<ShortcutsProps>;
 }
 
-export function LinesEditor({ priceOf, opensPrices = false }: Props): ReactNode {
-  const { control, getValues, setValue } = useFormContext<DocumentForm>();
-  const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const [isPicking, setIsPicking] = useState(false);
+export function LinesEditor({ priceOf, opensPrices = false, Shortcuts }: Props): ReactNode {
+  const { control, getValues } = useFormContext<DocumentForm>();
+  const { value: lines, onChange: setLines } = useController({ control, name: 'lines' }).field;
+  const branchId = useWatch({ control, name: 'branchId' });
+  const problems = useFormState({ control }).errors.lines;
 
-  function addOne(product: Product): void {
-    const index = getValues('lines').findIndex((line) => line.productId === product.id);
-    if (index === -1) {
-      append(toFormLine(product, { qty: ONE_UNIT, unitPrice: priceOf(product) }), {
-        shouldFocus: false,
-      });
-    } else {
-      setValue(`lines.${index}.qty`, (getValues(`lines.${index}.qty`) || 0) + ONE_UNIT, {
-        shouldDirty: true,
-      });
-    }
+  const change = useCallback(
+    (changed: number, changes: Partial<FormLine>) =>
+      setLines(
+        getValues('lines').map((line, index) =>
+          index === changed ? { ...line, ...changes } : line,
+        ),
+      ),
+    [getValues, setLines],
+  );
+  const remove = useCallback(
+    (removed: number) => setLines(getValues('lines').filter((_line, index) => index !== removed)),
+    [getValues, setLines],
+  );
+
+  // Reads the form afresh, since two scans can come between one render and the next.
+  function addOne(product: Product): number {
+    const current = getValues('lines');
+    const index = current.findIndex((line) => line.productId === product.id);
+    const qty = (current[index]?.qty || 0) + ONE_UNIT;
+    if (index >= 0) change(index, { qty });
+    else setLines([...current, toFormLine(product, { qty, unitPrice: priceOf(product) })]);
+    return qty;
   }
 
-  return (
-    <Section title={strings.lines}>
-      <RowGroup>
-        {fields.map((field, index) => (
-          <LineEditor key={field.id} index={index} opensPrice={opensPrices} onRemove={remove} />
-        ))}
-      </RowGroup>
-      <Button
-        look="secondary"
-        glyph={Plus}
-        label={strings.addLine}
-        onPress={() => setIsPicking(true)}
+  // The latest line comes first, where whoever added it is looking.
+  const rows = lines
+    .map((line, index) => (
+      <LineEditor
+        key={`${index} ${line.productId}`}
+        {...line}
+        index={index}
+        opensPrice={opensPrices}
+        qtyProblem={problems?.[index]?.qty?.message}
+        priceProblem={problems?.[index]?.unitPrice?.message}
+        discountProblem={problems?.[index]?.discount?.message}
+        onChange={change}
+        onRemove={remove}
       />
-      <LinesProblem />
-      {isPicking && (
-        <ProductPicker
-          branchId={getValues('branchId')}
-          onPick={addOne}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </Section>
-  );
-}
+    ))
+    .reverse();
 
-function LinesProblem(): ReactNode {
-  const { errors } = useFormState<DocumentForm>({ name: 'lines' });
-  return <Problem code={errors.lines?.message ?? errors.lines?.root?.message} />;
+  return (
+    <Column gap="md">
+      <ProductAdder branchId={branchId} onScan={addOne} onPick={addOne} />
+      <Problem code={problems?.message ?? problems?.root?.message} />
+      {Shortcuts && <Shortcuts key={branchId} branchId={branchId} lines={lines} onAdd={addOne} />}
+      <RowGroup>{rows}</RowGroup>
+    </Column>
+  );
 }

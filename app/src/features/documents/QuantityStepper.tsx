@@ -58,6 +58,6 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { width: 148, flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
+  stepper: { width: 140, flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
   input: { textAlign: 'center', fontFamily: fonts.bold },
 });

@@ -4,12 +4,18 @@ import { useDefaultBranchId, useProfile } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { BranchField } from '../../ui/forms/BranchField';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Loaded } from '../../ui/Loaded';
-import { documentFormSchema, toDocumentForm, type FormLine } from '../documents/documentForm';
+import { BestSellerTiles } from '../counter/BestSellerTiles';
+import { changeOf } from '../counter/change';
+import { CustomerAndBranch } from '../counter/CustomerAndBranch';
+import {
+  documentFormSchema,
+  toDocumentForm,
+  totalsOf,
+  type FormLine,
+} from '../documents/documentForm';
 import { DocumentOptions } from '../documents/DocumentOptions';
 import { LinesEditor } from '../documents/LinesEditor';
 import { PaymentEditor } from '../documents/PaymentEditor';
@@ -17,7 +23,6 @@ import { useFormLines } from '../documents/queries';
 import { RunningTotal } from '../documents/RunningTotal';
 import { strings as documentStrings } from '../documents/strings';
 import { SaleProblemBanner } from '../eInvoicing/SaleProblemBanner';
-import { PartyField } from '../parties/PartyField';
 import { ChangeDue } from './ChangeDue';
 import { RunningChargeDifference } from './ChargeDifference';
 import { strings } from './strings';
@@ -47,7 +52,12 @@ function InvoiceEditor({
   const editor = useEditor(documentFormSchema, startingValues);
 
   const issue = editor.submit(async (form) => {
-    if (await saving.issue(form)) showSaved(navigation, 'invoice', form.id);
+    if (!(await saving.issue(form))) return;
+    const isAtCounter = !initial.id && !initial.orderId;
+    if (!isAtCounter) return showSaved(navigation, 'invoice', form.id);
+
+    const justSold = { branchId: form.branchId, change: changeOf(form, totalsOf(form).total) };
+    navigation.replace('Invoice', { id: form.id, justSold });
   });
 
   const keepDraft = editor.submit(async (form) => {
@@ -67,17 +77,9 @@ function InvoiceEditor({
         </>
       }
     >
-      <Card>
-        <PartyField
-          control={editor.control}
-          name="partyId"
-          kind="customer"
-          noneLabel={documentStrings.cashSale}
-        />
-        <BranchField control={editor.control} name="branchId" />
-      </Card>
+      <CustomerAndBranch />
       {company.eInvoicing && <SaleProblemBanner />}
-      <LinesEditor priceOf={(product) => product.price} />
+      <LinesEditor priceOf={(product) => product.price} Shortcuts={BestSellerTiles} />
       <PaymentEditor whenCash={<ChangeDue />} />
       <DocumentOptions />
       <Button look="plain" label={documentStrings.keepDraft} onPress={keepDraft} />

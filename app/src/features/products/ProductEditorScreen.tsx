@@ -14,6 +14,8 @@ import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Pair } from '../../ui/layout';
 import { optionsOf } from '../../ui/options';
+import { ScanOnceButton } from '../barcodes/CameraButton';
+import { strings as barcodeStrings } from '../barcodes/strings';
 import { ExemptionReasonField } from '../eInvoicing/ExemptionReasonField';
 import { useSaveProduct } from './queries';
 import { strings, taxCategoryNames } from './strings';
@@ -23,6 +25,7 @@ function startingValues(product: Product | undefined): Partial<ProductInput> {
     return {
       name: '',
       sku: '',
+      barcode: null,
       unit: strings.defaultUnit,
       price: undefined,
       cost: 0,
@@ -30,9 +33,8 @@ function startingValues(product: Product | undefined): Partial<ProductInput> {
       taxCategory: 'standard',
       isService: false,
     };
-  const { name, sku, unit, price, cost, reorderLevel, taxCategory, exemptionReason, isService } =
-    product;
-  return { name, sku, unit, price, cost, reorderLevel, taxCategory, exemptionReason, isService };
+  const { id, archived, stock, ...editable } = product;
+  return editable;
 }
 
 export function ProductEditorScreen({
@@ -60,6 +62,18 @@ export function ProductEditorScreen({
           <TextField control={control} name="sku" kind="code" label={strings.sku} />
           <TextField control={control} name="unit" label={strings.unit} />
         </Pair>
+        <TextField
+          control={control}
+          name="barcode"
+          kind="code"
+          label={barcodeStrings.barcode}
+          isNullable
+          end={
+            <ScanOnceButton
+              onScan={(code) => editor.form.setValue('barcode', code, { shouldDirty: true })}
+            />
+          }
+        />
       </Card>
       <Card>
         <Pair>

@@ -1,12 +1,14 @@
 import type { Product } from '@mizan/domain/api/products';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactNode } from 'react';
-import type { ProductGroup } from '../../data/replica/products';
+import { findProductByCode, type ProductGroup } from '../../data/replica/products';
+import { useWorkspace } from '../../data/workspace';
 import type { EmptyStateProps } from '../../ui/EmptyState';
 import { leftToRight, useFormat } from '../../ui/format';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
+import { ScanOnceButton } from '../barcodes/CameraButton';
 import { useProducts } from './queries';
 import { stockChip } from './stockChip';
 import { strings } from './strings';
@@ -17,19 +19,41 @@ interface Props {
   /** Undefined lists all that are not archived. */
   group?: ProductGroup;
   onPress(product: Product): void;
+  /** A code from the camera or a scanner then presses its product. */
+  scans?: boolean;
   filters?: ReactNode;
   nextStep?: EmptyStateProps['nextStep'];
 }
 
-export function ProductList({ branchId, group, onPress, filters, nextStep }: Props): ReactNode {
+export function ProductList({
+  branchId,
+  group,
+  onPress,
+  scans,
+  filters,
+  nextStep,
+}: Props): ReactNode {
   const format = useFormat();
+  const { database } = useWorkspace();
   const [search, setSearch] = useState('');
+
+  async function pressScanned(code: string): Promise<void> {
+    const product = await findProductByCode(database, code);
+    setSearch(product ? '' : code);
+    if (product) onPress(product);
+  }
+  const scanning = scans && {
+    onSubmit: pressScanned,
+    end: <ScanOnceButton onScan={pressScanned} />,
+  };
 
   return (
     <List
       from={useProducts(search, group)}
       controls={
-        <ListControls search={{ label: strings.search, value: search, onChange: setSearch }}>
+        <ListControls
+          search={{ label: strings.search, value: search, onChange: setSearch, ...scanning }}
+        >
           {filters}
         </ListControls>
       }

@@ -29,6 +29,7 @@ export function ProductListScreen({ navigation }: ScreenProps<'Products'>): Reac
     <ProductList
       branchId={useAtomValue(branchFilterAtom)}
       group={group}
+      scans
       filters={
         <>
           <BranchFilter />

@@ -13,6 +13,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
+import { strings as barcodeStrings } from '../barcodes/strings';
 import { DeleteOrRestore } from './DeleteOrRestore';
 import { ProductStock } from './ProductStock';
 import { useProduct } from './queries';
@@ -44,6 +45,10 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
       {!product.isService && <ProductStock product={product} />}
       <Card>
         <Fact label={strings.sku} value={leftToRight(product.sku)} />
+        <Fact
+          label={barcodeStrings.barcode}
+          value={product.barcode && leftToRight(product.barcode)}
+        />
         <Fact label={strings.unit} value={product.unit} />
         <Fact
           label={strings.cost}

@@ -6,6 +6,7 @@ export const strings = {
   product: 'الصنف',
   newProduct: 'صنف جديد',
   editProduct: 'تعديل الصنف',
+  add: 'أضف صنفًا',
   pick: 'اختر صنفًا',
   search: 'ابحث بالاسم أو الرمز',
   empty: 'لا أصناف بعد',

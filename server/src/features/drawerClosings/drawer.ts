@@ -8,8 +8,9 @@ const FROM_CUSTOMERS: EntrySource[] = ['invoice', 'creditNote', 'receipt'];
 
 /** The cash that the books say a branch holds, and how its day led there. */
 export function getDrawer(context: Context, branchId: string): Drawer {
-  const expected = netDebit(context, ['cash'], { branchId });
-  const today = totalsBySource(context, accounts, { branchId, from: context.today });
+  const soFar = { branchId, to: context.today };
+  const expected = netDebit(context, ['cash'], soFar);
+  const today = totalsBySource(context, accounts, { ...soFar, from: context.today });
   const takenInto = (account: Account): number =>
     sumOf(FROM_CUSTOMERS, (source) => debitOf(today, account, source));
 
@@ -22,7 +23,8 @@ export function getDrawer(context: Context, branchId: string): Drawer {
         .filter(({ amount }) => amount !== 0),
       sales: creditOf(today, 'sales'),
       returns: debitOf(today, 'sales', 'creditNote'),
-      vat: creditOf(today, 'vatCollected', 'invoice') - debitOf(today, 'vatCollected', 'creditNote'),
+      vat:
+        creditOf(today, 'vatCollected', 'invoice') - debitOf(today, 'vatCollected', 'creditNote'),
       byCard: takenInto('card'),
       byTransfer: takenInto('bank'),
       expenses: debitOf(today, 'expenses', 'expense'),

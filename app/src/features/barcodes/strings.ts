@@ -1,0 +1,14 @@
+export const strings = {
+  barcode: 'الباركود',
+  scanOrType: 'امسح الباركود',
+  withCamera: 'مسح بالكاميرا',
+  aim: 'وجّه الكاميرا إلى الباركود.',
+  done: 'تم',
+  scanned: (name: string, qty: string) => `${name}، الكمية ${qty}`,
+  unknown: (code: string) => `لا صنف بالباركود ${code}`,
+  archived: (name: string) => `الصنف «${name}» مؤرشف.`,
+  addProduct: 'صنف جديد بهذا الباركود',
+  cameraDenied: 'الكاميرا غير مسموح بها',
+  cameraDeniedHint: 'اسمح لميزان باستخدامها من إعدادات الجهاز، أو اكتب الباركود بنفسك.',
+  openSettings: 'فتح الإعدادات',
+};

@@ -1,0 +1,64 @@
+import { riyals, units } from '@mizan/tests/amounts';
+import { startInvoice } from '@mizan/tests/flows';
+import { findTappable, see, tap, type } from '@mizan/tests/gestures';
+import { openApp } from '@mizan/tests/phone';
+import { openShop } from '@mizan/tests/shop';
+import { screen } from '@testing-library/react-native';
+
+async function tillWithTea(qty) {
+  const shop = await openShop();
+  const tea = await shop.addProduct({ stock: units(50) });
+  await shop.addProduct({ name: 'تمر' });
+  await openApp(shop);
+  await startInvoice(tea, qty);
+  return shop;
+}
+
+test('a best seller is sold after a restart with no signal, and the next sale starts empty', async () => {
+  const shop = await openShop();
+  await shop.sell({ product: await shop.addProduct({ stock: units(10) }) });
+  const phone = await openApp(await shop.hire('staff'));
+  await tap('جديد', 'فاتورة');
+  await findTappable('أضف شاي');
+  phone.network.disconnect();
+  phone.restart();
+
+  await tap('جديد', 'فاتورة', 'أضف شاي', 'إصدار الفاتورة', 'بيع جديد');
+  await findTappable('أضف شاي');
+
+  expect(screen.queryByLabelText('كمية شاي')).toBeNull();
+});
+
+test('230 paid with 200 by card and a 50 note gives 20 of change, and records 30 in cash', async () => {
+  const shop = await tillWithTea('10');
+  await tap('دفعات');
+  await type('بطاقة', '200');
+  await tap('المتبقي: نقدًا');
+  await type('المبلغ المستلم', '50');
+
+  await tap('إصدار الفاتورة');
+  await see('فاتورة رقم 1');
+
+  expect(screen.getByLabelText('الباقي للعميل')).toHaveTextContent(/20\.00/);
+  expect(shop.accountBalance('cash')).toBe(riyals(30));
+});
+
+test('a line of any quantity is removed in two taps', async () => {
+  await tillWithTea('40');
+
+  await tap('سعر وخصم شاي', 'حذف شاي');
+
+  expect(screen.queryByLabelText('كمية شاي')).toBeNull();
+});
+
+test('adding a line does not render the other rows again', async () => {
+  await tillWithTea('3');
+  // Each render of a row gives its field a new handler.
+  const teaHandler = () => screen.getByLabelText('كمية شاي').props.onChangeText;
+  const before = teaHandler();
+
+  await tap('أضف صنفًا', 'تمر', 'زيادة تمر');
+  await see('115.00 ر.س');
+
+  expect(teaHandler()).toBe(before);
+});

@@ -1,0 +1,6 @@
+export const strings = {
+  bestSellers: 'الأكثر مبيعًا',
+  add: (name: string) => `أضف ${name}`,
+  nextSale: 'بيع جديد',
+  stillDue: (amount: string) => `المبلغ المستلم ينقص ${amount}`,
+};

@@ -1,0 +1,25 @@
+export const strings = {
+  closing: 'إقفال الصندوق',
+  newClosing: 'إقفال جديد',
+  empty: 'لم يُقفل الصندوق بعد',
+  emptyHint: 'عُدّ النقد آخر اليوم، فيُسجَّل الفرق ويصل ملخص اليوم إلى المالك.',
+  close: 'أقفل الصندوق',
+  closeWith: (difference: string) => `في الصندوق ${difference}`,
+  closeMessage: 'يُسجَّل الفرق في الحسابات ويطّلع عليه المالك.',
+
+  drawer: 'الصندوق',
+  openingCash: 'رصيد أول اليوم',
+  syncedLate: 'سجلات وصلت بعد الإقفال',
+  expected: 'النقد المتوقع',
+  counted: 'النقد المعدود',
+  countedHint: 'كل ما في الصندوق الآن، ومعه الفكّة.',
+
+  dayUntilClosing: 'ملخص اليوم حتى الإقفال',
+  sales: 'صافي المبيعات',
+  returns: 'المرتجعات',
+  vat: 'ضريبة المبيعات',
+  byCard: 'المحصّل بالبطاقات',
+  byTransfer: 'المحصّل بالتحويل',
+  expenses: 'المصروفات',
+  closedBy: 'أقفله',
+};
