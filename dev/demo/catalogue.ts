@@ -32,6 +32,13 @@ const customers = [
   { name: 'تموينات الحي', phone: '0500000106' },
 ];
 
+/** An EAN-13 from the range that shops keep for their own labels. */
+export function demoBarcode(index: number): string {
+  const digits = [...String(200_000_000_001 + index)].map(Number);
+  const weighted = digits.reduce((sum, digit, place) => sum + digit * (place % 2 ? 3 : 1), 0);
+  return [...digits, (10 - (weighted % 10)) % 10].join('');
+}
+
 export interface Catalogue {
   products: Product[];
   customers: Party[];
@@ -39,8 +46,8 @@ export interface Catalogue {
 
 export function stockTheShelves(demo: Demo): Catalogue {
   return demo.act(demo.owner, DAYS_OF_TRADING, (context) => {
-    const products = goods.map((product) =>
-      addProduct(context, { ...product, reorderLevel: 25 * ONE_UNIT }),
+    const products = goods.map((product, index) =>
+      addProduct(context, { ...product, barcode: demoBarcode(index), reorderLevel: 25 * ONE_UNIT }),
     );
     addProduct(context, {
       sku: 'DELIVERY',

@@ -2,6 +2,7 @@ import type { Services } from '../../server/src/services';
 import { bankTheTakings } from './banking';
 import { stockTheShelves } from './catalogue';
 import { fillInCompanyDetails } from './companyDetails';
+import { closeTheDrawers, countTheShelves } from './counting';
 import { carryOldDebts, payExpenses } from './money';
 import { readOldNotifications } from './notifications';
 import { buyFromSuppliers } from './purchases';
@@ -27,6 +28,8 @@ export function createDemoCompany(services: Services): void {
     workTogether(demo);
     runTheWebsite(demo);
     bankTheTakings(demo);
+    countTheShelves(demo, catalogue);
+    closeTheDrawers(demo);
     readOldNotifications(demo);
   });
 }

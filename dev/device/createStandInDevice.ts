@@ -1,5 +1,6 @@
 import type { Device, SecureStorage } from '../../app/src/device/Device';
 import { createFakeNotifications } from './createFakeNotifications';
+import { createFakeScanner } from './createFakeScanner';
 import { createFakeSecurity } from './createFakeSecurity';
 
 type Essentials = Pick<Device, 'serverUrl' | 'fetch' | 'openDatabase' | 'confirm' | 'DatePicker'>;
@@ -30,6 +31,7 @@ export function createStandInDevice(essentials: Essentials): Device {
       take: async () => null,
       shrink: async (image) => image,
     },
+    scanner: createFakeScanner(() => null),
     copyText: async () => undefined,
     openUrl: async () => undefined,
     signalSuccess: () => undefined,

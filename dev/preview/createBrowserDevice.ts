@@ -1,10 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Device } from '../../app/src/device/Device';
+import { createFakeScanner } from '../device/createFakeScanner';
 import { createFakeSecurity } from '../device/createFakeSecurity';
 import { createStandInDevice } from '../device/createStandInDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserPrinter } from './browserPrinter';
+import { BrowserViewfinder } from './BrowserViewfinder';
 
 export function createBrowserDevice(serverUrl: string): Device {
   return {
@@ -26,6 +28,7 @@ export function createBrowserDevice(serverUrl: string): Device {
       authenticate: async () => window.confirm('هل طابقت البصمة؟'),
     },
     printer: browserPrinter,
+    scanner: createFakeScanner(BrowserViewfinder),
     copyText: (text) => navigator.clipboard.writeText(text),
     openUrl: async (url) => void window.open(url),
     secureStorage: {

@@ -3,6 +3,7 @@ import type { Files } from './Files';
 import type { Notifications } from './Notifications';
 import type { Photos } from './Photos';
 import type { Printer } from './Printer';
+import type { Scanner } from './Scanner';
 import type { Security } from './Security';
 
 export type SqlValue = string | number | Uint8Array | null;
@@ -58,6 +59,7 @@ export interface Device {
   files: Files;
   photos: Photos;
   printer: Printer;
+  scanner: Scanner;
   /** Hands a link to another app, such as the dialler or WhatsApp. */
   openUrl(url: string): Promise<void>;
   /** Makes native parts, such as dialogs and the keyboard, follow the app's theme. */

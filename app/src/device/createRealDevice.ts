@@ -14,6 +14,7 @@ import { nativeFiles } from './nativeFiles';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePhotos } from './nativePhotos';
 import { nativePrinter } from './nativePrinter';
+import { nativeScanner } from './nativeScanner';
 import { nativeSecurity } from './nativeSecurity';
 
 // Readable while the phone is locked, for syncing, and never copied to another phone.
@@ -46,6 +47,7 @@ export function createRealDevice(serverUrl: string): Device {
     files: nativeFiles,
     photos: nativePhotos,
     printer: nativePrinter,
+    scanner: nativeScanner,
     copyText: async (text) => void (await setStringAsync(text)),
     openUrl: (url) => Linking.openURL(url),
     signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),

@@ -5,6 +5,7 @@ import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { drawerClosingScreens } from '../features/drawerClosings/screens';
 import { companyExportScreens } from '../features/companyExport/screens';
 import { eInvoicingScreens } from '../features/eInvoicing/screens';
 import { expenseScreens } from '../features/expenses/screens';
@@ -26,6 +27,7 @@ import { reversalScreens } from '../features/reversals/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { statementScreens } from '../features/statements/screens';
 import { stockScreens } from '../features/stock/screens';
+import { stockCountScreens } from '../features/stockCounts/screens';
 import { taskScreens } from '../features/tasks/screens';
 import { ticketScreens } from '../features/tickets/screens';
 import { userScreens } from '../features/users/screens';
@@ -46,6 +48,7 @@ export function MemberStack(): ReactNode {
       {branchScreens}
       {calendarScreens}
       {companyScreens}
+      {drawerClosingScreens}
       {hrActionScreens}
       {eInvoicingScreens}
       {expenseScreens}
@@ -66,6 +69,7 @@ export function MemberStack(): ReactNode {
       {settingsScreens}
       {statementScreens}
       {stockScreens}
+      {stockCountScreens}
       {taskScreens}
       {ticketScreens}
       {userScreens}

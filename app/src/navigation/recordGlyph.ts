@@ -2,7 +2,9 @@ import type { RefType } from '@mizan/domain/api/notifications';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Award from 'lucide-react-native/icons/award';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -22,6 +24,7 @@ import type { Glyph } from '../ui/Icon';
 const glyphs: Partial<Record<RefType, Glyph>> = {
   bill: ShoppingCart,
   creditNote: Undo2,
+  drawerClosing: Calculator,
   event: CalendarDays,
   expense: Wallet,
   hrAction: Award,
@@ -32,6 +35,7 @@ const glyphs: Partial<Record<RefType, Glyph>> = {
   order: ShoppingBag,
   party: Users,
   product: Package,
+  stockCount: ClipboardList,
   stockTransfer: ArrowLeftRight,
   supplierReturn: Undo2,
   task: ListChecks,

@@ -35,7 +35,12 @@ export function applyChanges(database: LocalDatabase, changes: Changes): Promise
     await putRows(
       driver,
       'products',
-      products.map((each) => [each.id, each.name, toSearchText(each.name, each.sku), each]),
+      products.map((each) => [
+        each.id,
+        each.name,
+        toSearchText(each.name, each.sku, each.barcode),
+        each,
+      ]),
     );
     await putRows(
       driver,

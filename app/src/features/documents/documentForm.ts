@@ -19,7 +19,7 @@ import {
   taxedAmount,
   type Totals,
 } from '@mizan/domain/totals';
-import type { InferType } from 'yup';
+import { mixed, type InferType } from 'yup';
 import { newId } from '../../data/ids';
 
 /** A line of the request, with what the editor needs to show and total it. */
@@ -45,6 +45,8 @@ export const documentFormSchema = documentInputSchema.omit(['payments']).shape({
     .nullable()
     .defined(),
   split: exactly({ cash: splitAmount, card: splitAmount, transfer: splitAmount }),
+  /** Only for working out the change, so whatever is typed there holds up no sale. */
+  handedOver: mixed<number>().nullable(),
 });
 export type DocumentForm = InferType<typeof documentFormSchema>;
 export type PaidBy = NonNullable<DocumentForm['paidBy']>;

@@ -4,13 +4,13 @@ import type { ChipLook } from '../../ui/Chip';
 
 export const strings = {
   lines: 'البنود',
-  addLine: 'أضف صنفًا',
   quantityOf: (name: string) => `كمية ${name}`,
   moreOf: (name: string) => `زيادة ${name}`,
   lessOf: (name: string) => `إنقاص ${name}`,
   removeLine: (name: string) => `حذف ${name}`,
   changePriceOf: (name: string) => `سعر وخصم ${name}`,
   unitPrice: 'سعر الوحدة',
+  per: (unit: string) => `لكل ${unit}`,
   discount: 'الخصم',
   discountOf: (amount: string) => `خصم ${amount}`,
   subtotal: 'المجموع قبل الضريبة',

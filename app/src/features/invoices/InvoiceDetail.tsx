@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { Screen } from '../../ui/Screen';
+import { AfterSale } from '../counter/AfterSale';
 import { DocumentBody } from '../documents/DocumentBody';
 import { DocumentFacts } from '../documents/DocumentFacts';
 import { recordTitle, statusChip } from '../documents/naming';
@@ -23,6 +24,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         amount={invoice.total}
         chip={statusChip(invoice)}
       />
+      <AfterSale />
       {invoice.status === 'draft' && <DraftActions draft={invoice} />}
       <SettleButton document={invoice} />
       <EInvoiceCard document={invoice} />

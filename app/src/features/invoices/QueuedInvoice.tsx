@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Headline } from '../../ui/Headline';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { AfterSale } from '../counter/AfterSale';
 import { pricedLine, toDocumentForm, totalsOf } from '../documents/documentForm';
 import { DocumentLines } from '../documents/DocumentLines';
 import { useFormLines } from '../documents/queries';
@@ -27,6 +28,7 @@ export function QueuedInvoice({ entry }: { entry: EntryOf<'invoice'> }): ReactNo
         amount={entry.amount ?? 0}
         chip={stateChips[entry.state]}
       />
+      <AfterSale />
       <QueuedActions
         entry={entry}
         onEdit={() => navigation.navigate('InvoiceEditor', { initial: body })}

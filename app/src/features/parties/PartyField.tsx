@@ -1,11 +1,11 @@
 import type { PartyKind } from '@mizan/domain/api/parties';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { newId } from '../../data/ids';
 import { useAppNavigation } from '../../navigation/routes';
 import type { FieldProps } from '../../ui/forms/FieldFrame';
-import { PickerInput } from '../../ui/forms/PickerInput';
+import { PickerInput, type PickerProps } from '../../ui/forms/PickerInput';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { PartyList } from './PartyList';
@@ -17,10 +17,11 @@ interface Props<Values extends FieldValues> extends Omit<FieldProps<Values>, 'la
   /** What having no party means. Without it, a party cannot be cleared. */
   noneLabel?: string;
   onChange?: () => void;
+  Picker?: ComponentType<PickerProps>;
 }
 
 export function PartyField<Values extends FieldValues>(props: Props<Values>): ReactNode {
-  const { control, name, kind, noneLabel } = props;
+  const { control, name, kind, noneLabel, Picker = PickerInput } = props;
   const navigation = useAppNavigation();
   const {
     field: { value, onChange },
@@ -51,7 +52,7 @@ export function PartyField<Values extends FieldValues>(props: Props<Values>): Re
 
   return (
     <>
-      <PickerInput
+      <Picker
         label={words.one}
         text={party?.name}
         placeholder={noneLabel}

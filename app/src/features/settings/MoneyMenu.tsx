@@ -1,6 +1,7 @@
 import { canMoveMoney, canSeeReports } from '@mizan/domain/permissions';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -9,6 +10,7 @@ import { useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { strings as closingStrings } from '../drawerClosings/strings';
 import { strings as moveStrings } from '../moneyMoves/strings';
 import { strings as reportStrings } from '../reports/strings';
 import { strings } from './strings';
@@ -29,6 +31,11 @@ export function MoneyMenu(): ReactNode {
         onPress={() => navigate('Vouchers', { type: 'payment' })}
       />
       <ListRow glyph={Wallet} title={strings.expenses} onPress={() => navigate('Expenses', {})} />
+      <ListRow
+        glyph={Calculator}
+        title={closingStrings.closing}
+        onPress={() => navigate('DrawerClosings')}
+      />
       {canMoveMoney(user) && (
         <ListRow
           glyph={Landmark}

@@ -1,3 +1,4 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useOpenBranches } from '../branches/queries';
+import { strings as countStrings } from '../stockCounts/strings';
 import { strings } from './strings';
 
 export function StockMenu(): ReactNode {
@@ -13,6 +15,11 @@ export function StockMenu(): ReactNode {
   return (
     <RowGroup title={strings.stock}>
       <ListRow glyph={PackageMinus} title={strings.lowStock} onPress={() => navigate('LowStock')} />
+      <ListRow
+        glyph={ClipboardList}
+        title={countStrings.counts}
+        onPress={() => navigate('StockCounts')}
+      />
       {canTransfer && (
         <ListRow
           glyph={Truck}

@@ -25,6 +25,7 @@ const refTypeOf: Partial<Record<MoveSource, RefType>> = {
   creditNote: 'creditNote',
   bill: 'bill',
   supplierReturn: 'supplierReturn',
+  stockCount: 'stockCount',
   transfer: 'stockTransfer',
 };
 

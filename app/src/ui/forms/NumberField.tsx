@@ -8,7 +8,7 @@ import { useTypedNumber, type NumberBinding } from './useTypedNumber';
 
 interface Look extends Pick<
   LabelledInputProps,
-  'label' | 'hint' | 'problem' | 'autoFocus' | 'ref'
+  'label' | 'hint' | 'problem' | 'autoFocus' | 'ref' | 'end'
 > {
   kind: 'money' | 'quantity' | 'rate';
   whenEmpty?: number;

@@ -9,7 +9,7 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { FieldBox, FieldFrame } from './FieldFrame';
 
-interface Props {
+export interface PickerProps {
   label: string;
   /** What is picked, in words. */
   text: string | undefined;
@@ -29,7 +29,7 @@ export function PickerInput({
   glyph = ChevronDown,
   onPress,
   onClear,
-}: Props): ReactNode {
+}: PickerProps): ReactNode {
   const canClear = onClear !== undefined && text !== undefined;
 
   function open(): void {

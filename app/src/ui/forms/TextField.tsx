@@ -10,6 +10,8 @@ export interface LabelledInputProps extends InputProps {
   hint?: string;
   problem?: string;
   suffix?: string;
+  /** A button inside the field. */
+  end?: ReactNode;
 }
 
 const movesToNextField: InputProps = {
@@ -23,6 +25,7 @@ export function LabelledInput({
   hint,
   problem,
   suffix,
+  end,
   ...input
 }: LabelledInputProps): ReactNode {
   return (
@@ -34,6 +37,7 @@ export function LabelledInput({
             {suffix}
           </Text>
         )}
+        {end}
       </FieldBox>
     </FieldFrame>
   );

@@ -15,6 +15,9 @@ interface Search {
   label: string;
   value: string;
   onChange(value: string): void;
+  onSubmit?: (value: string) => void;
+  /** A button inside the field. */
+  end?: ReactNode;
 }
 
 /** A search field above a row of filters. Either can be left out. */
@@ -42,7 +45,7 @@ export function ListControls({
   );
 }
 
-function SearchField({ label, value, onChange }: Search): ReactNode {
+function SearchField({ label, value, onChange, onSubmit, end }: Search): ReactNode {
   const colors = useColors();
   return (
     <Row gap="sm" style={[styles.search, { backgroundColor: colors.mutedSoft }]}>
@@ -52,6 +55,7 @@ function SearchField({ label, value, onChange }: Search): ReactNode {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
         maxLength={limits.nameLength}
         returnKeyType="search"
         autoCorrect={false}
@@ -60,6 +64,7 @@ function SearchField({ label, value, onChange }: Search): ReactNode {
       {value !== '' && (
         <IconButton label={common.clear} glyph={X} color="muted" onPress={() => onChange('')} />
       )}
+      {end}
     </Row>
   );
 }
