@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import type { Day } from '../days';
 import { limits } from '../limits';
-import { documentInputSchema } from './documents';
 import { amount, choice, day, flag, text } from './fields';
+import { invoiceInputSchema } from './invoices';
 import type { ReturnableDocument } from './returns';
 
 /** What is copied from the supplier's own paper. */
@@ -13,7 +13,8 @@ export const supplierFields = {
   printedVat: amount.nullable(),
 };
 
-export const billInputSchema = documentInputSchema.shape({
+/** A bill is sent as an invoice is: `soldAt` dates it, and `overrideStock` changes nothing. */
+export const billInputSchema = invoiceInputSchema.omit(['status', 'orderId', 'sendToOwner']).shape({
   ...supplierFields,
   status: choice(['draft', 'received']).required('required'),
   /** Receive it although another bill from this supplier has the same number. */

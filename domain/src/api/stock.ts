@@ -24,6 +24,8 @@ export interface StockMove {
   number: number | null;
   /** The reason given, where an adjustment made the move. */
   note: string | null;
+  /** Whether that adjustment was opening stock. */
+  isOpening: boolean | null;
   userName: string;
   date: Day;
   at: string;

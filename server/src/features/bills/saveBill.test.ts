@@ -119,3 +119,15 @@ test("another company's bill is not found", async () => {
 
   await expect(reload(rival, bill)).rejects.toMatchObject({ status: 404 });
 });
+
+test("a bill is dated by `soldAt`, in the company's time zone", async () => {
+  const bill = await buy(await openShop(), { soldAt: '2027-02-28T21:30:00Z' });
+
+  expect(bill.date).toBe('2027-03-01');
+});
+
+test('a bill takes `overrideStock`, as an invoice does', async () => {
+  const bill = await buy(await openShop(), { overrideStock: true });
+
+  expect(bill.status).toBe('received');
+});

@@ -13,7 +13,7 @@ const insertReference = preparedInsert(supplierReferences);
 
 export function saveBill(context: Context, input: BillInput): Bill {
   deleteEarlierDraft(context, 'bill', input.id);
-  const draft = composeDocument(context, 'bill', input);
+  const draft = composeDocument(context, 'bill', input, input.soldAt);
 
   if (input.status === 'received') {
     warnOfRepeatedNumber(context, input);

@@ -12,7 +12,7 @@ import { oppositeOf, reverseOpenItem } from '../../books/reversals';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { parties, type PartyRow } from '../../db/schema/parties';
-import { requireBranch, requirePermission } from '../../db/scope';
+import { requireBranch, requireOpenBranch, requirePermission } from '../../db/scope';
 import { findParty } from './queries';
 
 export function getOpeningBalance(context: Context, partyId: string): OpeningBalance {
@@ -56,6 +56,7 @@ function post(
   party: PartyRow,
   { amount, branchId, date }: Pick<OpenItem, 'amount' | 'branchId' | 'date'>,
 ): string {
+  requireOpenBranch(context, branchId);
   const record = { id: newId(), branchId, date: dateOn(context, date).date, number: null };
   postEntry(context, 'openingBalance', record, entryLinesOf(party.kind, amount));
   addOpenItem(context, {

@@ -20,6 +20,7 @@ const moveFields = {
   refId: stockMoves.refId,
   number: documents.number,
   note: stockAdjustments.reason,
+  isOpening: stockAdjustments.isOpening,
   userName: users.displayName,
   date: stockMoves.date,
   at: stockMoves.at,

@@ -68,3 +68,32 @@ test('the owner is told that a payment is a refund', async () => {
 
   expect((await shop.notifications())[0].body).toContain('مبلغ مردود إلى مقهى الأصيل');
 });
+
+test('a refund that names no credit uses up the oldest', async () => {
+  const { shop, customer } = await customerWithCredit(riyals(100));
+  await shop.collect({ customer, amount: riyals(50) });
+
+  const refund = await shop.collect({ type: 'payment', customer, amount: riyals(120) });
+
+  expect(refund.allocations).toMatchObject([
+    { number: 1, amount: riyals(100) },
+    { number: 2, amount: riyals(20) },
+  ]);
+});
+
+test('a customer is paid no more than all their credit', async () => {
+  const { shop, customer } = await customerWithCredit(riyals(100));
+
+  await expect(
+    shop.collect({ type: 'payment', customer, amount: riyals(100.01) }),
+  ).rejects.toMatchObject({ status: 422, code: 'exceedsCredit' });
+});
+
+test('nothing is received from a supplier who owes nothing back', async () => {
+  const shop = await openShop();
+  const supplier = await shop.addSupplier();
+
+  await expect(shop.collect({ customer: supplier, amount: riyals(1) })).rejects.toMatchObject({
+    code: 'exceedsCredit',
+  });
+});

@@ -1,7 +1,7 @@
 import { accountOfMethod } from '@mizan/domain/accounts';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { VoucherInput, VoucherSummary } from '@mizan/domain/api/vouchers';
-import { accountOfParty, settlingType } from '@mizan/domain/balances';
+import { accountOfParty, refundType } from '@mizan/domain/balances';
 import { allocate } from '../../books/allocations';
 import { dateRecord } from '../../books/dating';
 import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
@@ -12,9 +12,10 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
 import { vouchers } from '../../db/schema/vouchers';
-import { requireBranch } from '../../db/scope';
+import { requireOpenBranch } from '../../db/scope';
 import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { getParty } from '../parties/queries';
+import { drawOnCredit } from './drawOnCredit';
 import { voucherRecorded } from './notices';
 
 const insertVoucher = preparedInsert(vouchers);
@@ -30,7 +31,7 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
     note = '',
     allocations = [],
   } = input;
-  requireBranch(context, branchId);
+  requireOpenBranch(context, branchId);
   const party = getParty(context, partyId);
 
   const voucher: VoucherSummary = {
@@ -52,9 +53,11 @@ export function recordVoucher(context: Context, input: VoucherInput): VoucherSum
   postEntry(context, type, voucher, entryLinesOf(voucher, party.kind));
   amendClosingAfter(context, voucher, [{ method, amount: type === 'receipt' ? amount : -amount }]);
 
-  const balanceChange = type === settlingType[party.kind] ? -amount : amount;
+  const isRefund = type === refundType[party.kind];
+  const balanceChange = isRefund ? amount : -amount;
   addOpenItem(context, { ...voucher, kind: type, dueDate: null, amount: balanceChange });
   for (const allocation of allocations) allocate(context, id, allocation, voucher.date);
+  if (isRefund) drawOnCredit(context, voucher);
 
   notify(context, voucherRecorded(context, voucher, party.kind));
   return voucher;
