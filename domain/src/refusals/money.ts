@@ -4,6 +4,11 @@ export const moneyRefusals = {
     message: 'This record has already been reversed.',
     arabic: 'عُكس هذا السجل من قبل.',
   },
+  exceedsCredit: {
+    status: 422,
+    message: "The amount is more than the party's unallocated credit.",
+    arabic: 'المبلغ أكبر من الرصيد غير الموزّع.',
+  },
   dateAfterToday: {
     status: 422,
     message: 'The date cannot be after today.',

@@ -22,7 +22,12 @@ export const sellingRefusals = {
   branchArchived: {
     status: 422,
     message: 'This branch is archived.',
-    arabic: 'هذا الفرع مؤرشف. اختر فرعًا آخر.',
+    arabic: 'هذا الفرع مؤرشف، فلا يُسجَّل فيه جديد حتى يستعيده المالك.',
+  },
+  notRegisteredForVat: {
+    status: 422,
+    message: 'A company that is not registered for VAT cannot charge it.',
+    arabic: 'المنشأة غير مسجّلة في الضريبة. عدّل الفاتورة واجعل نسبة الضريبة صفرًا.',
   },
   wrongPartyKind: {
     status: 422,
