@@ -11,6 +11,8 @@ export function tidyJson(value: unknown, field = 'request', depth = 0): unknown 
   if (!hasFields(value)) return value;
 
   if (depth >= limits.bodyDepth) throw new Refusal('invalidInput', { request: 'invalid' });
+  // Such an object throws when a schema compares it with a neighbouring field.
+  if (Object.hasOwn(value, 'toString')) throw new Refusal('invalidInput', { [field]: 'invalid' });
   if (Array.isArray(value) && value.length > limits.lines)
     throw new Refusal('invalidInput', { [field]: 'tooMany' });
 

@@ -1,6 +1,6 @@
 import type { Notification, UnreadCount } from '@mizan/domain/api/notifications';
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
-import { and, desc, eq, gt, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
@@ -29,8 +29,6 @@ const newestUnread = prepared((db) =>
     .orderBy(desc(notifications.seq))
     .limit(param('limit')),
 );
-const lastSeq = prepared((db) => db.select({ seq: max(notifications.seq) }).from(notifications));
-
 export function isOwnNotification(context: Context): SQL {
   return eq(notifications.userId, context.actor.id);
 }
@@ -55,9 +53,9 @@ export function countUnread({ db, actor }: Context): UnreadCount {
   return { unread: someUnread(db).all({ userId: actor.id }).length };
 }
 
-/** Every notification still to be written comes after this. */
-export function currentPosition({ db }: Context): number {
-  return lastSeq(db).get()?.seq ?? 0;
+/** The user has nothing unread past this. The table's own end would tell of other companies. */
+export function currentPosition(context: Context): number {
+  return listUnreadAfter(context, 0, 1)[0]?.seq ?? 0;
 }
 
 /** The newest unread notifications past a position, in the order that they were written. */

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Changes, ChangesQuery } from '@mizan/domain/api/changes';
-import { and, inArray, ne } from 'drizzle-orm';
+import { canSeeAllBranches } from '@mizan/domain/permissions';
+import { and, inArray, ne, notInArray } from 'drizzle-orm';
 import { toOpenItem } from '../../books/openItems';
 import type { Entity } from '../../changes/recordChange';
 import type { Context } from '../../context';
@@ -30,6 +31,7 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
   const rows = readFeed(context, after, begunAt);
   const records = loadRecords(context, rows);
   const presentIds = new Set(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
+  const hiddenIds = findHiddenIds(context, rows);
   // A phone that has just signed in is not alerted to what came before.
   const unseen = notifiedSeq ? listUnreadAfter(context, Number(notifiedSeq), MOST_PUSHED) : [];
 
@@ -39,7 +41,9 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
     reset: cursor !== '' && cursorView !== view,
     profile: getProfile(context),
     reminders: listReminders(context),
-    removedIds: rows.map((row) => row.entityId).filter((id) => !presentIds.has(id)),
+    removedIds: rows
+      .map((row) => row.entityId)
+      .filter((id) => !presentIds.has(id) && !hiddenIds.has(id)),
     cursor: `${view}.${rows.at(-1)?.seq ?? after}.${currentPosition(context)}.${begunAt}`,
     hasMore: rows.length === PAGE_SIZE,
   };
@@ -49,6 +53,18 @@ export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Ch
 function fingerprintView({ company, actor }: Context): string {
   const view = JSON.stringify([company.replicaEpoch, actor.id, actor.role, actor.branchIds]);
   return createHash('sha256').update(view).digest('hex').slice(0, 16);
+}
+
+/** Other branches' documents never reached this phone, so it is not told to remove them. */
+function findHiddenIds({ db, actor }: Context, rows: ChangeRow[]): Set<string> {
+  if (canSeeAllBranches(actor) || rows.length === 0) return new Set();
+  const changedIds = rows.map((row) => row.entityId);
+  const hidden = db
+    .select({ id: openItems.id })
+    .from(openItems)
+    .where(and(inArray(openItems.id, changedIds), notInArray(openItems.branchId, actor.branchIds)))
+    .all();
+  return new Set(hidden.map(({ id }) => id));
 }
 
 function loadRecords(
