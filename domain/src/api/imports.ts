@@ -4,6 +4,8 @@ import { exactly, requiredId, text } from './fields';
 export const importLists = ['products', 'customers', 'suppliers'] as const;
 export type ImportList = (typeof importLists)[number];
 
+export const kindOfList = { customers: 'customer', suppliers: 'supplier' } as const;
+
 export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const productFields = [

@@ -1,7 +1,13 @@
-import type { ImportList, ImportPreview, ImportQuery, RowProblem } from '@mizan/domain/api/imports';
+import {
+  kindOfList,
+  type ImportList,
+  type ImportPreview,
+  type ImportQuery,
+  type RowProblem,
+} from '@mizan/domain/api/imports';
 import { limits } from '@mizan/domain/limits';
 import type { Context } from '../../context';
-import { kindOfList, type ImportRow } from './fields';
+import type { ImportRow } from './fields';
 import type { ReadFile } from './files/readImport';
 import { readOffThread } from './fileThread';
 import { inBatches } from './inBatches';

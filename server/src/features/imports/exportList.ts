@@ -1,11 +1,11 @@
-import type { ImportList } from '@mizan/domain/api/imports';
+import { kindOfList, type ImportList } from '@mizan/domain/api/imports';
 import type { Page } from '@mizan/domain/api/paging';
 import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import type { Context } from '../../context';
 import { listParties } from '../parties/queries';
 import { listProducts } from '../products/queries';
-import { kindOfList, type ExportRow } from './fields';
+import type { ExportRow } from './fields';
 import { writeOffThread } from './fileThread';
 import { inBatches } from './inBatches';
 import { pack, type Packed } from './packedRows';

@@ -44,5 +44,3 @@ export const choiceWords: Partial<Record<ImportField, { value: Value; words: str
     { value: true, words: ['نعم', 'yes', 'true', '1'] },
   ],
 };
-
-export const kindOfList = { customers: 'customer', suppliers: 'supplier' } as const;

@@ -6,13 +6,13 @@ import type { ReadAnswer } from './files/worker';
 import type { ListToWrite } from './files/writeWorkbook';
 
 const MAX_WAITING_FILES = 4;
+const filename = path.join(__dirname, 'files/worker.ts');
 
 // One file at a time, on a thread that ends when it is idle and so gives its memory back.
 let pool: Piscina | undefined;
 
 function openPool(): Piscina {
   pool ??= new Piscina({
-    filename: path.join(__dirname, 'files/worker.ts'),
     execArgv: ['--require', require.resolve('tsx/cjs')],
     minThreads: 0,
     maxThreads: 1,
@@ -25,14 +25,14 @@ function openPool(): Piscina {
 
 export async function readOffThread(file: FileToRead): Promise<ReadFile> {
   const answer: ReadAnswer = await openPool()
-    .run(file, { name: 'readFile' })
+    .run(file, { filename, name: 'readFile' })
     .catch(refuseIfOutOfMemory);
   if ('refusal' in answer) throw new Refusal(answer.refusal, answer.fields);
   return answer;
 }
 
 export function writeOffThread(list: ListToWrite): Promise<Uint8Array> {
-  return openPool().run(list, { name: 'writeWorkbook' }).catch(refuseIfOutOfMemory);
+  return openPool().run(list, { filename, name: 'writeWorkbook' }).catch(refuseIfOutOfMemory);
 }
 
 function refuseIfOutOfMemory(error: NodeJS.ErrnoException): never {
