@@ -13,6 +13,7 @@ import { eInvoicingRouter, eInvoicingRoutes } from './features/eInvoicing/routes
 import { eventRoutes } from './features/events/routes';
 import { expensePhotoRouter, expenseRoutes } from './features/expenses/routes';
 import { hrActionRoutes } from './features/hrActions/routes';
+import { importRouter } from './features/imports/routes';
 import { inboxRoutes } from './features/inbox/routes';
 import { invoiceRoutes } from './features/invoices/routes';
 import { leaveRoutes } from './features/leave/routes';
@@ -82,6 +83,7 @@ export const routers: ((services: Services) => Router)[] = [
   companyExportRouter,
   eInvoicingRouter,
   expensePhotoRouter,
+  importRouter,
   newCompanyRouter,
   syncRouter,
   webhookRouter,

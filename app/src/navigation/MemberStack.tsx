@@ -10,6 +10,7 @@ import { companyExportScreens } from '../features/companyExport/screens';
 import { eInvoicingScreens } from '../features/eInvoicing/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { hrActionScreens } from '../features/hrActions/screens';
+import { importScreens } from '../features/imports/screens';
 import { invoiceScreens } from '../features/invoices/screens';
 import { leaveScreens } from '../features/leave/screens';
 import { lockScreens } from '../features/lock/screens';
@@ -56,6 +57,7 @@ export function MemberStack(): ReactNode {
       {leaveScreens}
       {lockScreens}
       {messageScreens}
+      {importScreens}
       {moneyMoveScreens}
       {notificationScreens}
       {orderScreens}

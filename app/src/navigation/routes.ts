@@ -101,6 +101,7 @@ export type Routes = {
   Ledger: { account: Account; source?: EntrySource; period?: Period };
   PeriodLock: undefined;
 
+  Import: undefined;
   Products: undefined;
   Product: { id: string };
   ProductEditor: { product?: Product; initial?: Partial<ProductInput> };

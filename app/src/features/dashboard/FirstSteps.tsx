@@ -1,5 +1,6 @@
 import type { Dashboard } from '@mizan/domain/api/dashboard';
-import { canEditProducts } from '@mizan/domain/permissions';
+import { canEditProducts, canImport } from '@mizan/domain/permissions';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -23,6 +24,14 @@ export function FirstSteps({ dashboard }: { dashboard: Dashboard }): ReactNode {
           title={strings.addProduct}
           details={[strings.addProductHint]}
           onPress={() => navigation.navigate('ProductEditor', {})}
+        />
+      )}
+      {!dashboard.hasProducts && canImport(user) && (
+        <ListRow
+          glyph={FileSpreadsheet}
+          title={strings.importProducts}
+          details={[strings.importProductsHint]}
+          onPress={() => navigation.navigate('Import')}
         />
       )}
       {!dashboard.hasCustomers && (

@@ -59,6 +59,8 @@ export const strings = {
   firstSteps: 'خطواتك الأولى',
   addProduct: 'أضف أول صنف',
   addProductHint: 'سعره وتكلفته، ثم كميته في الفرع.',
+  importProducts: 'أو استورد أصنافك من Excel',
+  importProductsHint: 'بأسعارها وكمياتها دفعة واحدة.',
   addCustomer: 'أضف أول عميل',
   addCustomerHint: 'لتبيع له بالآجل وتتابع رصيده.',
   issueInvoice: 'أصدر أول فاتورة',

@@ -3,8 +3,6 @@ import type { PluralForms } from '../../ui/format';
 
 export const strings = {
   title: 'الاستيراد والتصدير',
-  firstStep: 'استورد أصنافك من Excel',
-  firstStepHint: 'بأسعارها وكمياتها دفعة واحدة.',
   importing: 'استيراد من Excel أو CSV',
   pickFile: 'اختيار ملف',
   pickAnother: 'اختيار ملف آخر',

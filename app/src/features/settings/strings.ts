@@ -7,6 +7,7 @@ export const strings = {
   suppliers: 'الموردون',
   bills: 'فواتير المشتريات',
   creditNotes: 'مرتجعات المبيعات',
+  imports: 'الاستيراد والتصدير',
   supplierReturns: 'مرتجعات المشتريات',
 
   stock: 'متابعة المخزون',
