@@ -3,9 +3,11 @@ import { openShop } from '@mizan/tests/shop';
 import { reportRoutes } from './routes';
 
 /** Asks for every report, and answers with the paths that did not refuse. */
-async function allowedPaths(member, query = {}) {
-  const party = await member.addCustomer();
-  const needed = { account: 'cash', productId: party.id, ...query };
+async function allowedPaths(shop, role, query = {}) {
+  const member = await shop.hire(role);
+  const party = await shop.addCustomer();
+  const product = await shop.addProduct();
+  const needed = { account: 'cash', productId: product.id, ...query };
   const allowed = [];
   for (const { path, schema } of reportRoutes) {
     const own = Object.entries(needed).filter(([name]) => name in schema.fields);
@@ -20,20 +22,20 @@ async function allowedPaths(member, query = {}) {
 test('staff are refused every report and every file', async () => {
   const shop = await openShop();
 
-  expect(await allowedPaths(await shop.hire('staff'))).toEqual([]);
+  expect(await allowedPaths(shop, 'staff')).toEqual([]);
 });
 
 test("a manager is refused every report of another's branch", async () => {
   const shop = await openShop();
   const olaya = await shop.addBranch();
 
-  expect(await allowedPaths(await shop.hire('manager'), { branchId: olaya.id })).toEqual([]);
+  expect(await allowedPaths(shop, 'manager', { branchId: olaya.id })).toEqual([]);
 });
 
 test('a manager is refused only the books of the whole company', async () => {
   const shop = await openShop();
 
-  const allowed = await allowedPaths(await shop.hire('manager'));
+  const allowed = await allowedPaths(shop, 'manager');
 
   expect(reportRoutes.map(({ path }) => path).filter((path) => !allowed.includes(path))).toEqual([
     '/reports/trial-balance',
