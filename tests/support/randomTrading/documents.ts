@@ -7,7 +7,12 @@ import { allOrPart, anyMethod, anyQuantity } from './choices';
 
 export const documentOperations = {
   sell(trader) {
-    const { input, totals } = anyDocument(trader, trader.customers, ({ price }) => price);
+    const { input, totals } = anyDocument(
+      trader,
+      trader.customers,
+      trader.shop.company.vatRate,
+      ({ price }) => price,
+    );
     const payments = anyPayments(trader.random, input.partyId, totals().total);
     return trader.shop.post('/invoices', {
       ...input,
@@ -19,7 +24,7 @@ export const documentOperations = {
 
   buy(trader) {
     const { shop, random, suppliers } = trader;
-    const { input, totals } = anyDocument(trader, suppliers, ({ cost }) =>
+    const { input, totals } = anyDocument(trader, suppliers, 1500, ({ cost }) =>
       random.between(Math.floor(cost / 2), cost * 2),
     );
     const printedVat =
@@ -34,7 +39,7 @@ export const documentOperations = {
   voidPurchase: (trader) => voidOne(trader, 'bill'),
 };
 
-function anyDocument({ random, products, branchIds, today }, parties, priceOf) {
+function anyDocument({ random, products, branchIds, today }, parties, vatRate, priceOf) {
   const lines = Array.from({ length: random.between(1, 4) }, () => {
     const product = random.pick(products);
     const qty = anyQuantity(random);
@@ -46,7 +51,7 @@ function anyDocument({ random, products, branchIds, today }, parties, priceOf) {
     branchId: random.pick(branchIds),
     partyId: random.chance(0.75) ? random.pick(parties).id : null,
     dueDate: random.chance(0.5) ? shiftDay(today(), random.between(0, 45)) : null,
-    vatRate: 1500,
+    vatRate,
     pricesIncludeVat: random.chance(0.4),
     lines: lines.map(({ taxCategory, ...line }) => line),
   };
