@@ -1,5 +1,5 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { see, tap, type } from '@mizan/tests/gestures';
+import { findTappable, see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
 import { buy } from '@mizan/tests/trade';
@@ -26,6 +26,14 @@ test('a bill is received at the price and VAT that the supplier printed', async 
   expect(await see('مستلمة')).toBeVisible();
   expect(await shop.stockOf(product)).toBe(units(10));
   expect(await shop.balanceOf(supplier)).toBe(riyals(115.02));
+});
+
+test("a bill's picker shows what a product costs, not what it sells for", async () => {
+  await openApp((await shopWithSupplier()).shop);
+
+  await tap('جديد', 'فاتورة مشتريات', 'أضف صنفًا');
+
+  expect(await findTappable('شاي')).toHaveTextContent(/12\.00/);
 });
 
 test('staff, who are sent no cost, must type the price', async () => {
@@ -72,4 +80,17 @@ test('a bill is paid in full from its screen', async () => {
 
   expect(await see('سند صرف رقم 1')).toBeVisible();
   expect(await shop.balanceOf(supplier)).toBe(0);
+});
+
+test("an archived branch's bill is paid from an open branch", async () => {
+  const shop = await openShop();
+  const { id: branchId } = await shop.addBranch();
+  await buy(shop, { branchId, product: await shop.addProduct({ isService: true }) });
+  await shop.post(`/branches/${branchId}/archive`);
+  await openApp(shop);
+
+  await tap('المزيد', 'فواتير المشتريات', 'مؤسسة التموين', 'سداد', 'حفظ');
+  await see('سند صرف رقم 1');
+
+  expect((await shop.get('/vouchers')).items).toMatchObject([{ branchId: shop.branchId }]);
 });

@@ -1,16 +1,15 @@
 import type { CompanyChanges } from '@mizan/domain/api/companySettings';
-import { isSaudi } from '@mizan/domain/saudiNumbers';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useProfile } from '../../data/profile';
 import { Card } from '../../ui/Card';
 import { NumberField } from '../../ui/forms/NumberField';
 import { SwitchField } from '../../ui/forms/SwitchField';
 import { TextField } from '../../ui/forms/TextField';
 import { strings } from './strings';
+import { useTaxNumberKind } from './useTaxNumberKind';
 
 export function VatFields(): ReactNode {
-  const { company } = useProfile();
+  const taxNumberKind = useTaxNumberKind();
   const { control } = useFormContext<CompanyChanges>();
   const isRegistered = useWatch({ control, name: 'vatRegistered' });
 
@@ -27,8 +26,7 @@ export function VatFields(): ReactNode {
           <TextField
             control={control}
             name="vatNumber"
-            // Some countries' numbers have letters.
-            kind={isSaudi(company) ? 'digits' : 'code'}
+            kind={taxNumberKind}
             label={strings.vatNumber}
             hint={strings.vatNumberHint}
             isNullable

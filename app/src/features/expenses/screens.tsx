@@ -15,7 +15,7 @@ export const expenseScreens = (
     <Stack.Screen
       name="ExpenseEditor"
       component={ExpenseEditorScreen}
-      options={{ title: strings.add }}
+      options={({ route }) => ({ title: route.params.initial?.id ? strings.edit : strings.add })}
     />
   </Stack.Group>
 );

@@ -8,6 +8,7 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { common } from '../../ui/strings';
+import { useTaxNumberKind } from '../company/useTaxNumberKind';
 import { useSaveParty } from './queries';
 import { strings } from './strings';
 
@@ -16,6 +17,7 @@ export function PartyEditorScreen({ navigation, route }: ScreenProps<'PartyEdito
   const { name = '', phone = null, email = null, taxNo = null } = party ?? {};
   const [id] = useState(() => party?.id ?? route.params.newId ?? newId());
   const saveParty = useSaveParty();
+  const taxNumberKind = useTaxNumberKind();
   const address = { ...blankAddress, ...party?.address };
   const editor = useEditor(partyInputSchema, { kind, name, phone, email, taxNo, address });
   const { control } = editor;
@@ -31,7 +33,13 @@ export function PartyEditorScreen({ navigation, route }: ScreenProps<'PartyEdito
         <TextField control={control} name="name" label={common.name} autoFocus={!party} />
         <TextField control={control} name="phone" kind="phone" label={strings.phone} isNullable />
         <TextField control={control} name="email" kind="email" label={common.email} isNullable />
-        <TextField control={control} name="taxNo" kind="digits" label={strings.taxNo} isNullable />
+        <TextField
+          control={control}
+          name="taxNo"
+          kind={taxNumberKind}
+          label={strings.taxNo}
+          isNullable
+        />
       </Card>
       <AddressFields />
     </FormScreen>

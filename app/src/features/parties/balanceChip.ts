@@ -1,4 +1,5 @@
 import type { PartyKind } from '@mizan/domain/api/parties';
+import { owedToCompany } from '@mizan/domain/balances';
 import type { LocalParty } from '../../data/replica/parties';
 import type { ChipLook } from '../../ui/Chip';
 import type { Format } from '../../ui/format';
@@ -13,8 +14,7 @@ export function balanceChip({
 }: Pick<LocalParty, 'kind' | 'balance' | 'isQueued'>): ChipLook {
   if (isQueued) return stateChips.waiting;
   if (balance === 0) return { label: strings.settled, tone: 'muted' };
-  const owesUs = kind === 'customer' ? balance > 0 : balance < 0;
-  return owesUs
+  return owedToCompany(kind, balance) > 0
     ? { label: strings.owes, tone: 'warning' }
     : { label: strings.isOwed, tone: 'info' };
 }

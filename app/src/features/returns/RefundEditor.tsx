@@ -1,4 +1,4 @@
-import { paymentMethods } from '@mizan/domain/accounts';
+import { paymentMethods, type PaymentMethod } from '@mizan/domain/accounts';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import { excessOf } from '@mizan/domain/returns';
 import type { ReactNode } from 'react';
@@ -7,14 +7,17 @@ import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
-import { optionsOf } from '../../ui/options';
+import { optionsOf, type Option } from '../../ui/options';
 import { methodNames } from '../../ui/strings';
 import { strings as documentStrings } from '../documents/strings';
 import { returnTotalOf, type ReturnForm } from './returnForm';
 import { strings, wordsOf } from './strings';
 
-const methods = optionsOf(paymentMethods, methodNames);
-const creditOrMethods = [{ value: null, label: strings.keepAsCredit }, ...methods];
+function refundOptions({ partyId, payments }: ReturnableDocument): Option<PaymentMethod | null>[] {
+  const methods = optionsOf(paymentMethods, methodNames);
+  if (partyId) return [{ value: null, label: strings.keepAsCredit }, ...methods];
+  return payments.length > 1 ? [{ value: null, label: strings.asPaid }, ...methods] : methods;
+}
 
 /** Shows how much of the return settles the original, and asks what becomes of the rest. */
 export function RefundEditor({ original }: { original: ReturnableDocument }): ReactNode {
@@ -34,7 +37,7 @@ export function RefundEditor({ original }: { original: ReturnableDocument }): Re
             control={control}
             name="refundMethod"
             label={documentStrings.refundMethod}
-            options={original.partyId ? creditOrMethods : methods}
+            options={refundOptions(original)}
           />
         </>
       )}

@@ -27,12 +27,17 @@ export const returnFormSchema = returnInputSchema.omit(['lines', 'overrideStock'
 });
 export type ReturnForm = InferType<typeof returnFormSchema>;
 
-export function toReturnForm({ lines, partyId, payments }: ReturnableDocument): ReturnForm {
-  const unreturned = allUnreturned(lines);
+/** Null leaves it to the server, which keeps a party's credit and splits cash as it was paid. */
+function usualRefundMethod({ partyId, payments }: ReturnableDocument): ReturnForm['refundMethod'] {
+  return partyId || payments.length > 1 ? null : payments[0]?.method;
+}
+
+export function toReturnForm(original: ReturnableDocument): ReturnForm {
+  const unreturned = allUnreturned(original.lines);
   return {
     id: newId(),
     reason: '',
-    refundMethod: partyId ? null : (payments[0]?.method ?? null),
+    refundMethod: usualRefundMethod(original),
     rows: unreturned.map(({ position, qty }) => ({
       position,
       unreturned: qty,

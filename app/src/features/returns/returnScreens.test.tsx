@@ -38,6 +38,24 @@ test('a return that was kept as credit is refunded later', async () => {
   expect((await shop.get('/credit-notes')).items).toMatchObject([{ paid: riyals(23) }]);
 });
 
+test('a cash sale that was paid in two ways goes back in both', async () => {
+  const shop = await openShop();
+  const payments = [
+    { method: 'cash', amount: riyals(3) },
+    { method: 'card', amount: riyals(20) },
+  ];
+  await shop.sell({ customer: null, payments });
+  await openApp(shop);
+
+  await tap('المبيعات', 'بيع نقدي', 'مرتجع');
+  await type('سبب الإرجاع', 'عبوة تالفة');
+  await tap('تسجيل المرتجع');
+  await see('إشعار دائن رقم 1');
+
+  expect(shop.accountBalance('cash')).toBe(0);
+  expect(shop.accountBalance('card')).toBe(0);
+});
+
 test('returning more than was sold is explained under its line', async () => {
   await openInvoiceOfThreeTeas();
   await tap('مرتجع');

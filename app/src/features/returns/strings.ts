@@ -13,6 +13,7 @@ export const strings = {
   settled: 'ما تمت تسويته',
   settling: 'التسوية',
   offOutstanding: 'يُخصم من المتبقي',
+  asPaid: 'كما دُفع',
   keepAsCredit: 'يبقى رصيدًا',
   void: 'إلغاء الفاتورة',
   voidReason: 'سبب الإلغاء',

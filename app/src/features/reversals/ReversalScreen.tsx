@@ -23,7 +23,7 @@ export function ReversalScreen({ navigation, route }: ScreenProps<'Reversal'>): 
   });
 
   return (
-    <FormScreen editor={editor} onSave={save} saveLabel={wordsOf[kind].reverse}>
+    <FormScreen editor={editor} onSave={save} saveLabel={wordsOf[kind].reverse} isDestructive>
       <Banner tone="warning" text={wordsOf[kind].effect} />
       <Card>
         <TextField

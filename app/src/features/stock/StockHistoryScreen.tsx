@@ -1,4 +1,5 @@
 import type { RefType } from '@mizan/domain/api/notifications';
+import type { Product } from '@mizan/domain/api/products';
 import type { MoveSource, StockMove } from '@mizan/domain/api/stock';
 import { useAtomValue } from 'jotai';
 import Boxes from 'lucide-react-native/icons/boxes';
@@ -19,7 +20,6 @@ import { moveNames, strings } from './strings';
 
 const sourceNames = { ...recordKindNames, ...moveNames };
 
-// An adjustment has no screen: its row says all that there is.
 const refTypeOf: Partial<Record<MoveSource, RefType>> = {
   invoice: 'invoice',
   creditNote: 'creditNote',
@@ -41,20 +41,25 @@ export function StockHistoryScreen({ route }: ScreenProps<'StockHistory'>): Reac
         </ListControls>
       }
       empty={{ glyph: Boxes, title: strings.noMoves, hint: strings.noMovesHint }}
-      renderItem={(move) => <MoveRow move={move} unit={product.unit} />}
+      renderItem={(move) => <MoveRow move={move} product={product} />}
     />
   );
 }
 
-function MoveRow({ move, unit }: { move: StockMove; unit: string }): ReactNode {
+function MoveRow({ move, product }: { move: StockMove; product: Product }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const branchName = useBranchName();
   const hasBranches = useProfile().branches.length > 1;
   const { source, number, value = 0 } = move;
   const name = sourceNames[source] ?? strings.adjustment;
-  const qty = `${format.quantity(Math.abs(move.qty))} ${unit}`;
+  const qty = `${format.quantity(Math.abs(move.qty))} ${product.unit}`;
   const refType = refTypeOf[source];
+
+  function open(): void {
+    if (refType) openRecord(navigation, refType, move.refId);
+    else navigation.navigate('PostedAdjustment', { product, move });
+  }
 
   return (
     <ListRow
@@ -77,7 +82,7 @@ function MoveRow({ move, unit }: { move: StockMove; unit: string }): ReactNode {
           </Text>
         )
       }
-      onPress={refType && (() => openRecord(navigation, refType, move.refId))}
+      onPress={open}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { Stack } from '../../navigation/routes';
 import { LowStockScreen } from './LowStockScreen';
+import { PostedAdjustmentScreen } from './PostedAdjustmentScreen';
 import { StockAdjustmentScreen } from './StockAdjustmentScreen';
 import { StockHistoryScreen } from './StockHistoryScreen';
 import { strings } from './strings';
@@ -13,6 +14,11 @@ export const stockScreens = (
       name="StockAdjustment"
       component={StockAdjustmentScreen}
       options={{ title: strings.adjustment, animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen
+      name="PostedAdjustment"
+      component={PostedAdjustmentScreen}
+      options={{ title: strings.adjustment }}
     />
     <Stack.Screen
       name="StockHistory"

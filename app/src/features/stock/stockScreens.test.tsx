@@ -49,6 +49,14 @@ test('low stock leads to the product, its history and the sale', async () => {
   expect(await see('تحصيل')).toBeTruthy();
 });
 
+test("an adjustment opens from the product's history, and says that it was opening stock", async () => {
+  await openApp((await openTwoBranches()).shop);
+
+  await tap('المزيد', 'الأصناف والمخزون', 'شاي', 'حركة الصنف', 'وارد 10 علبة');
+
+  expect(await see(/بضاعة كانت لديك قبل ميزان/)).toBeVisible();
+});
+
 test('a deleted product with history is archived, and can be restored', async () => {
   const { shop, tea } = await openTwoBranches();
   await openApp(shop);

@@ -8,6 +8,8 @@ export const strings = {
   decrease: 'نقص',
   quantity: 'الكمية',
   inStockNow: (qty: string) => `المتوفر الآن: ${qty}`,
+  cost: 'التكلفة',
+  adjustedBy: 'سجّلها',
   reason: 'السبب',
   opening: 'رصيد افتتاحي',
   openingHint: 'بضاعة كانت لديك قبل ميزان، فلا تُحسب ربحًا ولا خسارة.',

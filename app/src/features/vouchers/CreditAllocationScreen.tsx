@@ -1,3 +1,4 @@
+import { Refusal } from '@mizan/domain/refusals';
 import type { ReactNode } from 'react';
 import type { Unpaid } from '../../data/replica/unpaidDocuments';
 import { useSend } from '../../data/writes';
@@ -40,7 +41,7 @@ function CreditForm({ creditId, unpaid }: { creditId: string; unpaid: Unpaid }):
 
   const save = editor.submit(async (form) => {
     const allocations = allocationsOf(form, unpaid.debts);
-    if (form.amount > available) throw new UserError(strings.exceedsCredit);
+    if (form.amount > available) throw new Refusal('exceedsCredit');
     if (allocations.length === 0) throw new UserError(strings.pickADocument);
     await send('POST', '/allocations', { creditId, allocations });
     navigation.goBack();

@@ -10,7 +10,6 @@ export const strings = {
   unallocated: 'رصيد غير موزّع',
   allocateCredit: 'توزيع الرصيد',
   pickADocument: 'اختر فاتورة واحدة على الأقل.',
-  exceedsCredit: 'المبلغ أكبر من الرصيد غير الموزّع.',
 };
 
 export const linkWords = {

@@ -14,8 +14,6 @@ import { sumOf } from '@mizan/domain/money';
 import { Refusal } from '@mizan/domain/refusals';
 import { array, type InferType } from 'yup';
 import type { Unpaid } from '../../data/replica/unpaidDocuments';
-import { UserError } from '../../ui/errorText';
-import { strings } from './strings';
 
 export const voucherFormSchema = voucherInputSchema.omit(['allocations']).shape({
   id: requiredId,
@@ -56,7 +54,7 @@ export function toVoucherInput(
 
   const hasRest = sumOf(allocations, ({ amount }) => amount) < input.amount;
   const isLinkedByHand = !paysOldestFirst && linkedIds.length > 0;
-  if (hasRest && side === 'credits') throw new UserError(strings.exceedsCredit);
+  if (hasRest && side === 'credits') throw new Refusal('exceedsCredit');
   if (hasRest && isLinkedByHand) throw new Refusal('exceedsOutstanding');
   return { ...input, allocations };
 }
