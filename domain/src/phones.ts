@@ -28,6 +28,14 @@ export function phoneTail(phone: string): string {
   return digitsOf(phone).slice(-7);
 }
 
+/** The ways in which a number is searched for: as it was written, unspaced, and as dialled at home. */
+export function phoneSpellings(phone: string | null | undefined): string[] {
+  if (!phone) return [];
+  const written = toLatinDigits(phone).replace(/^00/, '+');
+  const national = written.includes('+') && parsePhoneNumberFromString(written)?.nationalNumber;
+  return [...new Set([phone, digitsOf(phone), ...(national ? [`0${national}`] : [])])];
+}
+
 export function isSamePhone(first: string, second: string, currency: CurrencyCode): boolean {
   const spell = (phone: string): string => digitsOf(toInternational(phone, currency) ?? phone);
   return spell(first) !== '' && spell(first) === spell(second);

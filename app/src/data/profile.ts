@@ -22,10 +22,11 @@ export function useOwnBranches(): Branch[] {
   return branches.filter((branch) => !branch.archived && canUseBranch(user, branch.id));
 }
 
-/** Where a new record starts out. */
-export function useDefaultBranchId(): string {
+/** Where a new record starts out: in `preferredId`, if that is an open branch of the user's. */
+export function useDefaultBranchId(preferredId?: string): string {
   const ownIds = useOwnBranches().map((branch) => branch.id);
   const candidates = [
+    preferredId,
     useAtomValue(branchFilterAtom),
     useAtomValue(preferencesAtom).lastBranchId,
     ...ownIds,

@@ -11,6 +11,7 @@ import type { MoneyMoveInput } from '@mizan/domain/api/moneyMoves';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import type { Product, ProductInput } from '@mizan/domain/api/products';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
+import type { StockMove } from '@mizan/domain/api/stock';
 import type { Task, TaskFilter } from '@mizan/domain/api/tasks';
 import type { TicketFilter } from '@mizan/domain/api/tickets';
 import type { User } from '@mizan/domain/api/users';
@@ -106,6 +107,7 @@ export type Routes = {
   Product: { id: string };
   ProductEditor: { product?: Product; initial?: Partial<ProductInput> };
   StockAdjustment: { product: Product };
+  PostedAdjustment: { product: Product; move: StockMove };
   StockHistory: { product: Product };
   StockTransfers: undefined;
   StockTransfer: { id: string };

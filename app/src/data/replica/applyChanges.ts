@@ -1,6 +1,7 @@
 import type { Profile } from '@mizan/domain/api/auth';
 import type { Changes } from '@mizan/domain/api/changes';
 import { toSearchText } from '@mizan/domain/arabicText';
+import { partySearchText } from '@mizan/domain/partySearch';
 import type { SqlDriver } from '../../device/Device';
 import { readRecords, type LocalDatabase } from '../localDatabase';
 
@@ -45,12 +46,7 @@ export function applyChanges(database: LocalDatabase, changes: Changes): Promise
     await putRows(
       driver,
       'parties',
-      parties.map((each) => [
-        each.id,
-        each.name,
-        toSearchText(each.name, each.phone, each.taxNo),
-        each,
-      ]),
+      parties.map((each) => [each.id, each.name, partySearchText(each), each]),
     );
     await putRows(
       driver,

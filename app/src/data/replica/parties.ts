@@ -1,5 +1,6 @@
 import type { Party, PartyKind } from '@mizan/domain/api/parties';
 import { isFoundBy } from '@mizan/domain/arabicText';
+import { partySearchText } from '@mizan/domain/partySearch';
 import { readRecords } from '../localDatabase';
 import type { LocalData } from '../workspace';
 import { searchTable, type Search } from './search';
@@ -26,7 +27,7 @@ export async function searchParties(
   ]);
   const isNew = (party: Party): boolean => !stored.some(({ id }) => id === party.id);
   const isFound = (party: Party): boolean =>
-    party.kind === kind && isFoundBy(search.search, party.name, party.phone ?? '');
+    party.kind === kind && isFoundBy(search.search, partySearchText(party));
   return [...queued.filter(isFound).filter(isNew), ...stored];
 }
 

@@ -25,8 +25,8 @@ import { PrintedVatField } from './PrintedVatField';
 import { useSaveBill } from './queries';
 import { strings } from './strings';
 
-/** Staff are not sent costs, so their price starts as no number and has to be typed. */
-const costOf = (product: Product): number => product.cost ?? NaN;
+/** Staff are not sent costs. */
+const costOf = (product: Product): number | undefined => product.cost;
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactNode {
   const { initial = {} } = route.params;

@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useProfile } from '../../data/profile';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,7 +16,12 @@ export function DocumentOptions(): ReactNode {
   const { company } = useProfile();
   const { control, getValues } = useFormContext<DocumentForm>();
   const [isOpen, setIsOpen] = useState(() => Boolean(getValues('note')));
-  const title = company.vatRegistered ? strings.moreOptions : common.note;
+  // A draft can still carry a rate from when the company was registered.
+  const [hasVat] = useState(() => company.vatRegistered || getValues('vatRate') > 0);
+  const { errors } = useFormState({ control, name: ['vatRate', 'note'] });
+  const title = hasVat ? strings.moreOptions : common.note;
+
+  if (!isOpen && (errors.vatRate ?? errors.note)) setIsOpen(true);
   if (!isOpen)
     return (
       <Button
@@ -29,7 +34,7 @@ export function DocumentOptions(): ReactNode {
 
   return (
     <Card>
-      {company.vatRegistered && (
+      {hasVat && (
         <>
           <NumberField control={control} name="vatRate" kind="rate" label={strings.vatRate} />
           <SwitchField control={control} name="pricesIncludeVat" label={strings.pricesIncludeVat} />

@@ -16,7 +16,8 @@ export interface ShortcutsProps {
 }
 
 interface Props {
-  priceOf(product: Product): number;
+  /** Where this has no price, the user has to type one. */
+  priceOf(product: Product): number | undefined;
   /** For a bill, whose prices are copied from the supplier's paper line by line. */
   opensPrices?: boolean;
   /** Products that are added with one tap. */
@@ -49,7 +50,7 @@ export function LinesEditor({ priceOf, opensPrices = false, Shortcuts }: Props):
     const index = current.findIndex((line) => line.productId === product.id);
     const qty = (current[index]?.qty || 0) + ONE_UNIT;
     if (index >= 0) change(index, { qty });
-    else setLines([...current, toFormLine(product, { qty, unitPrice: priceOf(product) })]);
+    else setLines([...current, toFormLine(product, { qty, unitPrice: priceOf(product) ?? NaN })]);
     return qty;
   }
 
@@ -72,7 +73,7 @@ export function LinesEditor({ priceOf, opensPrices = false, Shortcuts }: Props):
 
   return (
     <Column gap="md">
-      <ProductAdder branchId={branchId} onScan={addOne} onPick={addOne} />
+      <ProductAdder branchId={branchId} priceOf={priceOf} onScan={addOne} onPick={addOne} />
       <Problem code={problems?.message ?? problems?.root?.message} />
       {Shortcuts && <Shortcuts key={branchId} branchId={branchId} lines={lines} onAdd={addOne} />}
       <RowGroup>{rows}</RowGroup>

@@ -20,12 +20,13 @@ import { strings } from './strings';
 interface Props {
   branchId: string;
   group?: ProductGroup;
+  priceOf?: (product: Product) => number | undefined;
   onScan: AddOne;
   onPick(product: Product): void;
 }
 
 /** The three ways to add a product: a scanner that types, the camera and the list. */
-export function ProductAdder({ branchId, group, onScan, onPick }: Props): ReactNode {
+export function ProductAdder({ branchId, group, priceOf, onScan, onPick }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { user } = useProfile();
   const { scan, outcome, forget } = useScanning(onScan);
@@ -59,7 +60,13 @@ export function ProductAdder({ branchId, group, onScan, onPick }: Props): ReactN
         <Button look="plain" glyph={Plus} label={barcodeStrings.addProduct} onPress={addUnknown} />
       )}
       {sheet === 'list' && (
-        <ProductPicker branchId={branchId} group={group} onPick={onPick} onClose={close} />
+        <ProductPicker
+          branchId={branchId}
+          group={group}
+          priceOf={priceOf}
+          onPick={onPick}
+          onClose={close}
+        />
       )}
       {sheet === 'camera' && (
         <CameraSheet onScan={scan} onClose={close}>

@@ -18,6 +18,8 @@ interface Props {
   branchId: string | undefined;
   /** Undefined lists all that are not archived. */
   group?: ProductGroup;
+  /** The amount in each row, which is by default the selling price. */
+  priceOf?: (product: Product) => number | undefined;
   onPress(product: Product): void;
   /** A code from the camera or a scanner then presses its product. */
   scans?: boolean;
@@ -28,6 +30,7 @@ interface Props {
 export function ProductList({
   branchId,
   group,
+  priceOf = (product) => product.price,
   onPress,
   scans,
   filters,
@@ -63,7 +66,7 @@ export function ProductList({
         <ListRow
           title={product.name}
           details={[leftToRight(product.sku)]}
-          amount={product.price}
+          amount={priceOf(product)}
           chip={stockChip(product, branchId, format)}
           onPress={() => onPress(product)}
         />

@@ -8,11 +8,12 @@ import { strings } from './strings';
 interface Props {
   branchId: string | undefined;
   group?: ProductGroup;
+  priceOf?: (product: Product) => number | undefined;
   onPick(product: Product): void;
   onClose(): void;
 }
 
-export function ProductPicker({ branchId, group, onPick, onClose }: Props): ReactNode {
+export function ProductPicker({ branchId, group, priceOf, onPick, onClose }: Props): ReactNode {
   function pick(product: Product): void {
     onClose();
     onPick(product);
@@ -20,7 +21,7 @@ export function ProductPicker({ branchId, group, onPick, onClose }: Props): Reac
 
   return (
     <Sheet isTall title={strings.pick} onClose={onClose}>
-      <ProductList branchId={branchId} group={group} onPress={pick} />
+      <ProductList branchId={branchId} group={group} priceOf={priceOf} onPress={pick} />
     </Sheet>
   );
 }

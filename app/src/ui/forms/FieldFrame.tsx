@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fieldProblemText } from '../errorText';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radius, space } from '../tokens';
+import { useShownProblem } from './problemsInView';
 
 /** What every `…Field` takes. Each `…Input` is the same control with no form behind it. */
 export interface FieldProps<Values extends FieldValues> {
@@ -40,11 +41,17 @@ export function FieldFrame({ label, hint, problem, children }: Props): ReactNode
 }
 
 export function Problem({ code }: { code: string | undefined }): ReactNode {
-  if (!code) return null;
+  return code ? <ProblemMessage code={code} /> : null;
+}
+
+function ProblemMessage({ code }: { code: string }): ReactNode {
+  const ref = useShownProblem();
   return (
-    <Text variant="caption" color="danger" aria-live="polite">
-      {fieldProblemText(code)}
-    </Text>
+    <View ref={ref} collapsable={false}>
+      <Text variant="caption" color="danger" aria-live="polite">
+        {fieldProblemText(code)}
+      </Text>
+    </View>
   );
 }
 

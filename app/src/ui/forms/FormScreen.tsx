@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../data/phone';
@@ -12,6 +12,7 @@ import { OfflineBar } from '../OfflineBar';
 import { common } from '../strings';
 import { useColors } from '../theme';
 import { space } from '../tokens';
+import { ShownProblems, useScrollToFirstProblem } from './problemsInView';
 import type { Editor } from './useEditor';
 
 interface Props<Values extends FieldValues> {
@@ -39,17 +40,21 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { failure, isBusy } = editor.saving;
+  const { problems, scrollRef, contentRef } = useScrollToFirstProblem(failure !== undefined);
 
   return (
     <FormProvider {...editor.form}>
       {asksBeforeLeaving && <DiscardGuard editor={editor} />}
       <OfflineBar />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - insets.bottom + space.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ShownProblems value={problems}>{children}</ShownProblems>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Column
@@ -64,13 +69,13 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
             },
           ]}
         >
-          {editor.saving.failure && <Banner tone="danger" text={editor.saving.failure} />}
+          {failure && <Banner tone="danger" text={failure} />}
           {summary}
           <Button
             look={props.isDestructive ? 'danger' : 'primary'}
             label={saveLabel}
             onPress={onSave}
-            isBusy={editor.saving.isBusy}
+            isBusy={isBusy}
           />
         </Column>
       </KeyboardStickyView>

@@ -1,4 +1,5 @@
 import { toSearchText } from '@mizan/domain/arabicText';
+import { phoneSpellings } from '@mizan/domain/phones';
 import { and, eq } from 'drizzle-orm';
 import { listTeam } from '../../changes/audience';
 import { notify } from '../../changes/notify';
@@ -67,7 +68,7 @@ function openThread(
     branchId: connection.branchId,
     customerName,
     phone,
-    searchText: toSearchText(customerName, phone),
+    searchText: toSearchText(customerName, ...phoneSpellings(phone)),
     handled: false,
   };
 

@@ -3,6 +3,7 @@ import { toSearchText } from '@mizan/domain/arabicText';
 import { itemAmount } from '@mizan/domain/billableItems';
 import { limits } from '@mizan/domain/limits';
 import { sumOf } from '@mizan/domain/money';
+import { phoneSpellings } from '@mizan/domain/phones';
 import { Refusal } from '@mizan/domain/refusals';
 import { and, eq } from 'drizzle-orm';
 import { listTeam } from '../../changes/audience';
@@ -51,7 +52,11 @@ export function receiveOrder(
       connectionId: connection.id,
       pricesIncludeVat: connection.pricesIncludeVat,
       status: 'new',
-      searchText: toSearchText(incoming.externalRef, incoming.customerName, incoming.phone),
+      searchText: toSearchText(
+        incoming.externalRef,
+        incoming.customerName,
+        ...phoneSpellings(incoming.phone),
+      ),
       receivedAt: now.toISOString(),
     })
     .returning()

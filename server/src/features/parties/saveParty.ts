@@ -1,6 +1,7 @@
 import { tidyAddress, tidyNumber } from '@mizan/domain/addresses';
 import type { Party, PartyChanges, PartyInput } from '@mizan/domain/api/parties';
-import { toLatinDigits, toSearchText } from '@mizan/domain/arabicText';
+import { toLatinDigits } from '@mizan/domain/arabicText';
+import { partySearchText } from '@mizan/domain/partySearch';
 import { phoneTail } from '@mizan/domain/phones';
 import { eq } from 'drizzle-orm';
 import { recordChange } from '../../changes/recordChange';
@@ -40,6 +41,6 @@ function tidyColumns({
     phoneTail: phone ? phoneTail(phone) : null,
     taxNo: tidyNumber(taxNo) ?? null,
     address: address ? tidyAddress(address) : null,
-    searchText: toSearchText(name, phone, taxNo),
+    searchText: partySearchText({ name, phone, taxNo }),
   };
 }
