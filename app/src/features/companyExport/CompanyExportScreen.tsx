@@ -44,7 +44,7 @@ export function CompanyExportScreen(): ReactNode {
       {megabytes !== undefined && (
         <Column>
           <Text variant="strong" isCentered>
-            {strings.progress(format.count(megabytes))}
+            {strings.progress(format.digits(megabytes))}
           </Text>
           <Text color="muted" isCentered>
             {strings.keepOpen}
