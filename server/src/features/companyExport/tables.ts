@@ -69,7 +69,9 @@ export const tablesLeftOut = {
     'wrong_guesses',
   ],
   followFromTheRest: [
+    'account_months',
     'account_totals',
+    'expense_months',
     'mentions',
     'open_totals',
     'party_totals',
