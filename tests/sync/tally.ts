@@ -1,0 +1,40 @@
+// What users were told, written down with none of the app's or the server's code.
+
+export const labelOf = ({ body }) => body.note ?? body.name;
+
+/** Notes a save and, once the app answers, whether it took. A killed app never answers. */
+export function noteSave(tally, record, earlier, saving) {
+  const { kind, body, amount } = record;
+  if (!tally.has(body.id)) tally.set(body.id, { id: body.id, kind, versions: [], draftLabels: new Set() });
+  const replaces = earlier && earlier.state !== 'sent' ? labelOf(earlier) : undefined;
+  const version = { label: labelOf(record), body, amount, replaces, outcome: 'unknown' };
+  tally.get(body.id).versions.push(version);
+  saving.then(
+    () => version.outcome === 'unknown' && (version.outcome = 'saved'),
+    (error) => Object.assign(version, { outcome: 'turnedDown', error }),
+  );
+}
+
+/** Takes back every version that the server does not have. */
+export function noteDiscard(tally, server, id) {
+  const { versions } = tally.get(id);
+  const postedLabel = postedRecords(server).get(id)?.label;
+  const firstUnposted = versions.findLastIndex(({ label }) => label === postedLabel) + 1;
+  for (const version of versions.slice(firstUnposted)) version.outcome = 'discarded';
+  versions.at(-1).outcome = 'discarded';
+}
+
+/**
+ * A copy of a request can be accepted after the server has refused the request itself. The record
+ * is then posted once, though its phone shows a refusal or its user has deleted it.
+ */
+export const slippedThrough = (record) => record.wasRefused && record.wasPostedByStray;
+
+export function postedRecords(server) {
+  const rows = server.rows(`
+    select id, note as label, total as amount, number, held_for_owner as isHeld from documents
+    union all select id, note, amount, number, 0 from vouchers where note like 'version %'
+    union all select id, note, amount, null, 0 from expenses
+    union all select id, name, null, null, 0 from parties where name like 'version %'`);
+  return new Map(rows.map((row) => [row.id, row]));
+}
