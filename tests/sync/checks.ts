@@ -10,8 +10,9 @@ import { labelOf, postedRecords, slippedThrough } from './tally';
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 
 const qtySold = (sales, productId, branchId) =>
-  sum(sales.filter((sale) => sale.branchId === branchId).flatMap(({ lines }) => lines), (line) =>
-    line.productId === productId ? line.qty : 0,
+  sum(
+    sales.filter((sale) => sale.branchId === branchId).flatMap(({ lines }) => lines),
+    (line) => (line.productId === productId ? line.qty : 0),
   );
 
 async function queueOf(phone) {
@@ -24,7 +25,9 @@ export async function checkRecords({ tally, server, phones }) {
   const posted = postedRecords(server);
   const queue = (await Promise.all(phones.map(queueOf))).flat();
   const problems = [
-    ...queue.filter(({ refusal }) => !refusal).map(({ body, state }) => `${body.id} stays ${state}`),
+    ...queue
+      .filter((entry) => !needsAttention(entry, queue))
+      .map(({ body, state }) => `${body.id} stays ${state}`),
     ...[...posted.keys()].filter((id) => !tally.has(id)).map((id) => `nobody saved ${id}`),
   ];
   for (const record of tally.values()) {
@@ -34,6 +37,13 @@ export async function checkRecords({ tally, server, phones }) {
     if (problem) problems.push(`${record.kind} ${record.id} ${problem}`);
   }
   return problems;
+}
+
+/** Refused, or waiting for a customer or an invoice that is. */
+function needsAttention({ refusal, body }, queue) {
+  const neededIds = [body.partyId, ...(body.allocations ?? []).map((each) => each.documentId)];
+  const needed = queue.filter((entry) => neededIds.includes(entry.body.id));
+  return Boolean(refusal) || needed.some((entry) => needsAttention(entry, queue));
 }
 
 function findProblem(record, row, refusedLabels) {
@@ -60,7 +70,8 @@ function findProblem(record, row, refusedLabels) {
   if (['discarded', 'turnedDown'].includes(version.outcome))
     return `is posted though it was ${version.outcome}`;
   const wasEdited = versions.some(
-    ({ replaces, label, outcome }) => replaces === row.label && label !== row.label && outcome === 'saved',
+    ({ replaces, label, outcome }) =>
+      replaces === row.label && label !== row.label && outcome === 'saved',
   );
   return wasEdited ? `is posted as ${row.label}, from before an edit` : undefined;
 }
@@ -81,9 +92,11 @@ export function checkSums({ tally, server }) {
   for (const { id, balance } of server.rows('select * from parties')) {
     const expected = sum(
       numbered.filter(({ body }) => body.partyId === id),
-      ({ body, amount }) => (body.lines ? amount - sum(body.payments, (paid) => paid.amount) : -amount),
+      ({ body, amount }) =>
+        body.lines ? amount - sum(body.payments, (paid) => paid.amount) : -amount,
     );
-    if (balance !== expected) problems.push(`a balance is ${balance}, and ${expected} by the tally`);
+    if (balance !== expected)
+      problems.push(`a balance is ${balance}, and ${expected} by the tally`);
   }
   return problems;
 }
@@ -119,7 +132,9 @@ export async function checkShownStock({ company, salesAtCursor, tally }, phone) 
   const isBeyondKnowing = (record) => slippedThrough(record) || record.draftLabels.size > 0;
   const bodies = (entries) => entries.map(({ body }) => body);
   const unsent = bodies(sales.filter((sale) => sale.state === 'waiting'));
-  const unpulled = bodies(sales).filter(({ id }) => !pulled.has(id) || isBeyondKnowing(tally.get(id)));
+  const unpulled = bodies(sales).filter(
+    ({ id }) => !pulled.has(id) || isBeyondKnowing(tally.get(id)),
+  );
   const shown = await findProducts(phone.app.database, company.productIds);
 
   return (await phone.rows('select id, json from products')).flatMap(({ id, json }) =>

@@ -5,7 +5,16 @@ import { carry, deliverStray } from './network';
 import { compose } from './records';
 import { labelOf, noteDiscard, noteSave } from './tally';
 
-const KINDS = ['invoice', 'invoice', 'invoice', 'invoice', 'voucher', 'voucher', 'expense', 'party'];
+const KINDS = [
+  'invoice',
+  'invoice',
+  'invoice',
+  'invoice',
+  'voucher',
+  'voucher',
+  'expense',
+  'party',
+];
 
 async function save(world, phone, record) {
   const earlier = await phone.workspace().outbox.find(record.body.id);
@@ -51,7 +60,10 @@ const acts = {
     const entry = await pickEntry(world, phone, ['waiting', 'sent', 'refused']);
     if (!entry) return;
     const noteIt = () => noteDiscard(world.tally, world.server, entry.body.id);
-    await phone.workspace().outbox.discard(entry.body.id).then(noteIt, () => undefined);
+    await phone
+      .workspace()
+      .outbox.discard(entry.body.id)
+      .then(noteIt, () => undefined);
   },
   async reopenDraft(world, phone) {
     const drafts = world.server.rows('select id from documents where number is null order by seq');
@@ -104,7 +116,14 @@ async function changeUser({ server, company }, user, changes) {
   expect(status).toBe(200);
 }
 
-const weights = { saveNew: 12, weakSignal: 12, timePasses: 5, goodSignal: 4, editQueued: 3, strayArrives: 2 };
+const weights = {
+  saveNew: 12,
+  weakSignal: 12,
+  timePasses: 5,
+  goodSignal: 4,
+  editQueued: 3,
+  strayArrives: 2,
+};
 const deck = Object.keys({ ...acts, ...happenings }).flatMap((name) =>
   Array(weights[name] ?? 1).fill(name),
 );

@@ -40,7 +40,15 @@ export async function installApp(now) {
       signal.addEventListener('abort', fail);
       const reply = ({ status, body }) =>
         resolve({ ok: status < 300, status, json: async () => body });
-      phone.inFlight.push({ path, method, headers, body, reply, fail, isAbandoned: () => signal.aborted });
+      phone.inFlight.push({
+        path,
+        method,
+        headers,
+        body,
+        reply,
+        fail,
+        isAbandoned: () => signal.aborted,
+      });
     });
   }
 

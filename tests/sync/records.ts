@@ -64,7 +64,14 @@ export const compose = {
   async expense(world, phone, id = newId()) {
     const amount = riyals(world.random.between(1, 90));
     const branchId = pickBranch(world, phone);
-    const body = { id, branchId, category: 'نثريات', method: 'cash', amount, note: nextLabel(world) };
+    const body = {
+      id,
+      branchId,
+      category: 'نثريات',
+      method: 'cash',
+      amount,
+      note: nextLabel(world),
+    };
     return { kind: 'expense', body, title: '', amount };
   },
 

@@ -5,7 +5,8 @@ export const labelOf = ({ body }) => body.note ?? body.name;
 /** Notes a save and, once the app answers, whether it took. A killed app never answers. */
 export function noteSave(tally, record, earlier, saving) {
   const { kind, body, amount } = record;
-  if (!tally.has(body.id)) tally.set(body.id, { id: body.id, kind, versions: [], draftLabels: new Set() });
+  if (!tally.has(body.id))
+    tally.set(body.id, { id: body.id, kind, versions: [], draftLabels: new Set() });
   const replaces = earlier && earlier.state !== 'sent' ? labelOf(earlier) : undefined;
   const version = { label: labelOf(record), body, amount, replaces, outcome: 'unknown' };
   tally.get(body.id).versions.push(version);

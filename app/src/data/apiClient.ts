@@ -42,6 +42,7 @@ interface Exchange<Answer> extends RequestInit {
 // fetch has no timeout of its own on iOS.
 const TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 300_000;
+const BROKEN_RULE = [409, 422];
 
 export function createApiClient(
   device: Pick<Device, 'fetch' | 'serverUrl'>,
@@ -72,8 +73,13 @@ export function createApiClient(
         headers,
         signal: controller.signal,
       });
-      if (!response.ok) throw await readRefusal(response);
-      return await read(response, restartTimer);
+      // On Android, reading a body that was cut off never ends, even after an abort.
+      const aborted = new Promise<never>((_resolve, reject) => {
+        controller.signal.addEventListener('abort', reject);
+        if (controller.signal.aborted) reject();
+      });
+      if (!response.ok) throw await Promise.race([readRefusal(response), aborted]);
+      return await Promise.race([read(response, restartTimer), aborted]);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
@@ -83,10 +89,13 @@ export function createApiClient(
   async function request<Answer>(details: Exchange<Answer>): Promise<Answer> {
     try {
       const answer = await exchange(details);
+      // An answer that arrives after signing out must not refill the replica.
+      if (signal?.aborted) throw new Unreachable();
       onReachable?.(true);
       return answer;
     } catch (error) {
-      if (!signal?.aborted) onReachable?.(error instanceof Refusal);
+      if (signal?.aborted) throw new Unreachable('The session has ended');
+      onReachable?.(error instanceof Refusal);
       if (!(error instanceof Refusal))
         throw new Unreachable('The server did not answer', { cause: error });
       if (error.code === 'signedOut') onTokenRefused?.();
@@ -148,10 +157,13 @@ async function readParts({ body }: Response, onPart: (bytes: Bytes) => void): Pr
   for (let part = await reader.read(); !part.done; part = await reader.read()) onPart(part.value);
 }
 
-// Anything but our own JSON came from a proxy or a Wi-Fi sign-in page, and refuses nothing.
 async function readRefusal(response: Response): Promise<Error> {
-  const { error }: Partial<RefusalBody> = await response.json();
+  const { error }: Partial<RefusalBody> = await response.json().catch(() => ({}));
   if (error && isRefusalCode(error.code)) return new Refusal(error.code, error.fields);
+  // A proxy's size limit or a newer server's rule, taken for no answer, would block the queue for good.
+  if (response.status === 413) return new Refusal('bodyTooLarge');
+  if (error?.code && BROKEN_RULE.includes(response.status)) return new Refusal('invalidInput');
+  // Anything else came from a proxy or a Wi-Fi sign-in page, and refuses nothing.
   return new Error(`Unknown answer with status ${response.status}`);
 }
 

@@ -21,6 +21,8 @@ export const preferencesAtom = atom<Preferences>({
 export const tokenAtom = atom<string | null>(null);
 export const profileAtom = atom<Profile | null>(null);
 export const isOfflineAtom = atom(false);
+/** Why the last sync failed, where the connection is not to blame. */
+export const syncFaultAtom = atom<'server' | 'phone' | null>(null);
 
 /** Undefined shows all of the user's branches. */
 export const branchFilterAtom = atom<string | undefined>(undefined);

@@ -1,55 +1,69 @@
-import { EventSource } from 'eventsource';
+import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Device } from '../device/Device';
 import type { Workspace } from './workspace';
 
 // The server sends a heartbeat every 20 seconds.
 const SILENCE_MS = 50_000;
+const RECONNECT_MS = 3000;
 
-/** Syncs whenever there may be something new. Answers with a function that stops. */
+/**
+ * Syncs whenever there may be something new. Answers with a function that stops.
+ * It reads the stream itself, since an EventSource needs MessageEvent, which React Native lacks.
+ */
 export function listenToServer(device: Device, { token, sync, refresh }: Workspace): () => void {
-  let source: EventSource | undefined;
-  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
-  // An EventSource remembers this too, but one that has gone silent is replaced.
+  let connection = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let lastEventId = '';
 
-  function expectHeartbeat(): void {
-    clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(connect, SILENCE_MS);
+  function reconnectIn(delay: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(connect, delay);
   }
 
-  function on(name: string, react: () => unknown): void {
-    source?.addEventListener(name, (event) => {
-      lastEventId = event.lastEventId || lastEventId;
-      react();
+  function onEvent({ event, id }: EventSourceMessage): void {
+    lastEventId = id ?? lastEventId;
+    reconnectIn(SILENCE_MS);
+    if (event === 'changed') void refresh();
+    // After `signedOut` the sync is refused, which signs this phone out.
+    if (event === 'notification' || event === 'signedOut') void sync();
+  }
+
+  /** Answers with how long to wait before connecting again. */
+  async function listen(signal: AbortSignal): Promise<number> {
+    const { ok, body } = await device.fetch(`${device.serverUrl}/stream`, {
+      signal,
+      headers: {
+        Accept: 'text/event-stream',
+        Authorization: `Bearer ${token}`,
+        ...(lastEventId && { 'Last-Event-ID': lastEventId }),
+      },
     });
+    if (!ok || !body) return SILENCE_MS;
+    // Records may have changed while the stream was down.
+    void refresh();
+
+    const reader = body.getReader();
+    const decoder = new TextDecoder();
+    const parser = createParser({ onEvent });
+    for (;;) {
+      const { done, value } = await reader.read();
+      if (done || signal.aborted) return RECONNECT_MS;
+      parser.feed(decoder.decode(value, { stream: true }));
+    }
   }
 
-  function connect(): void {
-    source?.close();
-    source = new EventSource(`${device.serverUrl}/stream`, {
-      fetch: (url, init) =>
-        device.fetch(String(url), {
-          signal: init.signal,
-          headers: {
-            ...init.headers,
-            ...(lastEventId && { 'Last-Event-ID': lastEventId }),
-            Authorization: `Bearer ${token}`,
-          },
-        }),
-    });
-    // Records that changed while the stream was down are picked up when it opens.
-    on('open', refresh);
-    on('changed', refresh);
-    on('notification', sync);
-    // The sync is refused, which signs this phone out.
-    on('signedOut', sync);
-    on('heartbeat', expectHeartbeat);
-    expectHeartbeat();
+  async function connect(): Promise<void> {
+    connection.abort();
+    connection = new AbortController();
+    const { signal } = connection;
+    reconnectIn(SILENCE_MS);
+    const delay = await listen(signal).catch(() => RECONNECT_MS);
+    if (!signal.aborted) reconnectIn(delay);
   }
 
-  connect();
+  void connect();
   return () => {
-    clearTimeout(silenceTimer);
-    source?.close();
+    clearTimeout(timer);
+    connection.abort();
   };
 }

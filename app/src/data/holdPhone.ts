@@ -25,7 +25,11 @@ export function holdPhone(device: Device): Hold {
       shared.holders--;
       if (shared.holders > 0) return;
       held.delete(device);
-      void shared.opening.then(({ store }) => store.get(workspaceAtom)?.close());
+      // A phone that failed to open has nothing to close, and its holders have been told.
+      shared.opening.then(
+        ({ store }) => store.get(workspaceAtom)?.close(),
+        () => undefined,
+      );
     },
   };
 }

@@ -31,6 +31,7 @@ export const migrations = [
     user_name text not null,
     state text not null,
     refusal text,
+    may_be_in_replica integer not null default false,
     kind text not null,
     record_id text not null,
     depends_on text not null,
@@ -41,6 +42,6 @@ export const migrations = [
     photo blob
   );
   create index outbox_state on outbox (user_id, state);
-  create index outbox_record on outbox (record_id);
+  create index outbox_record on outbox (record_id, user_id);
   `,
 ];

@@ -1,10 +1,10 @@
 import type { User } from '@mizan/domain/api/users';
-import type { RefusalCode } from '@mizan/domain/refusals';
+import { Refusal, type RefusalCode } from '@mizan/domain/refusals';
 import type { SqlDriver } from '../device/Device';
 import type { Bytes } from '../device/Files';
 import { newId } from './ids';
 import { readRecords, type LocalDatabase } from './localDatabase';
-import { dependenciesOf, type QueuedKind, type QueuedRecord } from './queuedRecords';
+import { dependenciesOf, isDraft, type QueuedKind, type QueuedRecord } from './queuedRecords';
 
 /**
  * `sent` may or may not have been posted, so it is frozen. `posted` has been, and stays only
@@ -17,6 +17,8 @@ export type OutboxEntry = QueuedRecord & {
   key: string;
   state: OutboxState;
   refusal: RefusalCode | null;
+  /** It needs a record that the server has refused, and waits until that is settled. */
+  isHeldBack: boolean;
   madeAt: string;
 };
 
@@ -36,12 +38,13 @@ export interface Outbox {
   put(record: QueuedRecord): Promise<string>;
   /** Marks the oldest entry that waits on nothing as sent, and answers with it. */
   takeNext(): Promise<OutboxEntry | undefined>;
-  mark(key: string, state: OutboxState, refusal?: RefusalCode): Promise<void>;
+  markPosted(entry: OutboxEntry): Promise<void>;
+  markRefused(key: string, refusal: RefusalCode): Promise<void>;
   /** Puts an entry that the server has just refused back in line, with another body. */
   requeue(key: string, body: QueuedRecord['body']): Promise<void>;
   discard(recordId: string): Promise<void>;
   list(states: OutboxState[]): Promise<OutboxEntry[]>;
-  /** In every state. */
+  /** In every state, leaving out any whose effect the replica may already show. */
   listKind<Kind extends QueuedKind>(kind: Kind): Promise<EntryOf<Kind>[]>;
   find(recordId: string): Promise<OutboxEntry | undefined>;
   photoOf(recordId: string): Promise<Bytes | null>;
@@ -49,14 +52,19 @@ export interface Outbox {
   adopt(userId: string): Promise<void>;
 }
 
+const DEPENDENCIES = `
+  select 1 from json_each(outbox.depends_on) cross join outbox as needed on needed.record_id = value
+  where needed.user_id = outbox.user_id`;
+
 const ENTRY = `json_object('key', key, 'state', state, 'refusal', refusal, 'kind', kind,
-  'body', json(body), 'title', title, 'amount', amount, 'madeAt', made_at) as json`;
+  'body', json(body), 'title', title, 'amount', amount, 'madeAt', made_at,
+  'isHeldBack', json(iif(exists (${DEPENDENCIES} and needed.state = 'refused'), 'true', 'false'))
+  ) as json`;
 
 const NEXT_READY = `
-  select seq from outbox as entry
-  where user_id = ? and state = 'waiting' and not exists (
-    select 1 from json_each(entry.depends_on) join outbox on record_id = value
-    where state <> 'posted')
+  select seq from outbox
+  where user_id = ? and state = 'waiting'
+    and not exists (${DEPENDENCIES} and needed.state <> 'posted')
   order by seq limit 1`;
 
 const UNPOSTED_RECORD = `user_id = ? and record_id = ? and state <> 'posted'`;
@@ -67,11 +75,18 @@ const PUT = `
   values (?, ?, ?, ?, 'waiting', ?, ?, ?, ?, ?, ?, ?, ?)
   on conflict (key) do update set state = 'waiting', refusal = null, body = excluded.body,
     depends_on = excluded.depends_on, title = excluded.title, amount = excluded.amount,
-    photo = coalesce(excluded.photo, photo)`;
+    photo = coalesce(excluded.photo, photo), may_be_in_replica = false`;
+
+// A draft that is issued is sold now, so it takes a new time and the last place in line.
+const DELETE_DRAFT = `
+  delete from outbox where user_id = ? and record_id = ? and body ->> 'status' = 'draft'
+    and (state = 'posted' or body ->> 'sendToOwner' is not true)`;
 
 export function createOutbox(database: LocalDatabase, user: User, now: () => Date): Outbox {
   const entries = (sql: string, params: string[]): Promise<OutboxEntry[]> =>
     readRecords(database, sql, params);
+  // An editor can stay open while its record is posted and leaves the queue.
+  const postedIds = new Set<string>();
 
   async function keyOfEditable(driver: SqlDriver, recordId: string): Promise<string | undefined> {
     const [entry] = await driver.getAllAsync<Pick<OutboxEntry, 'key' | 'state'>>(
@@ -87,6 +102,8 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
       database.transaction(async (driver) => {
         const { kind, body, title, amount, photo = null } = record;
         const key = (await keyOfEditable(driver, body.id)) ?? newId();
+        if (postedIds.has(body.id)) throw new Refusal('keyReused');
+        await driver.runAsync(DELETE_DRAFT, [user.id, body.id]);
         const author = [user.companyId, user.id, user.displayName];
         const content = [
           JSON.stringify(dependenciesOf(record)),
@@ -114,10 +131,14 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
       return entry;
     },
 
-    async mark(key, state, refusal) {
-      await database.run('update outbox set state = ?, refusal = ? where key = ?', [
-        state,
-        refusal ?? null,
+    async markPosted(entry) {
+      if (!isDraft(entry)) postedIds.add(entry.body.id);
+      await database.run(`update outbox set state = 'posted' where key = ?`, [entry.key]);
+    },
+
+    async markRefused(key, refusal) {
+      await database.run(`update outbox set state = 'refused', refusal = ? where key = ?`, [
+        refusal,
         key,
       ]);
     },
@@ -145,7 +166,8 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
     listKind: (kind) =>
       readRecords(
         database,
-        `select ${ENTRY} from outbox where user_id = ? and kind = ? order by seq`,
+        `select ${ENTRY} from outbox
+         where user_id = ? and kind = ? and not may_be_in_replica order by seq`,
         [user.id, kind],
       ),
 

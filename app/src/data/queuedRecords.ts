@@ -30,6 +30,11 @@ export const pathOfKind: Record<QueuedKind, string> = {
   party: '/parties',
 };
 
+/** The one kind of record that can be saved again once the server has it. */
+export function isDraft(record: QueuedRecord): boolean {
+  return record.kind === 'invoice' && record.body.status === 'draft';
+}
+
 /** The records that must reach the server first, if they are queued too. */
 export function dependenciesOf(record: QueuedRecord): string[] {
   switch (record.kind) {

@@ -1,6 +1,6 @@
 import type { SignIn } from '@mizan/domain/api/auth';
 import { createApiClient } from './apiClient';
-import { branchFilterAtom, isOfflineAtom, profileAtom, tokenAtom } from './atoms';
+import { branchFilterAtom, isOfflineAtom, profileAtom, syncFaultAtom, tokenAtom } from './atoms';
 import type { Phone } from './phone';
 import { readProfile, resetReplica } from './replica/applyChanges';
 import { openWorkspace, workspaceAtom } from './workspace';
@@ -15,8 +15,9 @@ export async function resumeSession(phone: Phone): Promise<void> {
 }
 
 export async function startSession(phone: Phone, signIn: SignIn): Promise<void> {
-  await resetReplica(phone.database, signIn.profile);
+  // The token first: iOS keeps an old one through a reinstall, and it must not meet this profile.
   await phone.device.secureStorage.set(TOKEN_KEY, signIn.token);
+  await resetReplica(phone.database, signIn.profile);
   await enter(phone, signIn);
 }
 
@@ -47,5 +48,6 @@ async function endSession({ device, database, store }: Phone): Promise<void> {
   store.set(tokenAtom, null);
   store.set(branchFilterAtom, undefined);
   store.set(isOfflineAtom, false);
+  store.set(syncFaultAtom, null);
   await device.notifications.clear();
 }

@@ -1,6 +1,6 @@
 import type { Refusal } from '@mizan/domain/refusals';
-import { LOCAL, SERVER } from './queryCache';
-import type { QueuedRecord } from './queuedRecords';
+import { LOCAL } from './queryCache';
+import { isDraft, type QueuedRecord } from './queuedRecords';
 import type { Workspace } from './workspace';
 
 // On a weak signal the customer should not wait for the request to time out.
@@ -16,21 +16,22 @@ export async function submit(
   isOffline: boolean,
 ): Promise<void> {
   const { outbox, queryClient } = workspace;
-  const wasQueued = (await outbox.find(record.body.id)) !== undefined;
+  const earlier = await outbox.find(record.body.id);
   const key = await outbox.put(record);
 
-  const refusal = await waitForAnswer(workspace, key, isOffline ? 0 : PATIENCE_MS);
+  const isAtCounter = !earlier || isDraft(earlier);
+  const refusal = await waitForAnswer(workspace, key, isAtCounter, isOffline ? 0 : PATIENCE_MS);
   // A new record that is refused on the spot lives on in its form, not in the queue.
-  if (refusal && !wasQueued) await outbox.discard(record.body.id);
+  if (refusal && !earlier) await outbox.discard(record.body.id);
 
   await queryClient.invalidateQueries({ queryKey: [LOCAL] });
   if (refusal) throw refusal;
-  void queryClient.invalidateQueries({ queryKey: [SERVER] });
 }
 
 function waitForAnswer(
   { watchers, sync }: Workspace,
   key: string,
+  isAtCounter: boolean,
   patience: number,
 ): Promise<Refusal | undefined> {
   return new Promise((resolve) => {
@@ -38,11 +39,11 @@ function waitForAnswer(
 
     function stopWaiting(refusal?: Refusal): void {
       clearTimeout(timer);
-      if (watchers.get(key) === stopWaiting) watchers.delete(key);
+      if (watchers.get(key)?.tell === stopWaiting) watchers.delete(key);
       resolve(refusal);
     }
 
-    watchers.set(key, stopWaiting);
+    watchers.set(key, { isAtCounter, tell: stopWaiting });
     void sync().then(() => stopWaiting());
   });
 }

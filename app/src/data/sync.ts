@@ -7,12 +7,19 @@ import type { EntryOf, Outbox, OutboxEntry } from './outbox';
 import { pathOfKind } from './queuedRecords';
 import { applyChanges, readCursor } from './replica/applyChanges';
 
+/** A screen that is waiting for the server's answer. */
+export interface Watcher {
+  /** False for an edit of a sale that was made earlier, whose customer has left. */
+  isAtCounter: boolean;
+  tell(refusal?: Refusal): void;
+}
+
 export interface SyncParts {
   api: ApiClient;
   database: LocalDatabase;
   outbox: Outbox;
-  /** By entry key, the screens that are waiting for the server's answer. */
-  watchers: Map<string, (refusal?: Refusal) => void>;
+  /** By entry key. */
+  watchers: Map<string, Watcher>;
   onPosted(entry: OutboxEntry, answer: object): void;
   onPulled(changes: Changes): Promise<void>;
 }
@@ -22,26 +29,40 @@ export interface SyncParts {
  * Throws when the server cannot be reached; the caller tries again later.
  */
 export async function syncOnce(parts: SyncParts): Promise<void> {
-  const { outbox } = parts;
-  for (const entry of await outbox.list(['sent'])) await send(parts, entry);
+  await resend(parts);
   await pull(parts);
-
-  let entry = await outbox.takeNext();
-  if (!entry) return;
-  while (entry) {
-    await send(parts, entry);
-    entry = await outbox.takeNext();
-  }
-  await pull(parts);
+  while ((await sendQueue(parts)) > 0) await pull(parts);
 }
 
-async function pull({ api, database, onPulled }: SyncParts): Promise<void> {
-  let changes: Changes;
-  do {
-    changes = await api.get('/changes', { cursor: await readCursor(database) });
-    await applyChanges(database, changes);
-    await onPulled(changes);
-  } while (changes.hasMore);
+/** Answers with how many entries it sent. */
+async function resend(parts: SyncParts): Promise<number> {
+  const entries = await parts.outbox.list(['sent']);
+  for (const entry of entries) await send(parts, entry);
+  return entries.length;
+}
+
+async function sendQueue(parts: SyncParts): Promise<number> {
+  let count = await resend(parts);
+  for (let entry = await parts.outbox.takeNext(); entry; entry = await parts.outbox.takeNext()) {
+    await send(parts, entry);
+    count++;
+  }
+  return count;
+}
+
+async function pull({ api, database, outbox, onPulled }: SyncParts): Promise<void> {
+  let cursor = await readCursor(database);
+  const pages: Changes[] = [];
+  for (let hasMore = true; hasMore;) {
+    const page = await api.get<Changes>('/changes', { cursor });
+    ({ cursor, hasMore } = page);
+    pages.push(page);
+    // Any page may hold a posted sale's effect on stock, so these are applied with the last.
+    if (hasMore && !page.reset && (await outbox.list(['posted'])).length > 0) continue;
+
+    await applyChanges(database, pages);
+    for (const applied of pages.splice(0)) await onPulled(applied);
+  }
 }
 
 async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
@@ -55,9 +76,9 @@ async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
       body,
       idempotencyKey: key,
     });
-    await outbox.mark(key, 'posted');
+    await outbox.markPosted(entry);
     onPosted(entry, answer);
-    watchers.get(key)?.();
+    watchers.get(key)?.tell();
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     await takeRefusal(parts, entry, error);
@@ -78,17 +99,14 @@ async function takeRefusal(
   entry: OutboxEntry,
   refusal: Refusal,
 ): Promise<void> {
-  // With no screen waiting, the customer has left with the goods: only the owner can settle it.
-  if (
-    entry.kind === 'invoice' &&
-    refusal.code === 'insufficientStock' &&
-    !watchers.has(entry.key)
-  ) {
+  const watcher = watchers.get(entry.key);
+  // The customer has left with the goods, so only the owner can settle it.
+  if (entry.kind === 'invoice' && refusal.code === 'insufficientStock' && !watcher?.isAtCounter) {
     await outbox.requeue(entry.key, { ...entry.body, status: 'draft', sendToOwner: true });
     return;
   }
-  await outbox.mark(entry.key, 'refused', refusal.code);
-  watchers.get(entry.key)?.(refusal);
+  await outbox.markRefused(entry.key, refusal.code);
+  watcher?.tell(refusal);
 }
 
 /** A refused token, a rate limit or a server fault says nothing about the record itself. */

@@ -1,16 +1,23 @@
 import type { Changes } from '@mizan/domain/api/changes';
 import type { User } from '@mizan/domain/api/users';
+import { Refusal } from '@mizan/domain/refusals';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
-import { createApiClient, type ApiClient } from './apiClient';
-import { branchFilterAtom, isOfflineAtom, preferencesAtom, profileAtom } from './atoms';
+import { createApiClient, Unreachable, type ApiClient } from './apiClient';
+import {
+  branchFilterAtom,
+  isOfflineAtom,
+  preferencesAtom,
+  profileAtom,
+  syncFaultAtom,
+} from './atoms';
 import { digitsOf, noticeInDigits } from './digits';
 import type { LocalDatabase } from './localDatabase';
 import { createOutbox, type Outbox } from './outbox';
 import type { Phone } from './phone';
 import { createPushQueue } from './pushQueue';
-import { LOCAL, openQueryCache, SERVER } from './queryCache';
-import { pathOfKind } from './queuedRecords';
+import { createReloader, LOCAL, openQueryCache, SERVER } from './queryCache';
+import { isDraft, pathOfKind } from './queuedRecords';
 import { createReminderKeeper } from './reminders';
 import { syncOnce, type SyncParts } from './sync';
 import { createSyncLoop } from './syncLoop';
@@ -56,8 +63,7 @@ export async function openWorkspace(
   const { device, database, store } = phone;
   const lifetime = new AbortController();
   const queryClient = await openQueryCache(database, lifetime.signal);
-  const reload = (source: string): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: [source] });
+  const reload = createReloader(queryClient);
   const keepReminders = createReminderKeeper(device.notifications, lifetime.signal);
   const pushes = createPushQueue(device.notifications, lifetime.signal);
 
@@ -74,21 +80,37 @@ export async function openWorkspace(
     database,
     outbox: createOutbox(database, user, device.now),
     watchers: new Map(),
-    onPosted({ key, kind, body }, answer) {
-      queryClient.setQueryData([SERVER, `${pathOfKind[kind]}/${body.id}`, {}], answer);
-      // A screen that waits for the answer reloads the lists itself.
-      if (!parts.watchers.has(key)) areListsStale = true;
+    onPosted(entry, answer) {
+      areListsStale = true;
+      const queryKey = [SERVER, `${pathOfKind[entry.kind]}/${entry.body.id}`, {}];
+      // Most of a long queue is never opened again, and would only crowd the cache.
+      if (parts.watchers.has(entry.key) || isDraft(entry) || queryClient.getQueryData(queryKey))
+        queryClient.setQueryData(queryKey, answer);
     },
     async onPulled(changes) {
-      if (areListsStale) void reload(SERVER);
-      areListsStale = false;
+      if (changes.notifications.length > 0) areListsStale = true;
       takeProfile(phone, queryClient, changes);
       const digits = digitsOf(store.get(preferencesAtom), device);
       for (const each of changes.notifications) pushes.add(noticeInDigits(each, digits));
       await keepReminders(changes.reminders.map((each) => noticeInDigits(each, digits)));
     },
   };
-  const sync = createSyncLoop(() => syncOnce(parts).finally(() => reload(LOCAL)), lifetime.signal);
+
+  async function trySync(): Promise<boolean> {
+    try {
+      await syncOnce(parts);
+      store.set(syncFaultAtom, null);
+      return true;
+    } catch (error) {
+      store.set(syncFaultAtom, faultOf(error));
+      return false;
+    } finally {
+      if (areListsStale) void reload();
+      areListsStale = false;
+      await queryClient.invalidateQueries({ queryKey: [LOCAL] });
+    }
+  }
+  const sync = createSyncLoop(trySync, lifetime.signal);
 
   return {
     ...parts,
@@ -96,11 +118,16 @@ export async function openWorkspace(
     queryClient,
     sync,
     async refresh() {
-      await Promise.all([sync(), reload(SERVER)]);
+      await Promise.all([sync(), reload()]);
     },
     pushesSent: pushes.settled,
     close: () => lifetime.abort(),
   };
+}
+
+function faultOf(error: unknown): 'server' | 'phone' | null {
+  if (error instanceof Unreachable) return null;
+  return error instanceof Refusal ? 'server' : 'phone';
 }
 
 function takeProfile(

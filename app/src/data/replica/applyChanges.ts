@@ -20,7 +20,7 @@ export async function readProfile(database: LocalDatabase): Promise<Profile | nu
   return profile ?? null;
 }
 
-/** Forgets all that came from the server. The outbox is left alone. */
+/** Forgets all that came from the server. The outbox loses nothing. */
 export function resetReplica(database: LocalDatabase, profile: Profile | null): Promise<void> {
   return database.transaction(async (driver) => {
     await forgetRecords(driver);
@@ -28,40 +28,48 @@ export function resetReplica(database: LocalDatabase, profile: Profile | null): 
   });
 }
 
-export function applyChanges(database: LocalDatabase, changes: Changes): Promise<void> {
-  const { products, parties, openItems, removedIds } = changes;
-
+/** Applies the pages of a pull together, or not at all. */
+export function applyChanges(database: LocalDatabase, pages: Changes[]): Promise<void> {
   return database.transaction(async (driver) => {
-    if (changes.reset) await forgetRecords(driver);
-    await putRows(
-      driver,
-      'products',
-      products.map((each) => [
-        each.id,
-        each.name,
-        toSearchText(each.name, each.sku, each.barcode),
-        each,
-      ]),
-    );
-    await putRows(
-      driver,
-      'parties',
-      parties.map((each) => [each.id, each.name, partySearchText(each), each]),
-    );
-    await putRows(
-      driver,
-      'open_items',
-      openItems.map((each) => [each.id, each.partyId, each]),
-    );
-    for (const table of RECORD_TABLES) {
-      await driver.runAsync(`delete from ${table} where id in (select value from json_each(?))`, [
-        JSON.stringify(removedIds),
-      ]);
+    for (const page of pages) {
+      if (page.reset) await forgetRecords(driver);
+      await putRecords(driver, page);
+      await saveState(driver, page.cursor, page.profile);
     }
     // In the same transaction, so that a sale is never subtracted from stock that already shows it.
-    await driver.execAsync(`delete from outbox where state = 'posted'`);
-    await saveState(driver, changes.cursor, changes.profile);
+    await driver.execAsync(`
+      delete from outbox where state = 'posted';
+      update outbox set may_be_in_replica = true where state = 'sent'`);
   });
+}
+
+async function putRecords(driver: SqlDriver, changes: Changes): Promise<void> {
+  const { products, parties, openItems, removedIds } = changes;
+  await putRows(
+    driver,
+    'products',
+    products.map((each) => [
+      each.id,
+      each.name,
+      toSearchText(each.name, each.sku, each.barcode),
+      each,
+    ]),
+  );
+  await putRows(
+    driver,
+    'parties',
+    parties.map((each) => [each.id, each.name, partySearchText(each), each]),
+  );
+  await putRows(
+    driver,
+    'open_items',
+    openItems.map((each) => [each.id, each.partyId, each]),
+  );
+  for (const table of RECORD_TABLES) {
+    await driver.runAsync(`delete from ${table} where id in (select value from json_each(?))`, [
+      JSON.stringify(removedIds),
+    ]);
+  }
 }
 
 // One statement for all the rows, since each call crosses to the native side.
@@ -77,6 +85,8 @@ async function putRows(driver: SqlDriver, table: string, rows: unknown[][]): Pro
 async function forgetRecords(driver: SqlDriver): Promise<void> {
   for (const table of [...RECORD_TABLES, 'cached_queries'])
     await driver.execAsync(`delete from ${table}`);
+  // A restored server may have lost these, and one that has them ignores the repeat.
+  await driver.execAsync(`update outbox set state = 'sent' where state = 'posted'`);
 }
 
 async function saveState(

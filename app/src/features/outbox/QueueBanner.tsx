@@ -1,5 +1,7 @@
+import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { syncFaultAtom } from '../../data/atoms';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/format';
@@ -9,6 +11,7 @@ import { strings } from './strings';
 export function QueueBanner(): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
+  const fault = useAtomValue(syncFaultAtom);
   const queue = useQueue().data ?? [];
   const refused = queue.filter(({ entry }) => entry.state === 'refused').length;
   const waiting = queue.length - refused;
@@ -16,6 +19,7 @@ export function QueueBanner(): ReactNode {
 
   return (
     <>
+      {fault && <Banner tone="danger" text={strings.faults[fault]} />}
       {refused > 0 && (
         <Banner
           tone="danger"

@@ -1,4 +1,4 @@
-import { refusals } from '@mizan/domain/refusals';
+import { refusals, type RefusalCode } from '@mizan/domain/refusals';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import type { OutboxEntry } from '../../data/outbox';
@@ -19,6 +19,10 @@ const discardQuestion = {
   isDestructive: true,
 };
 
+/** The server has the record already, so no edit or second try can succeed. */
+const alreadyPosted: RefusalCode[] = ['keyReused', 'idTaken', 'notADraft'];
+const allocationFailed: RefusalCode[] = ['exceedsOutstanding', 'cannotSettle', 'notFound'];
+
 /** Where a queued record stands, and what the user can do about it. */
 export function QueuedActions({
   entry,
@@ -36,6 +40,15 @@ export function QueuedActions({
     navigation.goBack();
   }
 
+  if (entry.refusal && alreadyPosted.includes(entry.refusal)) {
+    return (
+      <Column gap="md">
+        <Banner tone="danger" text={refusals[entry.refusal].arabic} />
+        <ActionButton label={strings.removeFromQueue} action={() => discard(entry.body.id)} />
+      </Column>
+    );
+  }
+
   return (
     <Column gap="md">
       {entry.refusal ? (
@@ -44,7 +57,11 @@ export function QueuedActions({
           <WayOut entry={entry} />
         </>
       ) : (
-        <Banner tone="warning" glyph={Clock} text={strings.provisional} />
+        <Banner
+          tone="warning"
+          glyph={Clock}
+          text={entry.isHeldBack ? strings.heldBack : strings.provisional}
+        />
       )}
       <Pair>
         <Button look="secondary" label={common.edit} onPress={onEdit} />
@@ -61,7 +78,8 @@ export function QueuedActions({
 
 function WayOut({ entry }: { entry: OutboxEntry }): ReactNode {
   const submit = useSubmit();
-  if (entry.kind === 'voucher' && entry.body.allocations?.length) {
+  const isUnsettled = allocationFailed.some((code) => code === entry.refusal);
+  if (entry.kind === 'voucher' && entry.body.allocations?.length && isUnsettled) {
     const unlinked = { ...entry, body: { ...entry.body, allocations: [] } };
     return <ActionButton label={strings.keepAsCredit} action={() => submit(unlinked)} />;
   }

@@ -1,4 +1,4 @@
-import type { EntryOf, OthersQueue, OutboxEntry } from '../../data/outbox';
+import type { EntryOf, OthersQueue, OutboxEntry, OutboxState } from '../../data/outbox';
 import { LOCAL } from '../../data/queryCache';
 import type { QueuedKind } from '../../data/queuedRecords';
 import { useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
@@ -10,11 +10,15 @@ export interface QueuedItem {
   entry: OutboxEntry;
 }
 
-export function useQueue(): Loading<QueuedItem[]> {
-  return useLocalRecord(['outbox'], async ({ outbox }) => {
-    const entries = await outbox.list(['waiting', 'sent', 'refused']);
+function useEntries(states: OutboxState[]): Loading<QueuedItem[]> {
+  return useLocalRecord(['outbox', states], async ({ outbox }) => {
+    const entries = await outbox.list(states);
     return entries.reverse().map((entry) => ({ id: entry.body.id, entry }));
   });
+}
+
+export function useQueue(): Loading<QueuedItem[]> {
+  return useEntries(['waiting', 'sent', 'refused']);
 }
 
 /** Null once the server has the record. */
@@ -32,7 +36,13 @@ export function useQueuedFirst<Kind extends QueuedKind, Item extends { id: strin
   belongs: (entry: EntryOf<Kind>) => boolean = () => true,
 ): LoadingList<Item | QueuedItem> {
   const isOfKind = (entry: OutboxEntry): entry is EntryOf<Kind> => entry.kind === kind;
-  const queued = useQueue().data?.filter(({ entry }) => isOfKind(entry) && belongs(entry)) ?? [];
+  // If the signal drops just after a record is posted, the cached list does not have it yet.
+  const isListed = ({ state, body }: OutboxEntry): boolean =>
+    state === 'posted' && (list.data ?? []).some(({ id }) => id === body.id);
+  const { data: entries = [] } = useEntries(['waiting', 'sent', 'refused', 'posted']);
+  const queued = entries.filter(
+    ({ entry }) => isOfKind(entry) && belongs(entry) && !isListed(entry),
+  );
   if (queued.length === 0) return list;
 
   const queuedIds = new Set(queued.map(({ id }) => id));
