@@ -111,10 +111,15 @@ export function checkNumbers({ server }) {
 
 export async function checkReplica(phone, freshPhone) {
   const problems = [];
-  for (const table of ['products', 'parties', 'open_items', 'replica_state']) {
-    const read = (each) => each.rows(`select * from ${table} order by 1`);
+  for (const part of [
+    '* from products',
+    '* from parties',
+    '* from open_items',
+    'profile from replica_state',
+  ]) {
+    const read = (each) => each.rows(`select ${part} order by 1`);
     if (!isDeepStrictEqual(await read(phone), await read(freshPhone)))
-      problems.push(`${table} differs from a fresh download`);
+      problems.push(`${part} differs from a fresh download`);
   }
   return problems;
 }

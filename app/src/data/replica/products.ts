@@ -87,7 +87,7 @@ async function lessQueuedSales(
        sum(value ->> 'qty') as qty
      from outbox, json_each(body, '$.lines')
      where kind = 'invoice' and body ->> 'status' = 'issued' and state <> 'refused'
-       and record_id <> ?
+       and not may_be_in_replica and record_id <> ?
      group by productId, branchId`,
     [editedId],
   );
