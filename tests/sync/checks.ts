@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@mizan/domain/refusals';
 import { EntryFrozen } from '../../app/src/data/outbox';
 import { findProducts, stockOf } from '../../app/src/data/replica/products';
-import { OPENING_STOCK } from './server';
+import { OPENING_STOCK } from './company';
 import { labelOf, postedRecords, slippedThrough } from './tally';
 
 // Each check answers with what it found wrong.

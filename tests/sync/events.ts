@@ -84,7 +84,7 @@ const acts = {
 const happenings = {
   weakSignal: (world, phone) => carry(world, phone, { count: 6, risk: 0.5 }),
   goodSignal: (world, phone) => carry(world, phone, { count: world.random.between(1, 8), risk: 0 }),
-  timePasses: ({ random }) => jest.advanceTimersByTime(random.pick([1000, 5000, 5000, 21_000])),
+  timePasses: ({ random, advanceTime }) => advanceTime(random.pick([1000, 5000, 5000, 21_000])),
   restartApp: (_world, phone) => phone.restart(),
 
   async strayArrives(world) {
@@ -106,14 +106,8 @@ const happenings = {
   },
 };
 
-async function changeUser({ server, company }, user, changes) {
-  const { status } = await server.answer({
-    method: 'PATCH',
-    path: `/users/${user.id}`,
-    headers: { Authorization: `Bearer ${company.ownerToken}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify(changes),
-  });
-  expect(status).toBe(200);
+function changeUser({ server, company }, user, changes) {
+  return server.write(company.ownerToken, 'PATCH', `/users/${user.id}`, changes);
 }
 
 const weights = {
