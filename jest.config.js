@@ -11,7 +11,6 @@ const needTransform = [
   '@?react-nat',
   '@react-navigation',
   '@?expo',
-  'gifted-charts',
 ];
 
 const shared = {
