@@ -8,8 +8,8 @@ import {
 import { limits } from '@mizan/domain/limits';
 import type { Context } from '../../context';
 import type { ImportRow } from './fields';
+import { readApart } from './fileProcess';
 import type { ReadFile } from './files/readImport';
-import { readOffThread } from './fileThread';
 import { inBatches } from './inBatches';
 import { matchParties } from './matchParties';
 import { unpack, type Packed } from './packedRows';
@@ -30,7 +30,7 @@ export interface CheckedImport {
 
 /** Reads a file and tries every row against the company's records. It writes nothing. */
 export async function checkImport(context: Context, upload: Upload): Promise<CheckedImport> {
-  const file = await readOffThread({ ...upload, currency: context.company.currency });
+  const file = await readApart({ ...upload, currency: context.company.currency });
   const plan = await createPlanner(context, upload, file);
   const counts = { rows: 0, created: 0, updated: 0, unchanged: 0, stockKept: 0, badRows: 0 };
   const preview: ImportPreview = { ...file.layout, ...counts, problems: [] };

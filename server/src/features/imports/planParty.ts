@@ -1,3 +1,5 @@
+import { tidyAddress } from '@mizan/domain/addresses';
+import type { Address } from '@mizan/domain/api/address';
 import type { PartyKind } from '@mizan/domain/api/parties';
 import { canUseBranch } from '@mizan/domain/permissions';
 import type { Context } from '../../context';
@@ -5,8 +7,6 @@ import type { PartyRow } from '../../db/schema/parties';
 import { getOpeningBalance, setOpeningBalance } from '../parties/openingBalance';
 import { findParty } from '../parties/queries';
 import { addParty, changeParty } from '../parties/saveParty';
-import type { Address } from '@mizan/domain/api/address';
-import { tidyAddress } from '@mizan/domain/addresses';
 import type { ImportRow, RowValues } from './fields';
 import type { PartyMatches } from './matchParties';
 import { changesTo, fault, type Plan } from './plan';

@@ -1,5 +1,5 @@
-import type { ImportField } from '@mizan/domain/api/imports';
 import { tidyNumber } from '@mizan/domain/addresses';
+import type { ImportField } from '@mizan/domain/api/imports';
 import { toLatinDigits } from '@mizan/domain/arabicText';
 import { currencies, type CurrencyCode } from '@mizan/domain/currencies';
 import { QUANTITY_DECIMALS } from '@mizan/domain/money';

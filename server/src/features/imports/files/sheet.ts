@@ -22,7 +22,8 @@ export function holdsAnything(cells: Cell[]): boolean {
 
 /** Text on one line, without the control characters that other programs leave in it. */
 export function tidyText(cell: Cell = ''): string {
-  return String(cell)
+  if (typeof cell === 'number' || cell === '') return String(cell);
+  return cell
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .replace(/\p{Cc}/gu, '')

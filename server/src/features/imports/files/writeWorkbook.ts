@@ -1,10 +1,11 @@
 import { importFields, type ImportField, type ImportList } from '@mizan/domain/api/imports';
 import { currencies, type CurrencyCode } from '@mizan/domain/currencies';
 import { fieldTitles, listTitles } from '@mizan/domain/importWords';
-import { QUANTITY_DECIMALS, toDecimalText } from '@mizan/domain/money';
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import { QUANTITY_DECIMALS, toShortDecimalText } from '@mizan/domain/money';
+import { Zip, ZipDeflate } from 'fflate';
 import { amountFields, choiceWords, quantityFields, type ExportRow } from '../fields';
 import { unpack, type Packed } from '../packedRows';
+import { cellStyles, fixedParts, SHEET_PATH, SPREADSHEET_NAMESPACE } from './xlsxParts';
 
 export interface ListToWrite {
   list: ImportList;
@@ -13,34 +14,88 @@ export interface ListToWrite {
   rows?: Packed;
 }
 
-// A template's empty cells are formatted as text, so that Excel keeps the zeros typed into them.
-const TEMPLATE_ROWS = 1000;
-const TEXT_FORMAT = '@';
+/** Packs each row as it comes. write-excel-file holds them all first, in 190 MB for 50,000. */
+export function writeWorkbook(content: ListToWrite): Uint8Array {
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
 
-export function writeWorkbook({ list, currency, rows }: ListToWrite): Promise<Uint8Array> {
-  const fields = importFields[list].filter((field) => rows || field !== 'mizanId');
-  const records = rows ? unpack<ExportRow>(rows) : Array<ExportRow>(TEMPLATE_ROWS).fill({});
-  const header = fields.map((field): Cell => ({ value: fieldTitles[field], fontWeight: 'bold' }));
-  const body = Array.from(records, (record) =>
-    fields.map((field) => toCell(record, field, currency)),
-  );
+  function addPart(path: string, pieces: Iterable<string>): void {
+    const part = new ZipDeflate(path);
+    archive.add(part);
+    part.push(Buffer.from('<?xml version="1.0" encoding="UTF-8" standalone="yes"?>'));
+    for (const piece of pieces) part.push(Buffer.from(piece));
+    part.push(new Uint8Array(), true);
+  }
 
-  return writeXlsxFile([header, ...body], {
-    sheet: listTitles[list],
-    rightToLeft: true,
-    stickyRowsCount: 1,
-    columns: fields.map((field) => ({ width: field === 'name' ? 40 : 18 })),
-  }).toBuffer();
+  for (const [path, xml] of Object.entries(fixedParts(listTitles[content.list])))
+    addPart(path, [xml]);
+  addPart(SHEET_PATH, sheetXml(content));
+  archive.end();
+  return Buffer.concat(chunks);
 }
 
-function toCell(record: ExportRow, field: ImportField, currency: CurrencyCode): Cell {
-  const value = record[field];
-  const toNumber = (decimals: number): Cell =>
-    typeof value === 'number' ? Number(toDecimalText(value, decimals)) : null;
-  if (amountFields.includes(field)) return toNumber(currencies[currency].decimals);
-  if (quantityFields.includes(field)) return toNumber(QUANTITY_DECIMALS);
+function* sheetXml({ list, currency, rows }: ListToWrite): Generator<string> {
+  const fields = importFields[list].filter((field) => rows || field !== 'mizanId');
+  const rowXml = (row: number, cellXml: (field: ImportField, address: string) => string): string =>
+    `<row r="${row}">${fields.map((field, column) => cellXml(field, addressOf(column, row))).join('')}</row>`;
 
+  yield `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
+    <sheetViews><sheetView rightToLeft="1" workbookViewId="0">
+      <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
+    </sheetView></sheetViews>
+    <cols>${fields.map(columnXml).join('')}</cols><sheetData>`;
+  let row = 1;
+  yield rowXml(row, (field, address) => textXml(address, fieldTitles[field], cellStyles.header));
+  for (const record of unpack<ExportRow>(rows ?? [])) {
+    row += 1;
+    yield rowXml(row, (field, address) => valueXml(address, record, field, currency));
+  }
+  yield '</sheetData></worksheet>';
+}
+
+function addressOf(column: number, row: number): string {
+  return `${'ABCDEFGHIJKLMNOPQRSTUVWXYZ'[column]}${row}`;
+}
+
+// In a column formatted as text, Excel keeps typed zeros, and takes =A1 for no formula.
+function columnXml(field: ImportField, column: number): string {
+  const isNumber = amountFields.includes(field) || quantityFields.includes(field);
+  const style = isNumber ? cellStyles.number : cellStyles.text;
+  const width = field === 'name' ? 40 : 18;
+  return `<col min="${column + 1}" max="${column + 1}" width="${width}" customWidth="1" style="${style}"/>`;
+}
+
+function valueXml(
+  address: string,
+  record: ExportRow,
+  field: ImportField,
+  currency: CurrencyCode,
+): string {
+  const value = record[field] ?? '';
+  if (typeof value === 'number') {
+    const decimals = amountFields.includes(field)
+      ? currencies[currency].decimals
+      : QUANTITY_DECIMALS;
+    return `<c r="${address}"><v>${toShortDecimalText(value, decimals)}</v></c>`;
+  }
   const word = choiceWords[field]?.find((choice) => choice.value === value)?.words[0];
-  // As text, a name such as =A1 is no formula, even after its cell is edited.
-  return word ?? { type: String, value: String(value ?? ''), format: TEXT_FORMAT };
+  return textXml(address, word ?? String(value), cellStyles.text);
+}
+
+// What XML forbids, and the underscore of text that looks like an escape.
+const FORBIDDEN = /[\p{Cc}\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4}_)/gu;
+const MARKUP = /[&<>]/g;
+
+function textXml(address: string, text: string, style: number): string {
+  if (text === '') return '';
+  const escaped = text
+    .replace(
+      FORBIDDEN,
+      (letter) => `_x${letter.charCodeAt(0).toString(16).padStart(4, '0').toUpperCase()}_`,
+    )
+    .replace(MARKUP, (letter) => `&#${letter.charCodeAt(0)};`);
+  return `<c r="${address}" s="${style}" t="inlineStr"><is><t>${escaped}</t></is></c>`;
 }
