@@ -1,6 +1,6 @@
 import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync, type Unzipped } from 'fflate';
 import { SaxesParser } from 'saxes';
 
 export type Attributes = Record<string, string | undefined>;
@@ -20,8 +20,11 @@ const CHUNK_BYTES = 8192;
 export function openArchive(bytes: Uint8Array): WalkPart {
   requireModestDeclaredSize(bytes);
   requireModestRealSize(bytes);
+  // The last part is kept, since a sheet is walked twice: for its header, then for its rows.
+  let unpacked: Unzipped = {};
   return (path, visitor) => {
-    const part = unzipSync(bytes, { filter: ({ name }) => name === path })[path];
+    if (!unpacked[path]) unpacked = unzipSync(bytes, { filter: ({ name }) => name === path });
+    const part = unpacked[path];
     if (part) walkXml(part, visitor);
   };
 }
