@@ -36,7 +36,14 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
   projects: [
-    { ...shared, displayName: 'node', transform, testMatch: ['<rootDir>/**/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'node',
+      // Drizzle reads these constantly, and a global is slow to reach inside Jest's sandbox.
+      sandboxInjectedGlobals: ['Object', 'Array'],
+      transform,
+      testMatch: ['<rootDir>/**/*.test.ts'],
+    },
     // Screens do not differ by platform, so only the acceptance checks run under both presets.
     phone('ios', ['tests', 'app']),
     phone('android', ['tests']),

@@ -25,10 +25,16 @@ const changesAfter = (settled: boolean) =>
 const standingAfter = changesAfter(false);
 const settledAfter = changesAfter(true);
 
-const lastSeq = prepared((db) => db.select({ seq: max(changes.seq) }).from(changes));
+const lastSettled = prepared((db) =>
+  db
+    .select({ seq: max(changes.seq) })
+    .from(changes)
+    .where(and(eq(changes.companyId, param('companyId')), eq(changes.settled, true))),
+);
 
-export function endOfFeed({ db }: Context): number {
-  return lastSeq(db).get()?.seq ?? 0;
+/** Where the company's settled history ends. The table's own end would tell of other companies. */
+export function endOfHistory({ db, company }: Context): number {
+  return lastSettled(db).get({ companyId: company.id })?.seq ?? 0;
 }
 
 /** A replica never held what was settled before it was begun, so that history is skipped. */

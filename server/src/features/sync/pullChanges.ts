@@ -13,20 +13,20 @@ import { currentPosition, listUnreadAfter, toNotification } from '../notificatio
 import { toParty } from '../parties/queries';
 import { toProduct } from '../products/queries';
 import { getProfile } from '../users/queries';
-import { endOfFeed, PAGE_SIZE, readFeed, type Change } from './changeFeed';
+import { endOfHistory, PAGE_SIZE, readFeed, type Change } from './changeFeed';
 
 // About as many as a phone's tray keeps. The feed has the rest.
 const MOST_PUSHED = 50;
 
-// The user's view, a position in the change feed, one among the notifications, and where the feed
-// ended when the replica was begun.
+// The user's view, a position in the change feed, one among the notifications, and where the
+// settled history ended when the replica was begun.
 const CURSOR = /^(\w+)\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/;
 
 export function pullChanges(context: Context, { cursor = '' }: ChangesQuery): Changes {
   const view = fingerprintView(context);
   const [, cursorView, cursorSeq, notifiedSeq, begunSeq] = CURSOR.exec(cursor) ?? [];
   const after = cursorView === view ? Number(cursorSeq) : 0;
-  const begunAt = cursorView === view ? Number(begunSeq) : endOfFeed(context);
+  const begunAt = cursorView === view ? Number(begunSeq) : endOfHistory(context);
 
   const rows = readFeed(context, after, begunAt);
   const records = loadRecords(context, rows);
