@@ -9,6 +9,7 @@ export const common = {
   clear: 'مسح',
   choose: 'اختر',
   all: 'الكل',
+  showMore: 'عرض المزيد',
   retry: 'أعد المحاولة',
   loading: 'جارٍ التحميل',
   name: 'الاسم',

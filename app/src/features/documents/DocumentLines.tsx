@@ -2,11 +2,12 @@ import type { DocumentLine } from '@mizan/domain/api/documents';
 import { lineAmount, type Totals } from '@mizan/domain/totals';
 import type { ReactNode } from 'react';
 import { Amount } from '../../ui/Amount';
-import { Card, RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
 import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
+import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { strings } from './strings';
 
 interface ShownLine extends Pick<DocumentLine, 'name' | 'unit' | 'qty' | 'unitPrice' | 'discount'> {
@@ -25,8 +26,10 @@ export function DocumentLines({ lines, totals, paid, paidLabel = strings.paid }:
   const format = useFormat();
   return (
     <>
-      <RowGroup title={strings.lines}>
-        {lines.map((line, position) => (
+      <LongRowGroup
+        title={strings.lines}
+        items={lines}
+        renderItem={(line, position) => (
           <ListRow
             key={position}
             title={line.name}
@@ -37,8 +40,8 @@ export function DocumentLines({ lines, totals, paid, paidLabel = strings.paid }:
             ]}
             amount={lineAmount(line)}
           />
-        ))}
-      </RowGroup>
+        )}
+      />
       <Card>
         <Fact label={strings.subtotal} value={format.money(totals.subtotal)} />
         <Fact label={strings.vat} value={format.money(totals.vat)} />

@@ -4,9 +4,9 @@ import type { Settlement } from '@mizan/domain/api/vouchers';
 import type { ReactNode } from 'react';
 import { openRecord } from '../../navigation/openRecord';
 import { useAppNavigation } from '../../navigation/routes';
-import { RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
+import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { recordTitle } from './naming';
 
 export const refTypeOf: Partial<Record<OpenItemKind, RefType>> = {
@@ -30,8 +30,10 @@ export function Settlements({
   const format = useFormat();
 
   return (
-    <RowGroup title={title}>
-      {settlements.map((settlement) => {
+    <LongRowGroup
+      title={title}
+      items={settlements}
+      renderItem={(settlement) => {
         const { documentId, kind, date, amount } = settlement;
         const refType = refTypeOf[kind];
         return (
@@ -43,7 +45,7 @@ export function Settlements({
             onPress={refType && (() => openRecord(navigation, refType, documentId))}
           />
         );
-      })}
-    </RowGroup>
+      }}
+    />
   );
 }

@@ -56,6 +56,24 @@ test('a cash sale that was paid in two ways goes back in both', async () => {
   expect(shop.accountBalance('card')).toBe(0);
 });
 
+test('the last line of a long invoice is found by name and returned', async () => {
+  const shop = await openShop();
+  const tea = await shop.addProduct({ stock: units(20) });
+  const coffee = await shop.addProduct({ name: 'قهوة', stock: units(1) });
+  const lineOf = ({ id, price }) => ({ productId: id, qty: units(1), unitPrice: price });
+  await shop.sell({ lines: [...Array(20).fill(tea), coffee].map(lineOf) });
+  await openApp(shop);
+  await tap('المبيعات', 'مقهى الأصيل', 'مرتجع');
+
+  await type('ابحث عن الصنف بالاسم أو الرمز', 'قهوه');
+  await tap('زيادة قهوة');
+  await type('سبب الإرجاع', 'عبوة تالفة');
+  await tap('تسجيل المرتجع');
+  await see('إشعار دائن رقم 1');
+
+  expect(await shop.stockOf(coffee)).toBe(units(1));
+});
+
 test('returning more than was sold is explained under its line', async () => {
   await openInvoiceOfThreeTeas();
   await tap('مرتجع');

@@ -5,6 +5,7 @@ export const strings = {
   takeReturn: 'مرتجع',
   newReturn: 'مرتجع جديد',
   saveReturn: 'تسجيل المرتجع',
+  findLine: 'ابحث عن الصنف بالاسم أو الرمز',
   returnAll: 'إرجاع الكل',
   upTo: (qty: string, unit: string) => `القابل للإرجاع: ${qty}\u00A0${unit}`,
   returnTotal: 'قيمة المرتجع',

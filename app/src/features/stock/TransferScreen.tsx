@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useBranchName } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
-import { Card, RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { leftToRight, useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
+import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
@@ -27,8 +28,10 @@ export function TransferScreen({ navigation, route }: ScreenProps<'StockTransfer
             <Fact label={strings.madeBy} value={transfer.createdByName} />
             <Fact label={common.note} value={transfer.note} />
           </Card>
-          <RowGroup title={strings.products}>
-            {transfer.lines.map(({ productId, name, sku, qty, unit }, position) => (
+          <LongRowGroup
+            title={strings.products}
+            items={transfer.lines}
+            renderItem={({ productId, name, sku, qty, unit }, position) => (
               <ListRow
                 key={position}
                 title={name}
@@ -36,8 +39,8 @@ export function TransferScreen({ navigation, route }: ScreenProps<'StockTransfer
                 end={<Text variant="heading">{`${format.quantity(qty)} ${unit}`}</Text>}
                 onPress={() => navigation.navigate('Product', { id: productId })}
               />
-            ))}
-          </RowGroup>
+            )}
+          />
         </Screen>
       )}
     </Loaded>

@@ -3,17 +3,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Unpaid } from '../../data/replica/unpaidDocuments';
-import { Button } from '../../ui/Button';
-import { Card, RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { SwitchField } from '../../ui/forms/SwitchField';
 import { ListRow } from '../../ui/lists/ListRow';
+import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { Tappable } from '../../ui/Tappable';
 import { recordTitle } from '../documents/naming';
 import { linkWords, strings } from './strings';
 import { allocationsOf, type AllocationForm } from './voucherForm';
-
-const ROWS_AT_A_TIME = 20;
 
 export function AllocationEditor({
   unpaid,
@@ -28,7 +26,6 @@ export function AllocationEditor({
     control,
     name: ['amount', 'paysOldestFirst', 'linkedIds'],
   });
-  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   // What the form was opened for stays on top, ticked or not, so that no row moves under a finger.
   const [openedForIds] = useState(linkedIds);
   const items = [
@@ -59,8 +56,9 @@ export function AllocationEditor({
           hint={linkWords[side].hint}
         />
       </Card>
-      <RowGroup>
-        {items.slice(0, rowCount).map((item) => {
+      <LongRowGroup
+        items={items}
+        renderItem={(item) => {
           const isTicked = tickedIds.includes(item.id);
           return (
             <Tappable
@@ -81,15 +79,8 @@ export function AllocationEditor({
               />
             </Tappable>
           );
-        })}
-        {items.length > rowCount && (
-          <Button
-            look="plain"
-            label={strings.showMore}
-            onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
-          />
-        )}
-      </RowGroup>
+        }}
+      />
     </>
   );
 }

@@ -5,7 +5,6 @@ export const strings = {
   empty: 'لا سندات بعد',
   oldestFirst: 'الأقدم أولًا',
   outstanding: (amount: string) => `المتبقي\u00A0${amount}`,
-  showMore: 'عرض المزيد',
   allocations: 'سدّد',
   unallocated: 'رصيد غير موزّع',
   allocateCredit: 'توزيع الرصيد',
