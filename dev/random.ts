@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 export interface Random {
   /** From `min` to `max`, both included. */
@@ -11,7 +11,7 @@ export interface Random {
 export function createRandom(seed: number): Random {
   let draws = 0;
   const next = (): number =>
-    createHash('sha256').update(`${seed}:${draws++}`).digest().readUInt32BE() / 2 ** 32;
+    parseInt(hash('sha256', `${seed}:${draws++}`).slice(0, 8), 16) / 2 ** 32;
   const between = (min: number, max: number): number => min + Math.floor(next() * (max - min + 1));
 
   return {
