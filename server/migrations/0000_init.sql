@@ -188,7 +188,7 @@ CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`numb
 CREATE UNIQUE INDEX `documents_order` ON `documents` (`order_id`) WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_branch` ON `documents` (`company_id`,`kind`,`branch_id`,`date`);--> statement-breakpoint
-CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`branch_id`,`date`) WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`) WHERE status <> 'paid';--> statement-breakpoint
 CREATE INDEX `documents_party` ON `documents` (`party_id`,`company_id`,`kind`,`date`) WHERE party_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
 CREATE TABLE `drawer_closings` (
@@ -330,7 +330,8 @@ CREATE TABLE `expenses` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_photoId_unique` ON `expenses` (`photo_id`);--> statement-breakpoint
-CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `expenses_date` ON `expenses` (`company_id`,`date`,`seq`,`search_text`);--> statement-breakpoint
+CREATE INDEX `expenses_branch` ON `expenses` (`company_id`,`branch_id`,`date`,`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `expenses_reversed` ON `expenses` (`company_id`,`reversed_on`) WHERE reversed_on is not null;--> statement-breakpoint
 CREATE TABLE `hr_actions` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -661,6 +662,7 @@ CREATE TABLE `party_totals` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `party_totals_sums` ON `party_totals` (`party_id`,`company_id`,`date`,`branch_id`,`added`,`deducted`);--> statement-breakpoint
 CREATE TABLE `products` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -686,7 +688,7 @@ CREATE TABLE `products` (
 CREATE UNIQUE INDEX `products_id_unique` ON `products` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `products_sku` ON `products` (`company_id`,`sku_key`);--> statement-breakpoint
 CREATE UNIQUE INDEX `products_barcode` ON `products` (`company_id`,`barcode`);--> statement-breakpoint
-CREATE INDEX `products_name` ON `products` (`company_id`,`name`);--> statement-breakpoint
+CREATE INDEX `products_name` ON `products` (`company_id`,`archived`,`name`,`seq`,`search_text`);--> statement-breakpoint
 CREATE TABLE `stock_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -897,7 +899,7 @@ CREATE TABLE `vouchers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `vouchers_number` ON `vouchers` (`company_id`,`type`,`number`);--> statement-breakpoint
-CREATE INDEX `vouchers_date` ON `vouchers` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `vouchers_branch` ON `vouchers` (`company_id`,`branch_id`,`type`,`date`);--> statement-breakpoint
 CREATE INDEX `vouchers_type` ON `vouchers` (`company_id`,`type`,`date`);--> statement-breakpoint
 CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`company_id`,`type`,`date`);--> statement-breakpoint
 CREATE TABLE `website_connections` (

@@ -1,7 +1,7 @@
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import { Refusal } from '@mizan/domain/refusals';
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Condition } from './sql';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -45,6 +45,22 @@ export function pageBy<Key extends string>(
       };
     },
   };
+}
+
+/**
+ * The page's rows, found through the index named. Left to itself SQLite prefers an index that is
+ * already in order, and reads every row of it when few match.
+ */
+export function pageThrough(
+  table: SQLiteTable & { seq: SQLiteColumn },
+  index: string,
+  wanted: Condition,
+  { afterCursor, order, limit }: Pick<Paging<string>, 'afterCursor' | 'order' | 'limit'>,
+): SQL {
+  return sql`${table.seq} in (
+    select seq from ${table} indexed by ${sql.identifier(index)}
+    where ${and(wanted, afterCursor)} order by ${sql.join(order, sql`, `)} limit ${limit}
+  )`;
 }
 
 function readCursor(cursor: string): { seq: number; value: string } {

@@ -45,7 +45,7 @@ export function scopeParams(
 }
 
 /** Undefined stands for every branch. */
-function branchesInScope(context: Context, chosenBranchId?: string): string[] | undefined {
+export function branchesInScope(context: Context, chosenBranchId?: string): string[] | undefined {
   if (chosenBranchId) return [requireBranch(context, chosenBranchId).id];
   return canSeeAllBranches(context.actor) ? undefined : context.actor.branchIds;
 }

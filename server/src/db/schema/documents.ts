@@ -56,7 +56,7 @@ export const documents = sqliteTable(
     index('documents_branch').on(table.companyId, table.kind, table.branchId, table.date),
     // A cash sale is in none of the indexes below, so it has that many fewer pages to write.
     index('documents_status')
-      .on(table.companyId, table.kind, table.status, table.branchId, table.date)
+      .on(table.companyId, table.kind, table.status, table.date)
       .where(sql`status <> 'paid'`),
     index('documents_party')
       .on(table.partyId, table.companyId, table.kind, table.date)

@@ -40,7 +40,15 @@ export const expenses = sqliteTable(
     reversalReason: text(),
   },
   (table) => [
-    index('expenses_date').on(table.companyId, table.date),
+    // With the text in the index, a search reads no row that it does not show.
+    index('expenses_date').on(table.companyId, table.date, table.seq, table.searchText),
+    index('expenses_branch').on(
+      table.companyId,
+      table.branchId,
+      table.date,
+      table.seq,
+      table.searchText,
+    ),
     index('expenses_reversed')
       .on(table.companyId, table.reversedOn)
       .where(sql`reversed_on is not null`),

@@ -97,5 +97,16 @@ export const partyTotals = sqliteTable(
     added: integer().notNull(),
     deducted: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.partyId, table.date, table.branchId] })],
+  (table) => [
+    primaryKey({ columns: [table.partyId, table.date, table.branchId] }),
+    // A party's rows lie far apart in the table, and side by side here.
+    index('party_totals_sums').on(
+      table.partyId,
+      table.companyId,
+      table.date,
+      table.branchId,
+      table.added,
+      table.deducted,
+    ),
+  ],
 );

@@ -31,7 +31,14 @@ export const products = sqliteTable(
   (table) => [
     uniqueIndex('products_sku').on(table.companyId, table.skuKey),
     uniqueIndex('products_barcode').on(table.companyId, table.barcode),
-    index('products_name').on(table.companyId, table.name),
+    // With the text in the index, a search reads no row that it does not show.
+    index('products_name').on(
+      table.companyId,
+      table.archived,
+      table.name,
+      table.seq,
+      table.searchText,
+    ),
   ],
 );
 export type ProductRow = typeof products.$inferSelect;

@@ -29,7 +29,7 @@ export const vouchers = sqliteTable(
   },
   (table) => [
     uniqueIndex('vouchers_number').on(table.companyId, table.type, table.number),
-    index('vouchers_date').on(table.companyId, table.date),
+    index('vouchers_branch').on(table.companyId, table.branchId, table.type, table.date),
     index('vouchers_type').on(table.companyId, table.type, table.date),
     index('vouchers_party').on(table.partyId, table.companyId, table.type, table.date),
   ],

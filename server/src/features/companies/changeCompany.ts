@@ -22,7 +22,9 @@ export function changeCompany(context: Context, changes: CompanyChanges): Compan
   followCompanyChange(context, company);
   if (company.currency !== context.company.currency) changeCurrency(context, company.currency);
 
-  context.db.update(companies).set(company).where(eq(companies.id, company.id)).run();
+  // Setting the id, even to itself, would have SQLite check every row that refers to it.
+  const { id, ...details } = company;
+  context.db.update(companies).set(details).where(eq(companies.id, id)).run();
   return getCompanySettings({ ...context, company });
 }
 

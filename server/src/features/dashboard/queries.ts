@@ -7,17 +7,15 @@ import { netDebit } from '../../books/accountTotals';
 import { readOpenTotals } from '../../books/openTotals';
 import type { Context } from '../../context';
 import { countHeldSales } from '../documents/countHeldSales';
-import { listDocuments } from '../documents/queries';
 import { listNextEvents } from '../events/queries';
 import { countInbox } from '../inbox/queries';
 import { countLeaveToDecide } from '../leave/queries';
-import { listParties } from '../parties/queries';
-import { listProducts } from '../products/queries';
 import { getSalesByPeriod } from '../reports/sales';
 import { countLowStock } from '../stock/lowStock';
 import { countMyOpenTasks } from '../tasks/queries';
 import { countOpenTickets } from '../tickets/queries';
 import { takingsOf } from './figures';
+import { describeStart } from './firstSteps';
 
 export function getDashboard(context: Context, { branchId }: DashboardQuery): Dashboard {
   const { actor, today } = context;
@@ -48,8 +46,6 @@ function describeDay(context: Context, branchId: string | undefined): DayDashboa
       leaveToDecide: countLeaveToDecide(context),
       myTasks: countMyOpenTasks(context),
     },
-    hasProducts: listProducts(context, { limit: '1' }).items.length > 0,
-    hasCustomers: listParties(context, { kind: 'customer', limit: '1' }).items.length > 0,
-    hasInvoices: listDocuments(context, 'invoice', { limit: '1' }).items.length > 0,
+    ...describeStart(context),
   };
 }

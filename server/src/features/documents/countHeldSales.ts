@@ -1,16 +1,17 @@
 import { and, count, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
-import { inScope } from '../../db/scope';
+import { inScopeOfParams, scopeParams } from '../../db/scope';
 import { hasStatus } from './queries';
 
-export function countHeldSales(context: Context, branchId: string | undefined): number {
-  const counted = context.db
+const heldSales = prepared((db) =>
+  db
     .select({ sales: count() })
     .from(documents)
-    .where(
-      and(inScope(context, documents, branchId), eq(documents.kind, 'invoice'), hasStatus('held')),
-    )
-    .get();
-  return counted?.sales ?? 0;
+    .where(and(inScopeOfParams(documents), eq(documents.kind, 'invoice'), hasStatus('held'))),
+);
+
+export function countHeldSales(context: Context, branchId: string | undefined): number {
+  return heldSales(context.db).get(scopeParams(context, branchId))?.sales ?? 0;
 }

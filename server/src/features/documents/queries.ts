@@ -2,15 +2,15 @@ import type { DocumentQuery, DocumentSummary, TradeDocument } from '@mizan/domai
 import type { Page } from '@mizan/domain/api/paging';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
+import { pageBy, pageThrough } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { documentLines, documents, type DocumentRow } from '../../db/schema/documents';
 import { inScope, requireInScope } from '../../db/scope';
 import { equalsIfGiven, within, type Condition } from '../../db/sql';
-import { matchesNumberOrParty } from '../parties/queries';
+import { searchRecords, type RecordSearch } from '../parties/queries';
 
 const documentById = prepared((db) =>
   db
@@ -98,7 +98,23 @@ export function getReturnable(
   };
 }
 
-export function toSummary(row: DocumentRow): DocumentSummary {
+const summaryColumns = {
+  seq: documents.seq,
+  id: documents.id,
+  kind: documents.kind,
+  number: documents.number,
+  status: documents.status,
+  heldForOwner: documents.heldForOwner,
+  branchId: documents.branchId,
+  partyId: documents.partyId,
+  party: documents.party,
+  date: documents.date,
+  dueDate: documents.dueDate,
+  total: documents.total,
+  paid: documents.paid,
+};
+
+export function toSummary(row: DocumentSummary): DocumentSummary {
   return {
     id: row.id,
     kind: row.kind,
@@ -122,30 +138,40 @@ export function listDocuments(
   only?: Condition,
 ): Page<DocumentSummary> {
   const paging = pageBy(documents, 'date', 'desc', query);
+  const search = searchRecords(context, documents, query.search);
+  const wanted = and(
+    inScope(context, documents, query.branchId),
+    eq(documents.kind, kind),
+    hasStatus(query.status),
+    equalsIfGiven(documents.partyId, query.partyId),
+    within(documents.date, query),
+    search?.matches,
+    only,
+  );
+  const index = narrowestIndex(query, search);
   const rows = context.db
-    .select()
+    .select(summaryColumns)
     .from(documents)
-    .where(
-      and(
-        inScope(context, documents, query.branchId),
-        eq(documents.kind, kind),
-        hasStatus(query.status),
-        equalsIfGiven(documents.partyId, query.partyId),
-        within(documents.date, query),
-        matchesNumberOrParty(context, documents, query.search),
-        only,
-        paging.afterCursor,
-      ),
-    )
+    .where(index ? pageThrough(documents, index, wanted, paging) : and(wanted, paging.afterCursor))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
   return paging.toPage(rows, toSummary);
 }
 
+function narrowestIndex(query: DocumentQuery, search?: RecordSearch): string | undefined {
+  if (search) return `documents_${search.by}`;
+  if (query.partyId) return 'documents_party';
+  return query.status && query.status !== 'paid' ? 'documents_status' : undefined;
+}
+
+// Spelled as the index by status spells it, so that SQLite can use that index.
+const isNotPaid = sql`${documents.status} <> 'paid'`;
+
 export function hasStatus(status: DocumentQuery['status']): Condition {
-  if (status === 'unpaid') return inArray(documents.status, ['issued', 'received', 'partPaid']);
-  if (status === 'held')
-    return and(eq(documents.status, 'draft'), eq(documents.heldForOwner, true));
-  return equalsIfGiven(documents.status, status);
+  if (status === undefined || status === 'paid') return equalsIfGiven(documents.status, status);
+  if (status === 'unpaid')
+    return and(isNotPaid, inArray(documents.status, ['issued', 'received', 'partPaid']));
+  if (status === 'held') return and(hasStatus('draft'), eq(documents.heldForOwner, true));
+  return and(isNotPaid, eq(documents.status, status));
 }

@@ -19,7 +19,7 @@ import { documents } from '../../db/schema/documents';
 import { eInvoices, eInvoiceStamps } from '../../db/schema/eInvoicing';
 import { inScope, requireInScope, requirePermission } from '../../db/scope';
 import { equalsIfGiven } from '../../db/sql';
-import { matchesNumberOrParty } from '../parties/queries';
+import { searchRecords } from '../parties/queries';
 import { findLatestUnit, standingOf } from './units';
 
 const eInvoiceByDocument = prepared((db) =>
@@ -105,7 +105,7 @@ export function listEInvoices(context: Context, query: EInvoiceQuery): Page<EInv
       and(
         inScope(context, eInvoices),
         equalsIfGiven(eInvoices.state, query.state),
-        matchesNumberOrParty(context, documents, query.search),
+        searchRecords(context, documents, query.search)?.matches,
         paging.afterCursor,
       ),
     )

@@ -1,7 +1,7 @@
 import type { Page } from '@mizan/domain/api/paging';
 import type { Party, PartyQuery } from '@mizan/domain/api/parties';
 import { toSearchText } from '@mizan/domain/arabicText';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
@@ -56,19 +56,24 @@ export function toParty({
   return party;
 }
 
+export interface RecordSearch {
+  by: 'number' | 'party';
+  matches: SQL;
+}
+
 /** A short number finds the record that has it. Anything else, a phone too, finds by party. */
-export function matchesNumberOrParty(
+export function searchRecords(
   context: Context,
   table: { number: SQLiteColumn; partyId: SQLiteColumn },
   search: string | undefined,
-): Condition {
+): RecordSearch | undefined {
   const text = toSearchText(search).replace(/^#/, '');
   if (text === '') return undefined;
-  if (/^[1-9]\d{0,7}$/.test(text)) return eq(table.number, Number(text));
+  if (/^[1-9]\d{0,7}$/.test(text)) return { by: 'number', matches: eq(table.number, Number(text)) };
 
   const matchingParties = context.db
     .select({ id: parties.id })
     .from(parties)
     .where(and(inScope(context, parties), matchesSearch(parties.searchText, text)));
-  return inArray(table.partyId, matchingParties);
+  return { by: 'party', matches: inArray(table.partyId, matchingParties) };
 }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { markLevelsOf } from '../../books/lowStock';
 import { recordChange } from '../../changes/recordChange';
 import type { Context } from '../../context';
+import { deleteIfUnused } from '../../db/deleteIfUnused';
 import { products, type ProductRow } from '../../db/schema/products';
 import { requirePermission } from '../../db/scope';
 import { findProduct, hasEverHadStock, toProduct } from './queries';
@@ -12,7 +13,7 @@ import { findProduct, hasEverHadStock, toProduct } from './queries';
 export function deleteProduct(context: Context, id: string): Product {
   requirePermission(context, canEditProducts);
   const product = findProduct(context, id);
-  if (hasEverHadStock(context, id) || !deleteIfUnused(context, id))
+  if (hasEverHadStock(context, id) || !deleteIfUnused(context.db, products, id))
     return setArchived(context, product, true);
 
   recordChange(context, 'product', id);
@@ -22,17 +23,6 @@ export function deleteProduct(context: Context, id: string): Product {
 export function restoreProduct(context: Context, id: string): Product {
   requirePermission(context, canEditProducts);
   return setArchived(context, findProduct(context, id), false);
-}
-
-// The foreign keys know every kind of record that can name a product.
-function deleteIfUnused({ db }: Context, id: string): boolean {
-  try {
-    db.delete(products).where(eq(products.id, id)).run();
-    return true;
-  } catch (error) {
-    if (String(error).includes('FOREIGN KEY constraint failed')) return false;
-    throw error;
-  }
 }
 
 function setArchived(context: Context, row: ProductRow, archived: boolean): Product {

@@ -55,7 +55,8 @@ function itemsOpenOn(
   const wanted = and(
     eq(parties.id, openItems.partyId),
     inScope(context, openItems, branchId),
-    lte(openItems.date, asOf),
+    // The plus keeps SQLite off the index by date, which holds the settled items too.
+    lte(sql`+${openItems.date}`, asOf),
     ofParties,
   );
   // A cross join makes SQLite read the tables in the order given.

@@ -56,7 +56,7 @@ function fingerprintView({ company, actor }: Context): string {
 }
 
 /** Other branches' documents never reached this phone, so it is not told to remove them. */
-function findHiddenIds({ db, actor }: Context, rows: ChangeRow[]): Set<string> {
+function findHiddenIds({ db, actor }: Context, rows: Change[]): Set<string> {
   if (canSeeAllBranches(actor) || rows.length === 0) return new Set();
   const changedIds = rows.map((row) => row.entityId);
   const hidden = db

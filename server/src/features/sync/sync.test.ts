@@ -51,3 +51,22 @@ test("a voucher reaches the owner's open stream", async () => {
 
   expect(await stream.next('notification')).toMatchObject({ refId: voucher.id });
 });
+
+test('a first pull is not told of invoices that were paid before it', async () => {
+  const shop = await openShop();
+  const invoice = await shop.sell();
+  await shop.collect({ invoice, amount: invoice.total });
+
+  expect((await shop.get('/changes')).removedIds).toEqual([]);
+});
+
+test('an invoice paid before the first pull arrives once its receipt is reversed', async () => {
+  const shop = await openShop();
+  const invoice = await shop.sell();
+  const receipt = await shop.collect({ invoice, amount: invoice.total });
+  const { cursor } = await shop.get('/changes');
+
+  await shop.post(`/vouchers/${receipt.id}/reversal`, { reason: 'لم يصل التحويل' });
+
+  expect((await shop.get('/changes', { cursor })).openItems).toMatchObject([{ id: invoice.id }]);
+});
