@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createStreams } from './changes/streams';
@@ -12,6 +13,8 @@ export function createServer(parts: ServerParts): { app: Express; services: Serv
   const app = express();
   app.disable('etag');
   app.use(helmet());
+  // For a sync or a report's file. The quickest level already saves most of the bytes.
+  app.use(compression({ threshold: '64kb', level: 1 }));
 
   app.get('/health', (_request, response) => {
     response.json({ status: 'ok' });

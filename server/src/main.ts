@@ -3,9 +3,10 @@ import type { Logger } from 'pino';
 import { keepBackingUp } from './backups/keepBackingUp';
 import { openBooks } from './backups/openBooks';
 import { createServer } from './createServer';
-import { filesIn, lockFolder } from './dataDir';
+import { databaseIn, filesIn, lockFolder } from './dataDir';
 import type { EInvoicingParts } from './features/eInvoicing/parts';
 import { keepTendingEInvoicing } from './features/eInvoicing/tendEInvoicing';
+import { startReportThread } from './features/reports/thread/startReportThread';
 import { openFileStore } from './fileStore';
 import { finishRequests } from './http/finishRequests';
 import { createLog } from './log';
@@ -27,6 +28,7 @@ runProgram('Mizan cannot start:', async () => {
   const log = createLog();
   const { app, services } = createServer({
     db: await openBooks(settings, log),
+    readOffThread: startReportThread(databaseIn(DATA_DIR)),
     files: openFileStore(filesIn(DATA_DIR)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: () => new Date(),
@@ -64,7 +66,8 @@ async function setUpEInvoicing(
   log: Logger,
 ): Promise<EInvoicingParts | undefined> {
   if (!settings.ZATCA_URL || !settings.ZATCA_KEY_SECRET) return undefined;
-  // Imported here, so that other servers never load the certificate libraries.
-  const { createEInvoicingParts } = await import('./features/eInvoicing/createEInvoicingParts');
+  // Loaded here, so that other servers never load the certificate libraries.
+  const { createEInvoicingParts }: typeof import('./features/eInvoicing/createEInvoicingParts') =
+    module.require('./features/eInvoicing/createEInvoicingParts');
   return createEInvoicingParts({ url: settings.ZATCA_URL, fetch, log }, settings.ZATCA_KEY_SECRET);
 }

@@ -3,6 +3,7 @@ import type { Streams } from './changes/streams';
 import type { Database } from './db/database';
 import type { EInvoicingParts } from './features/eInvoicing/parts';
 import type { FileStore } from './fileStore';
+import type { LongRead } from './http/longReads';
 import type { Rates } from './http/rates';
 import type { Mailer } from './mailer';
 
@@ -14,6 +15,8 @@ export interface ServerParts {
   clock: () => Date;
   log: Logger;
   sessionSecret: string;
+  /** A database in memory has none, since no other thread can open it. */
+  readOffThread?: (read: LongRead) => Promise<object>;
   /** Without these, no company can join Saudi e-invoicing. */
   eInvoicing?: EInvoicingParts;
 }

@@ -24,6 +24,13 @@ export function openDatabase(file: string, migrationsFolder = MIGRATIONS_FOLDER)
   return db;
 }
 
+/** For a thread that reads beside the server. It scans, so a large cache would not help it. */
+export function openForReading(file: string): Database {
+  const client = new Sqlite(file, { readonly: true });
+  client.pragma('cache_size = -2000');
+  return drizzle({ client, casing: 'snake_case' });
+}
+
 /** Looks into a database without changing or migrating it. */
 export function readDatabase<Result>(
   file: string,

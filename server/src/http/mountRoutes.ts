@@ -16,13 +16,25 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
       const context = contextOf(services, session);
       const answer =
         route.method === 'get'
-          ? route.run(context, { ...request.query }, idOf(request))
+          ? await read(services, context, route, request)
           : commit(services, context, () => write(context, route, request));
       if (answer instanceof FileAnswer)
         response.attachment().type(answer.mediaType).send(answer.bytes);
       else response.status(route.status).json(answer);
     });
   }
+}
+
+async function read(
+  { readOffThread }: Services,
+  context: Context,
+  route: Route,
+  request: Request,
+): Promise<object> {
+  const query = { ...request.query };
+  const id = idOf(request);
+  if (!route.isLong || !readOffThread) return route.run(context, query, id);
+  return readOffThread({ path: route.path, userId: context.actor.id, now: context.now, query, id });
 }
 
 function write(context: Context, route: Route, request: Request): object {

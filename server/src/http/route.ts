@@ -8,6 +8,8 @@ export interface Route {
   status: number;
   /** Checks the query string of a GET, and the body of anything else. */
   schema: AnyObjectSchema;
+  /** It reads enough rows to hold up a sale. */
+  isLong?: boolean;
   run(context: Context, input: unknown, id: string): object;
 }
 

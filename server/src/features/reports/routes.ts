@@ -56,9 +56,19 @@ function reportAndFile<Schema extends AnyObjectSchema, Report extends object>(
   ];
 }
 
-export const reportRoutes = [
+const fromKeptTotals = [
   reportAndFile('sales-by-period', reportQuerySchema, getSalesByPeriod, tables.salesByPeriodTable),
   reportAndFile('sales-by-branch', reportQuerySchema, getSalesByBranch, tables.salesByBranchTable),
+  reportAndFile('profit', reportQuerySchema, getProfit, tables.profitTable),
+  reportAndFile('cash-flow', reportQuerySchema, getCashFlow, tables.cashFlowTable),
+  reportAndFile('vat-return', reportQuerySchema, getVatReturn, tables.vatReturnTable),
+  reportAndFile('trial-balance', periodQuerySchema, getTrialBalance, tables.trialBalanceTable),
+  reportAndFile('balance-sheet', asOfQuerySchema, getBalanceSheet, tables.balanceSheetTable),
+  report('ledger', ledgerQuerySchema, getLedger),
+].flat();
+
+/** These read a row for each product, unpaid document or posting. */
+const long = [
   reportAndFile(
     'sales-by-product',
     pagedReportQuerySchema,
@@ -66,17 +76,13 @@ export const reportRoutes = [
     tables.salesByProductTable,
   ),
   report('product-lines', productLinesQuerySchema, listProductLines),
-  reportAndFile('profit', reportQuerySchema, getProfit, tables.profitTable),
   reportAndFile('aging', agingQuerySchema, getAging, tables.agingTable),
   report('aging/:id', partyAgingQuerySchema, getPartyAging),
-  reportAndFile('cash-flow', reportQuerySchema, getCashFlow, tables.cashFlowTable),
-  reportAndFile('vat-return', reportQuerySchema, getVatReturn, tables.vatReturnTable),
   reportAndFile('stock-value', stockValueQuerySchema, getStockValue, tables.stockValueTable),
-  reportAndFile('trial-balance', periodQuerySchema, getTrialBalance, tables.trialBalanceTable),
-  reportAndFile('balance-sheet', asOfQuerySchema, getBalanceSheet, tables.balanceSheetTable),
-  report('ledger', ledgerQuerySchema, getLedger),
   report('ledger.csv', ledgerQuerySchema, (context, query) =>
     csvFile(context, ledgerTable(context, query)),
   ),
   report('journal', noInput, exportJournal),
 ].flat();
+
+export const reportRoutes = [...fromKeptTotals, ...long.map((each) => ({ ...each, isLong: true }))];
