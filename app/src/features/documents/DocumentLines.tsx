@@ -1,6 +1,7 @@
 import type { DocumentLine } from '@mizan/domain/api/documents';
 import { lineAmount, type Totals } from '@mizan/domain/totals';
 import type { ReactNode } from 'react';
+import { useProfile } from '../../data/profile';
 import { Amount } from '../../ui/Amount';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
@@ -24,6 +25,7 @@ interface Props {
 
 export function DocumentLines({ lines, totals, paid, paidLabel = strings.paid }: Props): ReactNode {
   const format = useFormat();
+  const showsVat = useProfile().company.vatRegistered || totals.vat > 0;
   return (
     <>
       <LongRowGroup
@@ -43,9 +45,13 @@ export function DocumentLines({ lines, totals, paid, paidLabel = strings.paid }:
         )}
       />
       <Card>
-        <Fact label={strings.subtotal} value={format.money(totals.subtotal)} />
-        <Fact label={strings.vat} value={format.money(totals.vat)} />
-        <Divider />
+        {showsVat && (
+          <>
+            <Fact label={strings.subtotal} value={format.money(totals.subtotal)} />
+            <Fact label={strings.vat} value={format.money(totals.vat)} />
+            <Divider />
+          </>
+        )}
         <Fact label={strings.total} value={<Amount value={totals.total} />} />
         {paid !== undefined && paid < totals.total && (
           <>

@@ -9,6 +9,7 @@ import { SwitchField } from '../../ui/forms/SwitchField';
 import { ListRow } from '../../ui/lists/ListRow';
 import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
 import { recordTitle } from '../documents/naming';
 import { linkWords, strings } from './strings';
 import { allocationsOf, type AllocationForm } from './voucherForm';
@@ -71,10 +72,12 @@ export function AllocationEditor({
                 glyph={isTicked ? CircleCheck : Circle}
                 tone={isTicked ? 'accent' : 'muted'}
                 title={recordTitle(item, format)}
-                details={[
-                  format.day(item.date, 'd MMMM'),
-                  strings.outstanding(format.amount(Math.abs(item.remaining))),
-                ]}
+                details={[format.day(item.date, 'd MMMM')]}
+                end={
+                  <Text variant="caption" color="muted">
+                    {strings.outstanding(format.amount(Math.abs(item.remaining)))}
+                  </Text>
+                }
                 amount={allocations.find(({ documentId }) => documentId === item.id)?.amount}
               />
             </Tappable>

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** Leaves the label and the control that a message is about in sight above it. */
-const ROOM_ABOVE = 120;
+const ROOM_ABOVE = 150;
 
 /** The messages that the form around them is showing. */
 export const ShownProblems = createContext<Set<View> | undefined>(undefined);
