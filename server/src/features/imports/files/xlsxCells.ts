@@ -71,7 +71,9 @@ function readFormats(walk: WalkPart, path: string): string[] {
 
 // Excel writes a character that XML forbids as, for example, _x000D_.
 function unescapeText(text: string): string {
-  return text.replace(/_x([\dA-Fa-f]{4})_/g, (_match, hex: string) =>
+  // The parser's text is a slice, which would keep the XML around it in memory.
+  const copy = Buffer.from(text).toString();
+  return copy.replace(/_x([\dA-Fa-f]{4})_/g, (_match, hex: string) =>
     String.fromCharCode(parseInt(hex, 16)),
   );
 }
