@@ -1,24 +1,43 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from './Device';
 
-/** A dialog on Android. On iOS it opens in place, and its time wheel stays open while it turns. */
-export function NativeDatePicker({ mode, value, onChange, onClose }: DatePickerProps): ReactNode {
-  const isIos = Platform.OS === 'ios';
-  const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
-
+/** Opens in place. Its time wheel stays open while it turns. */
+function IosPicker({ mode, value, onChange, onClose }: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       mode={mode}
       value={value}
-      display={isIos ? iosDisplay : 'default'}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       locale="ar@calendar=gregorian"
-      onDismiss={onClose}
       onValueChange={(_event, picked) => {
-        if (!isIos || mode === 'date') onClose();
+        if (mode === 'date') onClose();
         onChange(picked);
       }}
     />
   );
 }
+
+/** Opened once. The library's component opens it again on each render, undoing a half-made choice. */
+function AndroidDialog({ mode, value, onChange, onClose }: DatePickerProps): ReactNode {
+  const startingValue = useEffectEvent(() => value);
+  const close = useEffectEvent((picked?: Date) => {
+    onClose();
+    if (picked) onChange(picked);
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: startingValue(),
+      onValueChange: (_event, picked) => close(picked),
+      onDismiss: () => close(),
+      onError: () => close(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+export const NativeDatePicker = Platform.OS === 'ios' ? IosPicker : AndroidDialog;

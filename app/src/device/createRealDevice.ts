@@ -29,7 +29,7 @@ export function createRealDevice(serverUrl: string): Device {
     now: () => new Date(),
     openDatabase: () => openDatabaseAsync('mizan.db'),
     secureStorage: {
-      get: (key) => SecureStore.getItemAsync(key, keychain),
+      get: readSecret,
       set: (key, value) => SecureStore.setItemAsync(key, value, keychain),
       remove: (key) => SecureStore.deleteItemAsync(key, keychain),
     },
@@ -56,6 +56,14 @@ export function createRealDevice(serverUrl: string): Device {
     hideSplash: SplashScreen.hide,
     DatePicker: NativeDatePicker,
   };
+}
+
+function readSecret(key: string): Promise<string | null> {
+  return SecureStore.getItemAsync(key, keychain).catch((error: { code?: string }) => {
+    // Android's keystore can fail for good. Signing in again is better than never starting.
+    if (error.code === 'ERR_DECRYPT') return null;
+    throw error;
+  });
 }
 
 // Neither platform says which digits it uses, so this goes by what the locale gives away.
