@@ -9,6 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { holdPhone } from './data/holdPhone';
 import { PhoneContext, type Phone } from './data/phone';
 import type { Device } from './device/Device';
+import { AppCrashed } from './features/crash/AppCrashed';
+import { CrashBoundary } from './features/crash/CrashBoundary';
 import { Root } from './navigation/Root';
 
 const fonts = {
@@ -18,14 +20,24 @@ const fonts = {
 };
 
 export function App({ device }: { device: Device }): ReactNode {
+  return (
+    <CrashBoundary fallback={(retry) => <AppCrashed device={device} retry={retry} />}>
+      <OpenedApp device={device} />
+    </CrashBoundary>
+  );
+}
+
+function OpenedApp({ device }: { device: Device }): ReactNode {
   const [phone, setPhone] = useState<Phone>();
+  const [failure, setFailure] = useState<Error>();
 
   useEffect(() => {
     const { opening, release } = holdPhone(device);
-    void Promise.all([opening, loadAsync(fonts)]).then(([opened]) => setPhone(opened));
+    void Promise.all([opening, loadAsync(fonts)]).then(([opened]) => setPhone(opened), setFailure);
     return release;
   }, [device]);
 
+  if (failure) throw failure;
   if (!phone) return null;
   return (
     <PhoneContext value={phone}>
