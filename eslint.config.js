@@ -29,6 +29,8 @@ module.exports = defineConfig(
       ],
     },
   },
+  // A phone's log can be read from outside the app, so nothing is written to it.
+  { files: ['{app,domain}/**/*.{ts,tsx}'], rules: { 'no-console': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

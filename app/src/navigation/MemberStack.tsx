@@ -5,6 +5,7 @@ import { billScreens } from '../features/bills/screens';
 import { branchScreens } from '../features/branches/screens';
 import { calendarScreens } from '../features/calendar/screens';
 import { companyScreens } from '../features/company/screens';
+import { guardScreen } from '../features/crash/guardScreen';
 import { drawerClosingScreens } from '../features/drawerClosings/screens';
 import { companyExportScreens } from '../features/companyExport/screens';
 import { eInvoicingScreens } from '../features/eInvoicing/screens';
@@ -41,7 +42,7 @@ import { tabsScreen } from './Tabs';
 export function MemberStack(): ReactNode {
   useLiveUpdates();
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={stackOptions} screenLayout={guardScreen}>
       {tabsScreen}
       {auditScreens}
       {companyExportScreens}

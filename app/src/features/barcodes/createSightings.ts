@@ -1,7 +1,8 @@
-const OUT_OF_SIGHT_MS = 1000;
+// expo-camera repeats a code only every 500 ms, so one missed repeat must not end a sighting.
+const OUT_OF_SIGHT_MS = 1400;
 
 /**
- * The camera reports a code on every frame. This makes a function that tells a new scan from the
+ * The camera reports a code over and over. This makes a function that tells a new scan from the
  * same package still in view: a code counts again only once it has been out of sight.
  */
 export function createSightings(now: () => Date): (code: string) => boolean {
