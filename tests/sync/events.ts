@@ -59,7 +59,7 @@ const acts = {
   async discardQueued(world, phone) {
     const entry = await pickEntry(world, phone, ['waiting', 'sent', 'refused']);
     if (!entry) return;
-    const noteIt = () => noteDiscard(world.tally, world.server, entry.body.id);
+    const noteIt = () => noteDiscard(world.tally, entry);
     await phone
       .workspace()
       .outbox.discard(entry.body.id)

@@ -16,13 +16,9 @@ export function noteSave(tally, record, earlier, saving) {
   );
 }
 
-/** Takes back every version that the server does not have. */
-export function noteDiscard(tally, server, id) {
-  const { versions } = tally.get(id);
-  const postedLabel = postedRecords(server).get(id)?.label;
-  const firstUnposted = versions.findLastIndex(({ label }) => label === postedLabel) + 1;
-  for (const version of versions.slice(firstUnposted)) version.outcome = 'discarded';
-  versions.at(-1).outcome = 'discarded';
+export function noteDiscard(tally, entry) {
+  for (const version of tally.get(entry.body.id).versions)
+    if (version.label === labelOf(entry)) version.outcome = 'discarded';
 }
 
 /**
