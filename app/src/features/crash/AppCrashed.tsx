@@ -15,7 +15,10 @@ export function AppCrashed({ device, retry }: { device: Device; retry(): void })
 
   return (
     <ColorsContext value={colors}>
-      <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={{ backgroundColor: colors.background }}
+        contentContainerStyle={styles.content}
+      >
         <EmptyState
           glyph={TriangleAlert}
           title={strings.appCrashed}

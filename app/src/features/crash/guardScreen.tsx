@@ -20,14 +20,22 @@ function ScreenCrashed({ retry }: { retry(): void }): ReactNode {
   const navigation = useNavigation();
   const { queryClient } = useWorkspace();
   // A saved answer from before an update may be the cause, and would crash the screen every time.
-  useEffect(() => queryClient.removeQueries({ queryKey: [SERVER], type: 'inactive' }), [queryClient]);
+  useEffect(
+    () => queryClient.removeQueries({ queryKey: [SERVER], type: 'inactive' }),
+    [queryClient],
+  );
 
   const nextStep = navigation.canGoBack()
     ? { label: strings.goBack, onPress: navigation.goBack }
     : { label: common.retry, onPress: retry };
   return (
     <Screen>
-      <EmptyState glyph={TriangleAlert} title={strings.screenCrashed} hint={strings.queueIsSafe} nextStep={nextStep} />
+      <EmptyState
+        glyph={TriangleAlert}
+        title={strings.screenCrashed}
+        hint={strings.queueIsSafe}
+        nextStep={nextStep}
+      />
     </Screen>
   );
 }
