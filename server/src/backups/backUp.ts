@@ -27,8 +27,7 @@ export async function backUp(folders: Folders, occasion: Occasion, at: Date): Pr
   return withScratchFolder(BACKUP_DIR, async (scratch) => {
     await requireRoom(database, BACKUP_DIR);
     const copy = databaseIn(scratch);
-    // One read transaction. SQLite's backup API would start over at each of the server's writes.
-    readDatabase(database, (client) => client.prepare('vacuum into ?').run(copy));
+    copyDatabase(database, copy);
     const lostPhotos = await copyPhotos(copy, filesIn(DATA_DIR), filesIn(BACKUP_DIR));
     await compress(copy, `${copy}.gz`);
 
@@ -47,6 +46,15 @@ async function requireRoom(database: string, folder: string): Promise<void> {
   const { bavail, bsize } = await statfs(folder);
   if (bavail * bsize < needed)
     throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB free in ${folder}`);
+}
+
+function copyDatabase(from: string, to: string): void {
+  readDatabase(from, (client) => {
+    // Only the compressed copy is kept, and flushing this one would compete with the server's commits.
+    client.pragma('synchronous = OFF');
+    // One read transaction. SQLite's backup API would start over at each of the server's writes.
+    client.prepare('vacuum into ?').run(to);
+  });
 }
 
 function compress(from: string, to: string): Promise<void> {
