@@ -7,6 +7,7 @@ export async function tour(visitor: Tour): Promise<void> {
   await visitor.see('مبيعات اليوم');
   await sell(visitor);
   await visitor.tap('المزيد');
+  await findProduct(visitor);
   await count(visitor);
   await closeTheDrawer(visitor);
 }
@@ -43,6 +44,18 @@ async function sell(visitor: Tour): Promise<void> {
   await tap('إصدار الفاتورة');
   await see('بيع جديد');
   await capture('after-sale');
+  await back();
+}
+
+async function findProduct(visitor: Tour): Promise<void> {
+  const { tap, back, capture } = visitor;
+  await tap('الأصناف والمخزون');
+  await capture('products');
+  await enter(visitor, 'ابحث بالاسم أو الرمز', demoBarcode(0));
+  await tap('تعديل');
+  await capture('product-editor');
+  await back();
+  await back();
   await back();
 }
 

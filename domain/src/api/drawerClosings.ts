@@ -19,6 +19,8 @@ export type DrawerClosingQuery = InferType<typeof drawerClosingQuerySchema>;
 
 /** A branch's day so far. */
 export interface DaySummary {
+  /** True in the small hours, when a shop that closes has mostly traded on the day before. */
+  includesYesterday: boolean;
   openingCash: number;
   /** Into the drawer when positive. */
   cashFlows: { source: EntrySource; amount: number }[];

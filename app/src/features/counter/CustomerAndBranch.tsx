@@ -14,7 +14,7 @@ export function CustomerAndBranch(): ReactNode {
   const { control } = useFormContext<DocumentForm>();
   const { value, onChange } = useController({ control, name: 'branchId' }).field;
   return (
-    <Row gap="sm">
+    <Row gap="sm" wraps>
       <PartyField
         control={control}
         name="partyId"

@@ -36,7 +36,7 @@ function ClosingDetail({ closing }: { closing: DrawerClosing }): ReactNode {
         chip={differenceChip(closing.difference, format.money)}
       />
       <DrawerCard drawer={closing} />
-      <Card title={strings.dayUntilClosing}>
+      <Card title={day.includesYesterday ? strings.sinceYesterday : strings.dayUntilClosing}>
         <Fact label={strings.sales} value={format.money(day.sales)} />
         <Fact label={strings.vat} value={unlessZero(day.vat)} />
         <Fact label={strings.returns} value={unlessZero(day.returns)} />

@@ -1,4 +1,4 @@
-import { productInputSchema, type Product, type ProductInput } from '@mizan/domain/api/products';
+import { productChangesSchema, productInputSchema, type Product, type ProductInput } from '@mizan/domain/api/products';
 import { taxCategories } from '@mizan/domain/totals';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -33,8 +33,7 @@ function startingValues(product: Product | undefined): Partial<ProductInput> {
       taxCategory: 'standard',
       isService: false,
     };
-  const { id, archived, stock, ...editable } = product;
-  return editable;
+  return productChangesSchema.cast(product, { stripUnknown: true });
 }
 
 export function ProductEditorScreen({

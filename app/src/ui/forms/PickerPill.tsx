@@ -18,7 +18,7 @@ export function PickerPill(props: PickerProps & { glyph: Glyph }): ReactNode {
   const colors = useColors();
 
   return (
-    <Column fills>
+    <Column style={styles.frame}>
       <Row style={[styles.pill, { backgroundColor: colors.surface }]}>
         <Tappable
           aria-label={label}
@@ -46,9 +46,13 @@ export function PickerPill(props: PickerProps & { glyph: Glyph }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // As wide as its text at least, so that a row which wraps gives a long name its own line.
+  frame: { flexGrow: 1, maxWidth: '100%' },
   pill: { borderRadius: radius.full, paddingStart: space.md, paddingEnd: space.xs, gap: 0 },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingEnd: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',

@@ -38,6 +38,7 @@ test("a closing keeps the day's summary", async () => {
   const { day } = await closeDrawer(await shopAfterADay(), riyals(530));
 
   expect(day).toEqual({
+    includesYesterday: false,
     openingCash: riyals(500),
     cashFlows: [
       { source: 'invoice', amount: riyals(99) },
@@ -51,6 +52,15 @@ test("a closing keeps the day's summary", async () => {
     byTransfer: 0,
     expenses: riyals(40),
   });
+});
+
+test('a closing just after midnight still sums up the day that ended', async () => {
+  const shop = await shopAfterADay();
+  shop.server.setTime('2027-03-11T00:30:00+03:00');
+
+  const { day } = await closeDrawer(shop, riyals(536));
+
+  expect(day).toMatchObject({ includesYesterday: true, sales: riyals(240) });
 });
 
 test("the owner is sent the day's summary when a cashier closes", async () => {

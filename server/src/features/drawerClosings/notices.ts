@@ -12,12 +12,13 @@ export function drawerClosed(
 ): AddressedNotice {
   const { company, actor } = context;
   const money = (amount: number): string => moneyText(amount, company.currency);
+  const days = closing.day.includesYesterday ? 'أمس واليوم' : 'اليوم';
   return {
     to: exceptActor(context, [company.ownerId]),
     type: 'drawerClosed',
     title: `إقفال صندوق ${branchName}: ${differenceText(closing.difference, money)}`,
     body: [
-      `مبيعات اليوم ${money(closing.day.sales)} قبل الضريبة`,
+      `مبيعات ${days} ${money(closing.day.sales)} قبل الضريبة`,
       `النقد المعدود ${money(closing.counted)}`,
       `البطاقات ${money(closing.day.byCard)}`,
       `بواسطة ${actor.displayName}`,
