@@ -14,7 +14,10 @@ export function DrawerCard({ drawer }: { drawer: Drawer & { syncedLate?: number 
   const format = useFormat();
   return (
     <Card title={strings.drawer}>
-      <Fact label={day.includesYesterday ? strings.yesterdaysOpeningCash : strings.openingCash} value={format.money(day.openingCash)} />
+      <Fact
+        label={day.includesYesterday ? strings.yesterdaysOpeningCash : strings.openingCash}
+        value={format.money(day.openingCash)}
+      />
       {day.cashFlows.map(({ source, amount }) => (
         <Fact key={source} label={sourceGroupNames[source]} value={format.money(amount)} />
       ))}

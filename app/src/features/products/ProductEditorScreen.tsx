@@ -1,4 +1,9 @@
-import { productChangesSchema, productInputSchema, type Product, type ProductInput } from '@mizan/domain/api/products';
+import {
+  productChangesSchema,
+  productInputSchema,
+  type Product,
+  type ProductInput,
+} from '@mizan/domain/api/products';
 import { taxCategories } from '@mizan/domain/totals';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

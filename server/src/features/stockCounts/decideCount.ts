@@ -42,6 +42,8 @@ function markOutdated({ db }: Context, countId: string, lines: StockCountLine[])
   const productIds = lines.filter((line) => line.isOutdated).map((line) => line.productId);
   db.update(stockCountLines)
     .set({ isOutdated: true })
-    .where(and(eq(stockCountLines.countId, countId), inArray(stockCountLines.productId, productIds)))
+    .where(
+      and(eq(stockCountLines.countId, countId), inArray(stockCountLines.productId, productIds)),
+    )
     .run();
 }
