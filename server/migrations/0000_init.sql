@@ -188,8 +188,8 @@ CREATE UNIQUE INDEX `documents_number` ON `documents` (`company_id`,`kind`,`numb
 CREATE UNIQUE INDEX `documents_order` ON `documents` (`order_id`) WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_date` ON `documents` (`company_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_branch` ON `documents` (`company_id`,`kind`,`branch_id`,`date`);--> statement-breakpoint
-CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`) WHERE status <> 'paid';--> statement-breakpoint
-CREATE INDEX `documents_party` ON `documents` (`party_id`,`company_id`,`kind`,`date`) WHERE party_id is not null;--> statement-breakpoint
+CREATE INDEX `documents_status` ON `documents` (`company_id`,`kind`,`status`,`date`,`seq`,`branch_id`) WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX `documents_party` ON `documents` (`party_id`,`company_id`,`kind`,`date`,`seq`,`branch_id`) WHERE party_id is not null;--> statement-breakpoint
 CREATE INDEX `documents_original` ON `documents` (`original_id`) WHERE original_id is not null;--> statement-breakpoint
 CREATE TABLE `drawer_closings` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -579,7 +579,7 @@ CREATE TABLE `orders` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_ref` ON `orders` (`connection_id`,`external_ref`);--> statement-breakpoint
-CREATE INDEX `orders_received` ON `orders` (`company_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `orders_received` ON `orders` (`company_id`,`received_at`,`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `orders_branch` ON `orders` (`company_id`,`branch_id`,`received_at`);--> statement-breakpoint
 CREATE INDEX `orders_status` ON `orders` (`company_id`,`status`,`received_at`);--> statement-breakpoint
 CREATE TABLE `product_matches` (
@@ -688,6 +688,7 @@ CREATE TABLE `products` (
 CREATE UNIQUE INDEX `products_id_unique` ON `products` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `products_sku` ON `products` (`company_id`,`sku_key`);--> statement-breakpoint
 CREATE UNIQUE INDEX `products_barcode` ON `products` (`company_id`,`barcode`);--> statement-breakpoint
+CREATE INDEX `products_company` ON `products` (`company_id`);--> statement-breakpoint
 CREATE INDEX `products_name` ON `products` (`company_id`,`archived`,`name`,`seq`,`search_text`);--> statement-breakpoint
 CREATE TABLE `stock_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -901,7 +902,7 @@ CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-brea
 CREATE UNIQUE INDEX `vouchers_number` ON `vouchers` (`company_id`,`type`,`number`);--> statement-breakpoint
 CREATE INDEX `vouchers_branch` ON `vouchers` (`company_id`,`branch_id`,`type`,`date`);--> statement-breakpoint
 CREATE INDEX `vouchers_type` ON `vouchers` (`company_id`,`type`,`date`);--> statement-breakpoint
-CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`company_id`,`type`,`date`);--> statement-breakpoint
+CREATE INDEX `vouchers_party` ON `vouchers` (`party_id`,`company_id`,`type`,`date`,`seq`,`branch_id`);--> statement-breakpoint
 CREATE TABLE `website_connections` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

@@ -55,11 +55,12 @@ export const documents = sqliteTable(
     index('documents_date').on(table.companyId, table.kind, table.date),
     index('documents_branch').on(table.companyId, table.kind, table.branchId, table.date),
     // A cash sale is in none of the indexes below, so it has that many fewer pages to write.
+    // The branch at the end lets a list pass over other branches without reading their rows.
     index('documents_status')
-      .on(table.companyId, table.kind, table.status, table.date)
+      .on(table.companyId, table.kind, table.status, table.date, table.seq, table.branchId)
       .where(sql`status <> 'paid'`),
     index('documents_party')
-      .on(table.partyId, table.companyId, table.kind, table.date)
+      .on(table.partyId, table.companyId, table.kind, table.date, table.seq, table.branchId)
       .where(sql`party_id is not null`),
     index('documents_original')
       .on(table.originalId)

@@ -35,7 +35,7 @@ export const orders = sqliteTable(
   },
   (table) => [
     uniqueIndex('orders_ref').on(table.connectionId, table.externalRef),
-    index('orders_received').on(table.companyId, table.receivedAt),
+    index('orders_received').on(table.companyId, table.receivedAt, table.seq, table.searchText),
     index('orders_branch').on(table.companyId, table.branchId, table.receivedAt),
     index('orders_status').on(table.companyId, table.status, table.receivedAt),
   ],

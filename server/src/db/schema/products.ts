@@ -31,6 +31,7 @@ export const products = sqliteTable(
   (table) => [
     uniqueIndex('products_sku').on(table.companyId, table.skuKey),
     uniqueIndex('products_barcode').on(table.companyId, table.barcode),
+    index('products_company').on(table.companyId),
     // With the text in the index, a search reads no row that it does not show.
     index('products_name').on(
       table.companyId,

@@ -31,6 +31,13 @@ export const vouchers = sqliteTable(
     uniqueIndex('vouchers_number').on(table.companyId, table.type, table.number),
     index('vouchers_branch').on(table.companyId, table.branchId, table.type, table.date),
     index('vouchers_type').on(table.companyId, table.type, table.date),
-    index('vouchers_party').on(table.partyId, table.companyId, table.type, table.date),
+    index('vouchers_party').on(
+      table.partyId,
+      table.companyId,
+      table.type,
+      table.date,
+      table.seq,
+      table.branchId,
+    ),
   ],
 );

@@ -2,15 +2,23 @@ import type { Branch } from '@mizan/domain/api/branches';
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import { isFoundBy } from '@mizan/domain/arabicText';
 import { canUseBranch } from '@mizan/domain/permissions';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { singlePage } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { branches } from '../../db/schema/companies';
-import { inScope } from '../../db/scope';
 
 export const branchFields = { id: branches.id, name: branches.name, archived: branches.archived };
 
-export function listCompanyBranches(context: Context): Branch[] {
-  return context.db.select(branchFields).from(branches).where(inScope(context, branches)).all();
+const branchesOfCompany = prepared((db) =>
+  db
+    .select(branchFields)
+    .from(branches)
+    .where(eq(branches.companyId, param('companyId'))),
+);
+
+export function listCompanyBranches({ db, company }: Context): Branch[] {
+  return branchesOfCompany(db).all({ companyId: company.id });
 }
 
 export function listOwnBranches(context: Context, { search }: ListQuery): Page<Branch> {

@@ -2,23 +2,28 @@ import type { Colleague } from '@mizan/domain/api/colleagues';
 import { isFoundBy } from '@mizan/domain/arabicText';
 import { canSeeEveryonesRecords, canSupervise } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
-import { and, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
+import { param, prepared } from '../../db/prepared';
 import { users } from '../../db/schema/companies';
 import { inScope } from '../../db/scope';
 import type { Condition } from '../../db/sql';
 import { findUser } from '../users/queries';
 
-/** Deactivated users too, since old records still name them. */
-export function listColleagues(context: Context, search?: string): Colleague[] {
+const usersOfCompany = prepared((db) => {
   const { id, displayName, role, branchIds, isSupportAgent, active } = users;
-  return context.db
+  return db
     .select({ id, displayName, role, branchIds, isSupportAgent, active })
     .from(users)
-    .where(inScope(context, users))
-    .orderBy(displayName)
-    .all()
+    .where(eq(users.companyId, param('companyId')))
+    .orderBy(displayName);
+});
+
+/** Deactivated users too, since old records still name them. */
+export function listColleagues({ db, company }: Context, search?: string): Colleague[] {
+  return usersOfCompany(db)
+    .all({ companyId: company.id })
     .filter((colleague) => !search || isFoundBy(search, colleague.displayName));
 }
 

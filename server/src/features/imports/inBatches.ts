@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-const BATCH_MS = 12;
+// About as long as a sale takes, since a sale can wait for one batch.
+const BATCH_MS = 3;
 // Long enough for a waiting request to take its several turns of the event loop.
 const PAUSE_MS = 2;
 

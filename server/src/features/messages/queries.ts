@@ -3,9 +3,10 @@ import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import { and, count, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
+import { prepared } from '../../db/prepared';
 import { users } from '../../db/schema/companies';
 import { messages, messageThreads, type ThreadRow } from '../../db/schema/messages';
-import { inScope, requireInScope } from '../../db/scope';
+import { inScope, inScopeOfParams, requireInScope, scopeParams } from '../../db/scope';
 import { matchesSearch } from '../../db/sql';
 import { findCustomerByPhone } from '../parties/findCustomerByPhone';
 
@@ -60,14 +61,15 @@ export function listMessages(context: Context, query: ListQuery, threadId: strin
   return paging.toPage(rows, ({ seq, ...message }) => message);
 }
 
+const unhandledThreads = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(messageThreads)
+    .where(and(inScopeOfParams(messageThreads), eq(messageThreads.handled, false))),
+);
+
 export function countUnhandledThreads(context: Context, branchId?: string): number {
-  const isUnhandled = and(
-    inScope(context, messageThreads, branchId),
-    eq(messageThreads.handled, false),
-  );
-  return (
-    context.db.select({ count: count() }).from(messageThreads).where(isUnhandled).get()?.count ?? 0
-  );
+  return unhandledThreads(context.db).get(scopeParams(context, branchId))?.count ?? 0;
 }
 
 function toThread(context: Context, row: ThreadRow): MessageThread {

@@ -5,9 +5,10 @@ import { calculateTotals, type PricedLine } from '@mizan/domain/totals';
 import { and, count, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
+import { prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
 import { orders, type OrderRow } from '../../db/schema/orders';
-import { inScope, requireInScope } from '../../db/scope';
+import { inScope, inScopeOfParams, requireInScope, scopeParams } from '../../db/scope';
 import { matchesSearch } from '../../db/sql';
 import { findCustomerByPhone } from '../parties/findCustomerByPhone';
 import { withProduct } from './products';
@@ -64,9 +65,15 @@ export function listOrders(context: Context, query: OrderQuery): Page<OrderSumma
   return paging.toPage(rows, toSummary);
 }
 
+const newOrders = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(orders)
+    .where(and(inScopeOfParams(orders), hasStatus('new'))),
+);
+
 export function countNewOrders(context: Context, branchId?: string): number {
-  const isNew = and(inScope(context, orders, branchId), hasStatus('new'));
-  return context.db.select({ count: count() }).from(orders).where(isNew).get()?.count ?? 0;
+  return newOrders(context.db).get(scopeParams(context, branchId))?.count ?? 0;
 }
 
 function toSummary({

@@ -1,22 +1,29 @@
 import type { Page } from '@mizan/domain/api/paging';
 import type { LowStock, StockQuery } from '@mizan/domain/api/stock';
+import { sumOf } from '@mizan/domain/money';
 import { and, count, eq, exists, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { products, stockLevels } from '../../db/schema/products';
 import { requireBranch } from '../../db/scope';
 import { matchesSearch, type Condition } from '../../db/sql';
 import { listOwnBranches } from '../branches/queries';
 import { findProduct } from '../products/queries';
 
-/** The number of rows in the list: a product counts once for each branch where it is low. */
-export function countLowStock(context: Context, branchId?: string): number {
-  const counted = context.db
+const lowInBranch = prepared((db) =>
+  db
     .select({ levels: count() })
     .from(stockLevels)
-    .where(isLowIn(context, branchId))
-    .get();
-  return counted?.levels ?? 0;
+    .where(and(eq(stockLevels.branchId, param('id')), isNotNull(stockLevels.lowSince))),
+);
+
+/** The number of rows in the list: a product counts once for each branch where it is low. */
+export function countLowStock(context: Context, branchId?: string): number {
+  return sumOf(
+    openBranchIds(context, branchId),
+    (id) => lowInBranch(context.db).get({ id })?.levels ?? 0,
+  );
 }
 
 /** What ran low last comes first. */
@@ -27,7 +34,8 @@ export function listLowStock(context: Context, query: StockQuery): Page<LowStock
     .from(stockLevels)
     .where(
       and(
-        isLowIn(context, query.branchId),
+        inArray(stockLevels.branchId, openBranchIds(context, query.branchId)),
+        isNotNull(stockLevels.lowSince),
         productMatches(context, query.search),
         paging.afterCursor,
       ),
@@ -50,8 +58,7 @@ function productMatches({ db }: Context, search: string | undefined): Condition 
   return matches && exists(db.select().from(products).where(and(isThisProduct, matches)));
 }
 
-function isLowIn(context: Context, branchId: string | undefined): Condition {
+function openBranchIds(context: Context, branchId: string | undefined): string[] {
   const asked = branchId ? [requireBranch(context, branchId)] : listOwnBranches(context, {}).items;
-  const openIds = asked.filter(({ archived }) => !archived).map(({ id }) => id);
-  return and(inArray(stockLevels.branchId, openIds), isNotNull(stockLevels.lowSince));
+  return asked.filter(({ archived }) => !archived).map(({ id }) => id);
 }

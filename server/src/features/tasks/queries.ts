@@ -1,5 +1,6 @@
 import type { Page } from '@mizan/domain/api/paging';
 import {
+  taskStatuses,
   unfinishedTaskStatuses,
   type Task,
   type TaskFilter,
@@ -8,7 +9,8 @@ import {
 import { canSeeEveryonesRecords } from '@mizan/domain/permissions';
 import { and, count, eq, getTableColumns, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
+import { pageBy, pageThrough } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { tasks } from '../../db/schema/tasks';
 import { inScope, requireInScope } from '../../db/scope';
 import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
@@ -42,18 +44,20 @@ export function findTaskThread(context: Context, id: string): Thread {
 
 export function listTasks(context: Context, query: TaskQuery): Page<Task> {
   const paging = pageBy(tasks, 'at', 'desc', query);
+  const wanted = and(
+    equalsIfGiven(tasks.assigneeId, query.assigneeId),
+    hasStatus(context, query.status),
+    matchesSearch(tasks.searchText, query.search),
+  );
+  // Both indexes have the status before the time, so it is named even when any will do.
+  const ofStatus = query.status ? undefined : inArray(tasks.status, taskStatuses);
+  const onePageOf: Narrowing = (index, reason) =>
+    pageThrough(tasks, index, and(reason, ofStatus, wanted), paging);
+
   const rows = context.db
     .select(columns(context))
     .from(tasks)
-    .where(
-      and(
-        visibleTo(context),
-        equalsIfGiven(tasks.assigneeId, query.assigneeId),
-        hasStatus(context, query.status),
-        matchesSearch(tasks.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(and(visibleTo(context, onePageOf), wanted, paging.afterCursor))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
@@ -65,9 +69,15 @@ export function listMyOpenTasks(context: Context, limit = 3): Task[] {
   return selectOpenTasks(context, context.actor.id).limit(limit).all().map(toTask);
 }
 
+const openTaskCount = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(tasks)
+    .where(and(eq(tasks.assigneeId, param('userId')), isUnfinished)),
+);
+
 export function countMyOpenTasks({ db, actor }: Context): number {
-  const mine = and(eq(tasks.assigneeId, actor.id), isUnfinished);
-  return db.select({ count: count() }).from(tasks).where(mine).get()?.count ?? 0;
+  return openTaskCount(db).get({ userId: actor.id })?.count ?? 0;
 }
 
 export function listOpenTasksOf(context: Context, assigneeId: string): Task[] {
@@ -82,12 +92,15 @@ function selectOpenTasks(context: Context, assigneeId: string) {
     .orderBy(sql`${tasks.dueAt} nulls last`, tasks.seq);
 }
 
+/** Lets a list read only some of the tasks that are visible for one reason. */
+type Narrowing = (index: string, reason: Condition) => Condition;
+
 /** A manager sees the tasks of their staff, beside those that concern them. */
-function visibleTo(context: Context): Condition {
+function visibleTo(context: Context, narrow: Narrowing = (_index, reason) => reason): Condition {
   if (canSeeEveryonesRecords(context.actor)) return inScope(context, tasks);
   return or(
-    inArray(tasks.assigneeId, selfAndSupervised(context)),
-    eq(tasks.createdBy, context.actor.id),
+    narrow('tasks_assignee', inArray(tasks.assigneeId, selfAndSupervised(context))),
+    narrow('tasks_creator', eq(tasks.createdBy, context.actor.id)),
     mentionsActor(context, 'task', tasks.id),
   );
 }
