@@ -7,7 +7,7 @@ export interface FileContent {
 }
 
 /** Not read yet, so that a file that is too large can be refused first. */
-export interface PickedFile {
+interface PickedFile {
   name: string;
   mediaType: string;
   size: number;

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { useColors } from '../theme';
 import { strings } from './strings';
 
-export interface Bar {
+interface Bar {
   label: string;
   amount: number;
 }

@@ -5,7 +5,7 @@ import { SaxesParser } from 'saxes';
 
 export type Attributes = Record<string, string | undefined>;
 
-export interface XmlVisitor {
+interface XmlVisitor {
   open?(tag: string, attributes: Attributes): void;
   /** `text` is what stands directly before the closing tag. */
   close?(tag: string, text: string): void;
