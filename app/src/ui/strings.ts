@@ -1,4 +1,6 @@
 import type { PaymentMethod } from '@mizan/domain/accounts';
+import type { OpenItemKind } from '@mizan/domain/api/openItems';
+import { sourceNames } from '@mizan/domain/bookWords';
 
 /** Words that every feature uses. */
 export const common = {
@@ -21,6 +23,8 @@ export const common = {
   allBranches: 'كل الفروع',
   method: 'طريقة الدفع',
   status: 'الحالة',
+  numbered: (number: string) => `رقم ${number}`,
+  reversalOf: (record: string) => `عكس ${record}`,
   offline: 'لا يوجد اتصال. تُعرض آخر بيانات محفوظة.',
   couldNotLoad: 'تعذّر التحميل',
   noResults: 'لا نتائج',
@@ -35,6 +39,11 @@ export const methodNames: Record<PaymentMethod, string> = {
   cash: 'نقدًا',
   card: 'بطاقة',
   transfer: 'تحويل',
+};
+
+export const recordKindNames: Record<OpenItemKind, string> = {
+  ...sourceNames,
+  reversal: 'عكس سند',
 };
 
 export const periodWords = {

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { List } from '../../ui/lists/List';
 import { TimelineRow } from '../../ui/lists/TimelineRow';
+import { common } from '../../ui/strings';
 import { describeAction } from './describeAction';
 import { useAuditLog } from './queries';
 import { strings } from './strings';
@@ -27,7 +28,7 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   const { name, number, amount, refId } = entry;
   const { title = strings.otherChange, refType, isGone } = describeAction(entry);
   const facts = [
-    number !== undefined && strings.numbered(format.digits(number)),
+    number !== undefined && common.numbered(format.digits(number)),
     name,
     amount !== undefined && strings.forAmount(format.money(amount)),
     strings.by(entry.userName),

@@ -5,7 +5,6 @@ export const strings = {
   empty: 'لا عمليات بعد',
   emptyHint: 'يُسجَّل هنا كل تغيير في المنشأة، ومن أجراه ومتى.',
   otherChange: 'تغيير في البيانات',
-  numbered: (number: string) => `رقم ${number}`,
   forAmount: (amount: string) => `بمبلغ ${amount}`,
   by: (name: string) => `بواسطة ${name}`,
 };

@@ -5,9 +5,9 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
+import { recordTitle } from '../../ui/recordTitle';
 import { PartyLink } from '../parties/PartyLink';
 import { DocumentLines } from './DocumentLines';
-import { recordTitle } from './naming';
 import { Settlements } from './Settlements';
 import { strings } from './strings';
 

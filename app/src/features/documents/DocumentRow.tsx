@@ -2,6 +2,7 @@ import type { DocumentSummary } from '@mizan/domain/api/documents';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
+import { common } from '../../ui/strings';
 import { isPurchase, statusChip } from './naming';
 import { strings } from './strings';
 
@@ -17,7 +18,7 @@ export function DocumentRow({
   return (
     <ListRow
       title={party?.name ?? (isPurchase(document) ? strings.cashPurchase : strings.cashSale)}
-      details={[format.day(date), number !== null && strings.numbered(format.digits(number))]}
+      details={[format.day(date), number !== null && common.numbered(format.digits(number))]}
       amount={total}
       chip={statusChip(document)}
       onPress={onPress}

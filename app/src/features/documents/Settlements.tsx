@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
 import { LongRowGroup } from '../../ui/lists/LongRowGroup';
-import { recordTitle } from './naming';
+import { recordTitle } from '../../ui/recordTitle';
 
 export const refTypeOf: Partial<Record<OpenItemKind, RefType>> = {
   invoice: 'invoice',

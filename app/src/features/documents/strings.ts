@@ -1,4 +1,3 @@
-import type { OpenItemKind } from '@mizan/domain/api/openItems';
 import type { DocumentKind, DocumentStatus } from '@mizan/domain/documentStatus';
 import type { ChipLook } from '../../ui/Chip';
 
@@ -35,7 +34,6 @@ export const strings = {
   deleteDraft: 'حذف المسودة؟',
   anyStatus: 'كل الحالات',
   unpaid: 'غير مسددة',
-  numbered: (number: string) => `رقم ${number}`,
   returns: 'المرتجعات',
   returnedOf: (qty: string) => `أُرجع ${qty}`,
   reason: 'السبب',
@@ -64,15 +62,4 @@ export const settleLabels: Record<DocumentKind, string> = {
   creditNote: 'رد المبلغ',
   bill: 'سداد',
   supplierReturn: 'استرداد المبلغ',
-};
-
-export const recordKindNames: Record<OpenItemKind, string> = {
-  invoice: 'فاتورة',
-  creditNote: 'إشعار دائن',
-  bill: 'فاتورة مشتريات',
-  supplierReturn: 'مرتجع مشتريات',
-  receipt: 'سند قبض',
-  payment: 'سند صرف',
-  openingBalance: 'رصيد افتتاحي',
-  reversal: 'عكس سند',
 };

@@ -56,8 +56,6 @@ export const strings = {
   ofProduct: (name: string, problem: string) => `«${name}»: ${problem}`,
 };
 
-export const reasonLabels = { zeroRated: 'سبب النسبة الصفرية', exempt: 'سبب الإعفاء' };
-
 export const codeWords = {
   join: {
     title: 'الربط بمنصة فاتورة',

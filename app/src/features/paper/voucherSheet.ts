@@ -1,8 +1,8 @@
 import type { Voucher } from '@mizan/domain/api/vouchers';
 import { companyAsTrader } from '@mizan/domain/traders';
 import type { Format } from '../../ui/format';
+import { recordTitle } from '../../ui/recordTitle';
 import { common, methodNames } from '../../ui/strings';
-import { recordTitle } from '../documents/naming';
 import type { Issuer } from './issuer';
 import { markup, type Content } from './markup';
 import { A4, paperName, type Paper } from './page';

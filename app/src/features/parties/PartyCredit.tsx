@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
-import { recordTitle } from '../documents/naming';
+import { recordTitle } from '../../ui/recordTitle';
 import { useUnpaid } from './queries';
 import { strings, wordsOfKind } from './strings';
 

@@ -21,7 +21,7 @@ import { Pair } from '../../ui/layout';
 import { optionsOf } from '../../ui/options';
 import { ScanOnceButton } from '../barcodes/CameraButton';
 import { strings as barcodeStrings } from '../barcodes/strings';
-import { ExemptionReasonField } from '../eInvoicing/ExemptionReasonField';
+import { ExemptionReasonField } from './ExemptionReasonField';
 import { useSaveProduct } from './queries';
 import { strings, taxCategoryNames } from './strings';
 

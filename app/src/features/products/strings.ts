@@ -50,3 +50,5 @@ export const groupNames: Record<ProductGroup, string> = {
   services: 'الخدمات',
   archived: 'المؤرشفة',
 };
+
+export const exemptionLabels = { zeroRated: 'سبب النسبة الصفرية', exempt: 'سبب الإعفاء' };

@@ -8,7 +8,7 @@ import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
-import { recordTitle } from '../documents/naming';
+import { recordTitle } from '../../ui/recordTitle';
 import { noSales } from './parts/emptyStates';
 import { useOpenSource } from './parts/useOpenSource';
 import { usePagedReport, usePeriod } from './queries';

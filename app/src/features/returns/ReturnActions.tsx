@@ -11,7 +11,7 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { strings } from './strings';
 
-/** The ways to undo an invoice or a bill, for as long as any of it is unreturned. */
+/** The ways to undo an invoice or a bill, until all of it is returned. */
 export function ReturnActions({ original }: { original: ReturnableDocument }): ReactNode {
   const { navigate } = useAppNavigation();
   const { user } = useProfile();

@@ -9,7 +9,7 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Headline } from '../../ui/Headline';
-import { recordTitle } from '../documents/naming';
+import { recordTitle } from '../../ui/recordTitle';
 import { useReturning } from './queries';
 import { strings, wordsOf } from './strings';
 

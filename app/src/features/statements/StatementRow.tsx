@@ -5,10 +5,10 @@ import { openRecord } from '../../navigation/openRecord';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
+import { statementLineTitle } from '../../ui/recordTitle';
 import { Text } from '../../ui/Text';
 import { refTypeOf } from '../documents/Settlements';
 import { balanceText } from '../parties/balanceChip';
-import { statementLineTitle } from './naming';
 import { strings } from './strings';
 
 export function StatementRow({ line, kind }: { line: StatementLine; kind: PartyKind }): ReactNode {

@@ -19,11 +19,11 @@ import { Loaded } from '../../ui/Loaded';
 import { space } from '../../ui/tokens';
 import { useQueuedFirst } from '../outbox/queries';
 import { QueuedRow } from '../outbox/QueuedRow';
-import { StatementPaper } from '../paper/StatementPaper';
 import { balanceChip, balanceText } from '../parties/balanceChip';
 import { VoucherButton } from '../parties/PartyButtons';
 import { useParty } from '../parties/queries';
 import { useStatement, useStatementTotals } from './queries';
+import { StatementPaper } from './StatementPaper';
 import { StatementRow } from './StatementRow';
 import { strings } from './strings';
 

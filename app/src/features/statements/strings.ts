@@ -5,7 +5,6 @@ export const strings = {
   deducted: 'خُصم من الرصيد',
   otherBranches: 'فروع أخرى',
   balanceAfter: (balance: string) => `الرصيد ${balance}`,
-  reversalOf: (record: string) => `عكس ${record}`,
   empty: 'لا حركات',
   emptyHint: 'تظهر هنا فواتير الفترة المختارة وسنداتها.',
 };

@@ -13,8 +13,9 @@ import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
+import { withNumber } from '../../ui/recordTitle';
+import { recordKindNames } from '../../ui/strings';
 import { Text } from '../../ui/Text';
-import { recordKindNames, strings as documentStrings } from '../documents/strings';
 import { useMoves } from './queries';
 import { moveNames, strings } from './strings';
 
@@ -63,7 +64,7 @@ function MoveRow({ move, product }: { move: StockMove; product: Product }): Reac
 
   return (
     <ListRow
-      title={number === null ? name : `${name} ${documentStrings.numbered(format.digits(number))}`}
+      title={withNumber(name, number, format)}
       details={[
         move.note,
         format.day(move.date),

@@ -8,9 +8,9 @@ import { useFormat } from '../../ui/format';
 import { SwitchField } from '../../ui/forms/SwitchField';
 import { ListRow } from '../../ui/lists/ListRow';
 import { LongRowGroup } from '../../ui/lists/LongRowGroup';
+import { recordTitle } from '../../ui/recordTitle';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { recordTitle } from '../documents/naming';
 import { linkWords, strings } from './strings';
 import { allocationsOf, type AllocationForm } from './voucherForm';
 

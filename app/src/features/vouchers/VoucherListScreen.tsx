@@ -14,9 +14,8 @@ import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
 import { useSettled } from '../../ui/lists/useSettled';
-import { methodNames } from '../../ui/strings';
+import { common, methodNames } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import { strings as documentStrings } from '../documents/strings';
 import { useQueuedFirst } from '../outbox/queries';
 import { QueuedRow } from '../outbox/QueuedRow';
 import { reversedChip } from '../reversals/strings';
@@ -74,7 +73,7 @@ function VoucherRow({ voucher }: { voucher: VoucherSummary }): ReactNode {
   return (
     <ListRow
       title={voucher.partyName}
-      details={[documentStrings.numbered(format.digits(voucher.number)), format.day(voucher.date)]}
+      details={[common.numbered(format.digits(voucher.number)), format.day(voucher.date)]}
       amount={voucher.amount}
       chip={
         voucher.reversedOn ? reversedChip : { label: methodNames[voucher.method], tone: 'muted' }

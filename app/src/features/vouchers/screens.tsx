@@ -1,5 +1,5 @@
 import { Stack } from '../../navigation/routes';
-import { recordKindNames } from '../documents/strings';
+import { recordKindNames } from '../../ui/strings';
 import { CreditAllocationScreen } from './CreditAllocationScreen';
 import { strings, wordsOfType } from './strings';
 import { VoucherEditorScreen } from './VoucherEditorScreen';

@@ -1,6 +1,7 @@
 import { accountOfMethod } from '@mizan/domain/accounts';
 import type { Expense, ExpenseInput } from '@mizan/domain/api/expenses';
 import { toSearchText } from '@mizan/domain/arabicText';
+import { amendClosingAfter } from '../../books/amendClosing';
 import { dateOn, dateRecord } from '../../books/dating';
 import { addToExpenseMonth } from '../../books/expenseMonths';
 import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
@@ -10,7 +11,6 @@ import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
 import { expenses } from '../../db/schema/expenses';
 import { requireOpenBranch } from '../../db/scope';
-import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { expenseRecorded } from './notices';
 import { requireUnusedPhoto } from './photos';
 import { getExpense } from './queries';

@@ -1,5 +1,6 @@
 import { sumOf } from '@mizan/domain/money';
 import { requireFittingPayments } from '@mizan/domain/payments';
+import { amendClosingAfter } from '../../books/amendClosing';
 import { credit, debit, postEntry } from '../../books/journal';
 import { addToProductSales } from '../../books/productSales';
 import { requireStock, takeFromStock, type Mover } from '../../books/stock';
@@ -7,7 +8,6 @@ import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid, putOnAccount } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
-import { amendClosingAfter } from '../drawerClosings/amendClosing';
 import { queueInvoice } from '../eInvoicing/queueEInvoice';
 import { amendCountsAfter } from '../stockCounts/amendCounts';
 

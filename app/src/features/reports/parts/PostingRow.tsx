@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import type { ChipLook } from '../../../ui/Chip';
 import { useFormat } from '../../../ui/format';
 import { ListRow } from '../../../ui/lists/ListRow';
-import { strings as documentStrings } from '../../documents/strings';
+import { withNumber } from '../../../ui/recordTitle';
 import { useOpenSource } from './useOpenSource';
 
 interface Props {
@@ -19,7 +19,6 @@ export function PostingRow({ posting, chip, detail }: Props): ReactNode {
   const format = useFormat();
   const openSource = useOpenSource();
   const { source, refId, number, subject, productId, partyId, date, amount } = posting;
-  const numbered = number === null ? '' : ` ${documentStrings.numbered(format.digits(number))}`;
 
   function opener(): (() => void) | undefined {
     if (productId) return () => navigate('Product', { id: productId });
@@ -30,7 +29,7 @@ export function PostingRow({ posting, chip, detail }: Props): ReactNode {
   return (
     <ListRow
       chip={chip}
-      title={sourceNames[source] + numbered}
+      title={withNumber(sourceNames[source], number, format)}
       details={[subject, format.day(date), detail]}
       amount={amount}
       onPress={opener()}

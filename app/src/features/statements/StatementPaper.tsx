@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { Unreachable } from '../../data/apiClient';
 import { useToday } from '../../data/profile';
 import { useWorkspace } from '../../data/workspace';
-import { useStatement, useStatementTotals } from '../statements/queries';
-import { PaperButtons } from './PaperButtons';
-import { statementSheet, type PrintedStatement } from './statementSheet';
+import { PaperButtons } from '../paper/PaperButtons';
+import { statementSheet, type PrintedStatement } from '../paper/statementSheet';
+import { useStatement, useStatementTotals } from './queries';
 
 type Figures = Pick<PrintedStatement, 'lines' | 'totals' | 'isSavedCopy'>;
 

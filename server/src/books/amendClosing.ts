@@ -1,11 +1,11 @@
 import type { Payment } from '@mizan/domain/api/documents';
 import { sumOf } from '@mizan/domain/money';
 import { and, eq, gt } from 'drizzle-orm';
-import { openDayFrom } from '../../books/dating';
-import { credit, debit, postEntry } from '../../books/journal';
-import type { Context } from '../../context';
-import { param, prepared } from '../../db/prepared';
-import { drawerClosings } from '../../db/schema/drawerClosings';
+import type { Context } from '../context';
+import { param, prepared } from '../db/prepared';
+import { drawerClosings } from '../db/schema/drawerClosings';
+import { openDayFrom } from './dating';
+import { credit, debit, postEntry } from './journal';
 
 const closedSince = prepared((db) =>
   db

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useProfile } from '../../data/profile';
 import { SelectField } from '../../ui/forms/SelectField';
-import { reasonLabels } from './strings';
+import { exemptionLabels } from './strings';
 
 /** In the product editor, once the company has joined: why this product bears no VAT. */
 export function ExemptionReasonField(): ReactNode {
@@ -20,7 +20,7 @@ export function ExemptionReasonField(): ReactNode {
     <SelectField
       control={control}
       name="exemptionReason"
-      label={reasonLabels[category]}
+      label={exemptionLabels[category]}
       options={options}
     />
   );
