@@ -29,6 +29,24 @@ export interface PluralForms {
   hundred?: string;
 }
 
+const datePatterns = {
+  date: 'd MMMM yyyy',
+  dateAndTime: 'd MMMM yyyy، h:mm a',
+  shortDate: 'd MMMM',
+  shortDateAndTime: 'd MMMM، h:mm a',
+  weekdayDate: 'EEEE d MMMM yyyy',
+  weekdayDateAndTime: 'EEEE d MMMM yyyy، h:mm a',
+  weekdayShortDate: 'EEEE d MMMM',
+  weekdayShortDateAndTime: 'EEEE d MMMM، h:mm a',
+  time: 'h:mm a',
+  unbrokenTime: 'h:mm\u00A0a',
+  shortWeekday: 'EEEEEE',
+  dayOfMonth: 'd',
+  month: 'MMMM yyyy',
+  year: 'yyyy',
+};
+export type DateStyle = keyof typeof datePatterns;
+
 export interface Format {
   currencySymbol: string;
   moneyDecimals: number;
@@ -40,10 +58,9 @@ export interface Format {
   quantity(qty: number): string;
   rate(rate: number): string;
   count(count: number, forms: PluralForms): string;
-  /** `pattern` is date-fns's. */
-  day(day: Day, pattern?: string): string;
+  day(day: Day, style?: DateStyle): string;
   /** An instant, on the company's clock. */
-  moment(instant: string, pattern?: string): string;
+  moment(instant: string, style?: DateStyle): string;
 }
 
 /** Keeps a phone number, email, SKU or signed amount in its own order inside Arabic text. */
@@ -58,8 +75,8 @@ export function createFormat(
   const { decimals, symbol } = currencies[company.currency];
   const digits = (text: string | number): string =>
     digitKind === 'arabic' ? toArabicDigits(String(text)) : String(text);
-  const date = (local: string, pattern: string): string =>
-    digits(formatDate(parseISO(local), pattern, { locale: ar }));
+  const date = (local: string, style: DateStyle): string =>
+    digits(formatDate(parseISO(local), datePatterns[style], { locale: ar }));
 
   function number(decimalText: string): string {
     const text = digits(groupThousands(decimalText));
@@ -75,9 +92,9 @@ export function createFormat(
     quantity: (qty) => number(toShortDecimalText(qty, QUANTITY_DECIMALS)),
     rate: (rate) => `${number(toShortDecimalText(rate, RATE_DECIMALS))}٪`,
     count: (count, forms) => countInWords(count, number(String(count)), forms),
-    day: (day, pattern = 'd MMMM yyyy') => date(day, pattern),
-    moment: (instant, pattern = 'd MMMM yyyy، h:mm a') =>
-      date(localTimeOf(new Date(instant), company.timeZone), pattern),
+    day: (day, style = 'date') => date(day, style),
+    moment: (instant, style = 'dateAndTime') =>
+      date(localTimeOf(new Date(instant), company.timeZone), style),
   };
 }
 

@@ -13,7 +13,7 @@ export function useRecentMoment(): (instant: string) => string {
   return (instant) => {
     const dayName = dayNames[dayOf(new Date(instant), timeZone)];
     return dayName
-      ? `${dayName}، ${format.moment(instant, 'h:mm\u00A0a')}`
+      ? `${dayName}، ${format.moment(instant, 'unbrokenTime')}`
       : format.moment(instant);
   };
 }

@@ -35,7 +35,7 @@ export function DayGrid({ weeks, chosenDay, onChoose }: Props): ReactNode {
             maxFontSizeMultiplier={MOST_TEXT_SCALE}
             style={styles.weekday}
           >
-            {format.day(day, 'EEEEEE')}
+            {format.day(day, 'shortWeekday')}
           </Text>
         ))}
       </View>
@@ -68,7 +68,7 @@ function DayCell({ day, chosenDay, eventCount, onChoose }: CellProps): ReactNode
   const isChosen = day === chosenDay;
   const ink = monthOf(day) === monthOf(chosenDay) ? 'text' : 'muted';
   const markColor = isChosen ? colors.onAccent : colors.accent;
-  const name = format.day(day, 'EEEE d MMMM');
+  const name = format.day(day, 'weekdayShortDate');
 
   return (
     <Tappable
@@ -86,7 +86,7 @@ function DayCell({ day, chosenDay, eventCount, onChoose }: CellProps): ReactNode
         color={isChosen ? 'onAccent' : ink}
         maxFontSizeMultiplier={MOST_TEXT_SCALE}
       >
-        {format.day(day, 'd')}
+        {format.day(day, 'dayOfMonth')}
       </Text>
       <View style={[styles.mark, eventCount !== undefined && { backgroundColor: markColor }]} />
     </Tappable>

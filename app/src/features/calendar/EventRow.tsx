@@ -7,9 +7,6 @@ import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
 import { strings } from './strings';
 
-const TIME = 'h:mm a';
-const DAY_AND_TIME = 'EEEE d MMMM، h:mm a';
-
 interface Props {
   event: CalendarEvent;
   /** False where the screen already says which day this is. */
@@ -21,8 +18,8 @@ export function useEventTimes({ event, namesDay = true }: Props): string {
   const { from, to } = periodOfEvent(event, useProfile().company.timeZone);
   const spansDays = from !== to;
   return strings.between(
-    format.moment(event.start, namesDay || spansDays ? DAY_AND_TIME : TIME),
-    format.moment(event.end, spansDays ? DAY_AND_TIME : TIME),
+    format.moment(event.start, namesDay || spansDays ? 'weekdayShortDateAndTime' : 'time'),
+    format.moment(event.end, spansDays ? 'weekdayShortDateAndTime' : 'time'),
   );
 }
 

@@ -22,7 +22,6 @@ import { useDeleteEvent, useEvent } from './queries';
 import { reminderText } from './reminderText';
 import { strings } from './strings';
 
-const WITH_WEEKDAY = 'EEEE d MMMM yyyy، h:mm a';
 const deletion = {
   title: strings.deleteTitle,
   message: strings.deleteMessage,
@@ -65,8 +64,8 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactNode {
         title={event.title}
         chip={event.deleted ? { label: strings.deleted, tone: 'danger' } : undefined}
       >
-        <Fact label={strings.start} value={format.moment(event.start, WITH_WEEKDAY)} />
-        <Fact label={strings.end} value={format.moment(event.end, WITH_WEEKDAY)} />
+        <Fact label={strings.start} value={format.moment(event.start, 'weekdayDateAndTime')} />
+        <Fact label={strings.end} value={format.moment(event.end, 'weekdayDateAndTime')} />
         <Fact
           label={common.branch}
           value={event.branchId ? branchName(event.branchId) : common.allBranches}

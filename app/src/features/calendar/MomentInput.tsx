@@ -40,13 +40,13 @@ export function MomentInput({ dayLabel, timeLabel, value, problem, onChange }: P
         <PickerInput
           label={dayLabel}
           glyph={Calendar}
-          text={format.day(day, 'd MMMM')}
+          text={format.day(day, 'shortDate')}
           onPress={() => toggle('date')}
         />
         <PickerInput
           label={timeLabel}
           glyph={Clock}
-          text={format.moment(value, 'h:mm a')}
+          text={format.moment(value, 'time')}
           onPress={() => toggle('time')}
         />
       </Pair>

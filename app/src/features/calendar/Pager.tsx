@@ -21,7 +21,7 @@ export function Pager({ day, back, forward }: { day: Day; back: Step; forward: S
     <Row style={styles.pager}>
       <IconButton {...back} glyph={ChevronRight} />
       <Text role="heading" variant="heading">
-        {format.day(day, 'MMMM yyyy')}
+        {format.day(day, 'month')}
       </Text>
       <IconButton {...forward} glyph={ChevronLeft} />
     </Row>

@@ -33,7 +33,7 @@ export function DashboardScreen(): ReactNode {
             {company.name}
           </Text>
           <Text variant="caption" color="muted">
-            {format.day(useToday(), 'EEEE d MMMM')}
+            {format.day(useToday(), 'weekdayShortDate')}
           </Text>
         </Column>
         <Column style={styles.filter}>

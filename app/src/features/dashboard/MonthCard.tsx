@@ -24,7 +24,7 @@ export function MonthCard({ dashboard }: { dashboard: FullDashboard }): ReactNod
   const format = useFormat();
   const open = useOpenFigure(month);
   const bars = dailySales.map(({ from, sales }) => ({
-    label: from === month.to ? periodWords.today : format.day(from, 'd MMMM'),
+    label: from === month.to ? periodWords.today : format.day(from, 'shortDate'),
     amount: sales,
   }));
 

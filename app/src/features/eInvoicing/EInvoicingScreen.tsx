@@ -53,7 +53,7 @@ function Overview({ status }: { status: EInvoicingStatus }): ReactNode {
         <Fact label={strings.portal} value={<Chip {...chip} />} />
         <Fact
           label={strings.certificateEnds}
-          value={certificateEndsAt && format.moment(certificateEndsAt, 'd MMMM yyyy')}
+          value={certificateEndsAt && format.moment(certificateEndsAt, 'date')}
         />
         {needsOwner(standing) && (
           <Column>

@@ -56,7 +56,7 @@ export function HrActionListScreen({ navigation }: ScreenProps<'HrActions'>): Re
       renderItem={(action) => (
         <ListRow
           title={action.userName}
-          details={[format.moment(action.at, 'd MMMM yyyy'), action.note]}
+          details={[format.moment(action.at, 'date'), action.note]}
           chip={kindChips[action.kind]}
           onPress={() => navigation.navigate('HrAction', { id: action.id })}
         />

@@ -19,7 +19,7 @@ export function LeaveRow({ request, chip }: { request: LeaveRequest; chip?: Chip
         format.count(countDays(request), strings.days),
         from === to
           ? format.day(from)
-          : strings.between(format.day(from, 'd MMMM'), format.day(to)),
+          : strings.between(format.day(from, 'shortDate'), format.day(to)),
       ]}
       chip={chip}
       onPress={() => navigation.navigate('LeaveRequest', { id })}

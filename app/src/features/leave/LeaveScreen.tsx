@@ -14,7 +14,6 @@ import { DecisionButtons } from './LeaveToDecide';
 import { useLeaveRequest, useWithdrawLeave } from './queries';
 import { statusChips, strings, typeNames } from './strings';
 
-const WITH_WEEKDAY = 'EEEE d MMMM yyyy';
 const withdrawal = {
   title: strings.withdrawTitle,
   confirmLabel: strings.withdraw,
@@ -40,8 +39,8 @@ function LeaveDetail({ request }: { request: LeaveRequest }): ReactNode {
     <Screen>
       <TitleCard title={request.userName} chip={statusChips[request.status]} text={request.reason}>
         <Fact label={strings.type} value={typeNames[request.type]} />
-        <Fact label={strings.from} value={format.day(request.from, WITH_WEEKDAY)} />
-        <Fact label={strings.to} value={format.day(request.to, WITH_WEEKDAY)} />
+        <Fact label={strings.from} value={format.day(request.from, 'weekdayDate')} />
+        <Fact label={strings.to} value={format.day(request.to, 'weekdayDate')} />
         <Fact label={strings.length} value={format.count(countDays(request), strings.days)} />
         <Fact label={strings.decidedBy} value={nameOf(request.decidedBy)} />
       </TitleCard>

@@ -12,7 +12,7 @@ export function QueuedRow({ entry }: { entry: OutboxEntry }): ReactNode {
   return (
     <ListRow
       title={entry.title}
-      details={[kindNameOf(entry), format.moment(entry.madeAt, 'd MMMM، h:mm a')]}
+      details={[kindNameOf(entry), format.moment(entry.madeAt, 'shortDateAndTime')]}
       amount={entry.amount ?? undefined}
       chip={stateChips[entry.state]}
       onPress={() => openRecord(navigation, entry.kind, entry.body.id)}

@@ -5,7 +5,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Card, RowGroup } from '../../ui/Card';
 import { BarChart } from '../../ui/charts/BarChart';
 import { EmptyState } from '../../ui/EmptyState';
-import { useFormat } from '../../ui/format';
+import { useFormat, type DateStyle } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -17,8 +17,8 @@ import { ReportControls } from './parts/ReportControls';
 import { usePeriod, useReport } from './queries';
 import { stepTitles, strings } from './strings';
 
-const rowPatterns: Record<Step, string> = { day: 'EEEE d MMMM', month: 'MMMM yyyy', year: 'yyyy' };
-const barPatterns: Record<Step, string> = { ...rowPatterns, day: 'd MMMM' };
+const rowDates: Record<Step, DateStyle> = { day: 'weekdayShortDate', month: 'month', year: 'year' };
+const barDates: Record<Step, DateStyle> = { ...rowDates, day: 'shortDate' };
 
 export function SalesByPeriodScreen({ route }: ScreenProps<'SalesByPeriod'>): ReactNode {
   const { period, setPeriod, query } = usePeriod(route.params.period);
@@ -41,7 +41,7 @@ function Sales({ sales, step, rows }: SalesByPeriod): ReactNode {
   const format = useFormat();
   const newestFirst = rows.filter((row) => row.sales !== 0).reverse();
   const bars = rows.map((row) => ({
-    label: format.day(row.from, barPatterns[step]),
+    label: format.day(row.from, barDates[step]),
     amount: row.sales,
   }));
   if (newestFirst.length === 0) return <EmptyState {...noSales} />;
@@ -58,7 +58,7 @@ function Sales({ sales, step, rows }: SalesByPeriod): ReactNode {
         {newestFirst.map(({ sales: amount, ...period }) => (
           <ListRow
             key={period.from}
-            title={format.day(period.from, rowPatterns[step])}
+            title={format.day(period.from, rowDates[step])}
             amount={amount}
             onPress={() => navigate('FigureRecords', { figure: 'sales', period })}
           />

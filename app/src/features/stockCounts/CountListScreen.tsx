@@ -41,7 +41,7 @@ export function CountListScreen({ navigation }: ScreenProps<'StockCounts'>): Rea
       empty={{ glyph: ClipboardList, title: strings.empty, hint: strings.emptyHint, nextStep: add }}
       renderItem={({ id, branchId, status, lineCount, at, createdByName }) => (
         <ListRow
-          title={format.moment(at, 'd MMMM yyyy')}
+          title={format.moment(at, 'date')}
           details={[branchName(branchId), format.count(lineCount, productForms), createdByName]}
           chip={statusChips[status]}
           onPress={() => navigation.navigate('StockCount', { id })}

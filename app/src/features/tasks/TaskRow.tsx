@@ -26,7 +26,7 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
       title={task.title}
       details={[
         isMine ? strings.assignedToYou : nameOf(task.assigneeId),
-        task.dueAt && strings.due(format.day(task.dueAt, 'd MMMM')),
+        task.dueAt && strings.due(format.day(task.dueAt, 'shortDate')),
       ]}
       chip={taskChip(task)}
       onPress={() => navigation.navigate('Task', { id: task.id })}

@@ -72,7 +72,7 @@ export function AllocationEditor({
                 glyph={isTicked ? CircleCheck : Circle}
                 tone={isTicked ? 'accent' : 'muted'}
                 title={recordTitle(item, format)}
-                details={[format.day(item.date, 'd MMMM')]}
+                details={[format.day(item.date, 'shortDate')]}
                 end={
                   <Text variant="caption" color="muted">
                     {strings.outstanding(format.amount(Math.abs(item.remaining)))}
