@@ -1,8 +1,7 @@
-import type { BranchPhone, Readiness } from '@mizan/domain/api/readiness';
+import type { BranchPhone } from '@mizan/domain/api/readiness';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../data/phone';
-import { useServerRecord } from '../../data/reads';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { RowGroup, Section } from '../../ui/Card';
@@ -11,13 +10,10 @@ import { ListRow } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { useRecentMoment } from '../../ui/useRecentMoment';
 import { QueueBanner } from '../outbox/QueueBanner';
+import { useReadiness } from './queries';
 import { invoiceForms, strings } from './strings';
 
 const BEHIND_AFTER_MINUTES = 10;
-
-function useReadiness(branchId: string): Readiness | undefined {
-  return useServerRecord<Readiness>(`/branches/${branchId}/readiness`).data;
-}
 
 /** What a count or a closing has to wait for. */
 export function StillWaiting({ branchId }: { branchId: string }): ReactNode {

@@ -1,9 +1,8 @@
-import type { Order } from '@mizan/domain/api/orders';
 import type { ReactNode } from 'react';
-import { useServerRecord } from '../../data/reads';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/format';
 import { useFormTotals } from '../documents/useFormTotals';
+import { useInvoicedOrder } from './queries';
 import { strings } from './strings';
 
 /** Shows only when an invoice's total is not what the website charged. */
@@ -24,6 +23,6 @@ export function ChargeDifference({
 /** The difference as the editor's lines change. */
 export function RunningChargeDifference({ orderId }: { orderId: string }): ReactNode {
   const { total } = useFormTotals();
-  const order = useServerRecord<Order>(`/orders/${orderId}`).data;
+  const order = useInvoicedOrder(orderId).data;
   return order && <ChargeDifference total={total} charged={order.total} />;
 }

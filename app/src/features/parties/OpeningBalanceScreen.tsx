@@ -5,7 +5,6 @@ import { owedToCompany } from '@mizan/domain/balances';
 import { negate } from '@mizan/domain/money';
 import type { ReactNode } from 'react';
 import { useDefaultBranchId, useToday } from '../../data/profile';
-import { useSend } from '../../data/writes';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { BranchField } from '../../ui/forms/BranchField';
@@ -16,7 +15,7 @@ import { NumberField } from '../../ui/forms/NumberField';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Loaded } from '../../ui/Loaded';
 import { common } from '../../ui/strings';
-import { useOpeningBalance, useParty } from './queries';
+import { useOpeningBalance, useParty, useSetOpeningBalance } from './queries';
 import { strings } from './strings';
 
 // The number pad has no minus sign, so the side is chosen in words.
@@ -46,7 +45,7 @@ function OpeningBalanceForm({
   standing: OpeningBalance;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const send = useSend();
+  const setOpeningBalance = useSetOpeningBalance(party.id);
   const today = useToday();
   const defaultBranchId = useDefaultBranchId();
   const editor = useEditor(formSchema, {
@@ -59,8 +58,7 @@ function OpeningBalanceForm({
 
   const save = editor.submit(async ({ owesUs, ...input }) => {
     const owed = owesUs ? input.amount : negate(input.amount);
-    const body = { ...input, amount: owedToCompany(party.kind, owed) };
-    await send('POST', `/parties/${party.id}/opening-balance`, body);
+    await setOpeningBalance({ ...input, amount: owedToCompany(party.kind, owed) });
     navigation.goBack();
   });
 

@@ -1,12 +1,12 @@
-import type { DeletedParty, Party } from '@mizan/domain/api/parties';
+import type { Party } from '@mizan/domain/api/parties';
 import { settlingType } from '@mizan/domain/balances';
 import type { ReactNode } from 'react';
-import { useSend } from '../../data/writes';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { Pair } from '../../ui/layout';
 import { common } from '../../ui/strings';
+import { useDeleteParty, useRestoreParty } from './queries';
 import { strings, wordsOfKind } from './strings';
 
 export function TradeButtons({ party }: { party: Party }): ReactNode {
@@ -37,7 +37,7 @@ export function VoucherButton({ party, look }: { party: Party; look?: 'secondary
 
 export function DeleteButton({ party }: { party: Party }): ReactNode {
   const navigation = useAppNavigation();
-  const send = useSend();
+  const deleteParty = useDeleteParty(party.id);
   const question = {
     title: strings.deleteTitle(party.name),
     message: strings.deleteMessage,
@@ -46,7 +46,7 @@ export function DeleteButton({ party }: { party: Party }): ReactNode {
   };
 
   async function remove(): Promise<void> {
-    const { removed } = await send<DeletedParty>('DELETE', `/parties/${party.id}`);
+    const { removed } = await deleteParty();
     if (removed) navigation.goBack();
   }
 
@@ -54,12 +54,6 @@ export function DeleteButton({ party }: { party: Party }): ReactNode {
 }
 
 export function RestoreButton({ party }: { party: Party }): ReactNode {
-  const send = useSend();
-  return (
-    <ActionButton
-      look="secondary"
-      label={strings.restore}
-      action={() => send('POST', `/parties/${party.id}/restore`)}
-    />
-  );
+  const restore = useRestoreParty(party.id);
+  return <ActionButton look="secondary" label={strings.restore} action={restore} />;
 }

@@ -1,5 +1,5 @@
-import type { OpeningBalance } from '@mizan/domain/api/openingBalances';
-import type { PartyInput, PartyKind } from '@mizan/domain/api/parties';
+import type { OpeningBalance, OpeningBalanceInput } from '@mizan/domain/api/openingBalances';
+import type { DeletedParty, PartyInput, PartyKind } from '@mizan/domain/api/parties';
 import { useProfile } from '../../data/profile';
 import { useLocalList, useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
 import { findParty, searchParties, type LocalParty } from '../../data/replica/parties';
@@ -49,4 +49,21 @@ export function useSaveParty(): (id: string, input: PartyInput) => Promise<void>
         amount: null,
       });
   };
+}
+
+export function useSetOpeningBalance(
+  partyId: string,
+): (input: OpeningBalanceInput) => Promise<unknown> {
+  const send = useSend();
+  return (input) => send('POST', `/parties/${partyId}/opening-balance`, input);
+}
+
+export function useDeleteParty(id: string): () => Promise<DeletedParty> {
+  const send = useSend();
+  return () => send('DELETE', `/parties/${id}`);
+}
+
+export function useRestoreParty(id: string): () => Promise<unknown> {
+  const send = useSend();
+  return () => send('POST', `/parties/${id}/restore`);
 }

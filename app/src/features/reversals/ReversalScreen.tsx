@@ -1,24 +1,21 @@
 import { reversalInputSchema } from '@mizan/domain/api/reversals';
 import type { ReactNode } from 'react';
-import { pathOfKind } from '../../data/queuedRecords';
-import { useSend } from '../../data/writes';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
+import { useReverse } from './queries';
 import { strings, wordsOf } from './strings';
-
-const pathOf = { ...pathOfKind, moneyMove: '/money-moves' };
 
 export function ReversalScreen({ navigation, route }: ScreenProps<'Reversal'>): ReactNode {
   const { of: kind, recordId } = route.params;
-  const send = useSend();
+  const reverse = useReverse(kind, recordId);
   const editor = useEditor(reversalInputSchema, { reason: '' });
 
   const save = editor.submit(async (input) => {
-    await send('POST', `${pathOf[kind]}/${recordId}/reversal`, input);
+    await reverse(input);
     navigation.goBack();
   });
 

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
-import { useSend } from '../../data/writes';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { RowGroup } from '../../ui/Card';
 import { leftToRight } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
+import { useAddCustomer } from './queries';
 import { strings } from './strings';
 
 interface Props {
@@ -25,13 +25,12 @@ interface Props {
 export function Sender({ customerName, phone, customer }: Props): ReactNode {
   const navigation = useAppNavigation();
   const device = useDevice();
-  const send = useSend();
+  const addCustomer = useAddCustomer();
   const { currency } = useProfile().company;
   const chatUrl = phone && whatsAppUrl(phone, currency);
 
   function addAsCustomer(): Promise<unknown> {
-    const number = phone && toInternational(phone, currency);
-    return send('POST', '/parties', { kind: 'customer', name: customerName, phone: number });
+    return addCustomer({ name: customerName, phone: phone && toInternational(phone, currency) });
   }
 
   return (

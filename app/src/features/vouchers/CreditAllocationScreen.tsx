@@ -1,7 +1,6 @@
 import { Refusal } from '@mizan/domain/refusals';
 import type { ReactNode } from 'react';
 import type { Unpaid } from '../../data/replica/unpaidDocuments';
-import { useSend } from '../../data/writes';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { UserError } from '../../ui/errorText';
@@ -15,6 +14,7 @@ import { recordTitle } from '../../ui/recordTitle';
 import { common } from '../../ui/strings';
 import { useUnpaid } from '../parties/queries';
 import { AllocationEditor } from './AllocationEditor';
+import { useAllocateCredit } from './queries';
 import { strings } from './strings';
 import { allocationFormSchema, allocationsOf } from './voucherForm';
 
@@ -30,7 +30,7 @@ export function CreditAllocationScreen({ route }: ScreenProps<'CreditAllocation'
 function CreditForm({ creditId, unpaid }: { creditId: string; unpaid: Unpaid }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const send = useSend();
+  const allocateCredit = useAllocateCredit();
   const credit = unpaid.credits.find(({ id }) => id === creditId);
   const available = Math.abs(credit?.remaining ?? 0);
   const editor = useEditor(allocationFormSchema, {
@@ -43,7 +43,7 @@ function CreditForm({ creditId, unpaid }: { creditId: string; unpaid: Unpaid }):
     const allocations = allocationsOf(form, unpaid.debts);
     if (form.amount > available) throw new Refusal('exceedsCredit');
     if (allocations.length === 0) throw new UserError(strings.pickADocument);
-    await send('POST', '/allocations', { creditId, allocations });
+    await allocateCredit({ creditId, allocations });
     navigation.goBack();
   });
 

@@ -1,4 +1,9 @@
-import type { Voucher, VoucherQuery, VoucherSummary } from '@mizan/domain/api/vouchers';
+import type {
+  CreditAllocation,
+  Voucher,
+  VoucherQuery,
+  VoucherSummary,
+} from '@mizan/domain/api/vouchers';
 import { Refusal } from '@mizan/domain/refusals';
 import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
@@ -6,7 +11,7 @@ import { useServerList, useServerRecord, type Loading, type LoadingList } from '
 import { findParty } from '../../data/replica/parties';
 import { listUnpaid } from '../../data/replica/unpaidDocuments';
 import { useWorkspace } from '../../data/workspace';
-import { useSubmit } from '../../data/writes';
+import { useSend, useSubmit } from '../../data/writes';
 import { toVoucherInput, type VoucherForm } from './voucherForm';
 
 export function useVouchers(query: VoucherQuery): LoadingList<VoucherSummary> {
@@ -31,4 +36,9 @@ export function useSaveVoucher(): (form: VoucherForm) => Promise<void> {
     const body = { ...toVoucherInput(form, party.kind, unpaid), at };
     await submit({ kind: 'voucher', body, title: party.name, amount });
   };
+}
+
+export function useAllocateCredit(): (input: CreditAllocation) => Promise<unknown> {
+  const send = useSend();
+  return (input) => send('POST', '/allocations', input);
 }
