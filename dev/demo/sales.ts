@@ -8,7 +8,7 @@ import { recordVoucher } from '../../server/src/features/vouchers/recordVoucher'
 import type { Catalogue } from './catalogue';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
-const TEN_MINUTES_IN_DAYS = 1 / 144;
+const DAYS_BETWEEN_SALES = 0.13;
 
 export function sellAndCollect(demo: Demo, catalogue: Catalogue): void {
   const { random } = demo;
@@ -17,7 +17,7 @@ export function sellAndCollect(demo: Demo, catalogue: Catalogue): void {
       const atMain = random.chance(0.6);
       demo.act(
         atMain ? demo.cashier : demo.owner,
-        daysAgo + salesLeft * TEN_MINUTES_IN_DAYS,
+        daysAgo + salesLeft * DAYS_BETWEEN_SALES,
         (context) => {
           const invoice = sell(
             context,

@@ -5,6 +5,7 @@ import { createCompany } from '../../server/src/features/companies/createCompany
 import { inviteUser } from '../../server/src/features/users/inviteUser';
 import type { Services } from '../../server/src/services';
 import { createRandom, type Random } from '../random';
+import { tradingDaysBefore } from './shopHours';
 
 export const demoEmails = {
   owner: 'owner@example.com',
@@ -14,7 +15,6 @@ export const demoEmails = {
 };
 
 export const DAYS_OF_TRADING = 70;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface Demo {
   services: Services;
@@ -29,10 +29,10 @@ export interface Demo {
 }
 
 export function foundDemoCompany(services: Services): Demo {
-  const start = services.clock().getTime();
+  const start = services.clock();
   const at = (daysAgo: number): Services => ({
     ...services,
-    clock: () => new Date(start - daysAgo * DAY_MS),
+    clock: () => tradingDaysBefore(start, daysAgo),
   });
   const act: Demo['act'] = (user, daysAgo, command) => {
     const context = createContext(at(daysAgo), user.id);
