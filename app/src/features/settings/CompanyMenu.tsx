@@ -1,17 +1,13 @@
 import {
   canChangeCompany,
-  canExportCompany,
   canManageBranches,
   canManageConnections,
   canManageEInvoicing,
   canManageUsers,
-  canSeeAuditLog,
 } from '@mizan/domain/permissions';
 import { isSaudi } from '@mizan/domain/saudiNumbers';
 import Building from 'lucide-react-native/icons/building';
-import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -34,6 +30,12 @@ export function CompanyMenu(): ReactNode {
           onPress={() => navigate('CompanySettings')}
         />
       )}
+      {canManageBranches(user) && (
+        <ListRow glyph={Store} title={strings.branches} onPress={() => navigate('Branches')} />
+      )}
+      {canManageUsers(user) && (
+        <ListRow glyph={UserCog} title={strings.users} onPress={() => navigate('Users')} />
+      )}
       {canManageEInvoicing(user) && isSaudi(company) && company.vatRegistered && (
         <ListRow
           glyph={ShieldCheck}
@@ -41,27 +43,11 @@ export function CompanyMenu(): ReactNode {
           onPress={() => navigate('EInvoicing', {})}
         />
       )}
-      {canManageBranches(user) && (
-        <ListRow glyph={Store} title={strings.branches} onPress={() => navigate('Branches')} />
-      )}
-      {canManageUsers(user) && (
-        <ListRow glyph={UserCog} title={strings.users} onPress={() => navigate('Users')} />
-      )}
-      {canSeeAuditLog(user) && (
-        <ListRow glyph={ScrollText} title={strings.auditLog} onPress={() => navigate('AuditLog')} />
-      )}
       {canManageConnections(user) && (
         <ListRow
           glyph={Globe}
           title={strings.website}
           onPress={() => navigate('WebsiteConnections')}
-        />
-      )}
-      {canExportCompany(user) && (
-        <ListRow
-          glyph={Download}
-          title={strings.companyExport}
-          onPress={() => navigate('CompanyExport')}
         />
       )}
     </RowGroup>

@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/lists/ListRow';
 import { Screen } from '../../ui/Screen';
 import { roleNames } from '../users/strings';
 import { CompanyMenu } from './CompanyMenu';
+import { DataMenu } from './DataMenu';
 import { MoneyMenu } from './MoneyMenu';
 import { PhoneMenu } from './PhoneMenu';
 import { StockMenu } from './StockMenu';
@@ -44,6 +45,7 @@ export function MoreScreen(): ReactNode {
       <StockMenu />
       <MoneyMenu />
       <CompanyMenu />
+      <DataMenu />
       <PhoneMenu />
       <ActionButton
         look="danger"

@@ -1,6 +1,7 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Package from 'lucide-react-native/icons/package';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
@@ -14,6 +15,7 @@ export function StockMenu(): ReactNode {
   const canTransfer = useOpenBranches().length > 1;
   return (
     <RowGroup title={strings.stock}>
+      <ListRow glyph={Package} title={strings.products} onPress={() => navigate('Products')} />
       <ListRow glyph={PackageMinus} title={strings.lowStock} onPress={() => navigate('LowStock')} />
       <ListRow
         glyph={ClipboardList}
@@ -22,7 +24,7 @@ export function StockMenu(): ReactNode {
       />
       {canTransfer && (
         <ListRow
-          glyph={Truck}
+          glyph={ArrowLeftRight}
           title={strings.transfers}
           onPress={() => navigate('StockTransfers')}
         />

@@ -2,15 +2,14 @@ import type { Preferences } from '../../data/atoms';
 
 export const strings = {
   trade: 'البيع والشراء',
-  products: 'الأصناف والمخزون',
   customers: 'العملاء',
+  creditNotes: 'مرتجعات المبيعات',
   suppliers: 'الموردون',
   bills: 'فواتير المشتريات',
-  creditNotes: 'مرتجعات المبيعات',
-  imports: 'الاستيراد والتصدير',
   supplierReturns: 'مرتجعات المشتريات',
 
-  stock: 'متابعة المخزون',
+  stock: 'المخزون',
+  products: 'الأصناف والمخزون',
   lowStock: 'المخزون المنخفض',
   transfers: 'تحويلات المخزون',
 
@@ -20,19 +19,21 @@ export const strings = {
   expenses: 'المصروفات',
 
   company: 'إعدادات المنشأة',
-  eInvoicing: 'الفوترة الإلكترونية',
   companySettings: 'بيانات المنشأة والضريبة',
-  website: 'ربط الموقع',
   branches: 'الفروع',
+  users: 'المستخدمون',
+  eInvoicing: 'الفوترة الإلكترونية',
+  website: 'ربط الموقع',
+
+  data: 'البيانات',
+  imports: 'الاستيراد والتصدير',
   companyExport: 'تصدير البيانات',
   auditLog: 'سجل العمليات',
-  users: 'المستخدمون',
 
   thisPhone: 'هذا الجهاز',
   appearance: 'المظهر والأرقام',
   appLock: 'قفل التطبيق',
   outbox: 'قائمة الإرسال',
-
   theme: 'المظهر',
   digits: 'الأرقام',
   signOut: 'تسجيل الخروج',
