@@ -1,7 +1,7 @@
 import type { Page } from '@mizan/domain/api/paging';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { QueryParams } from './apiClient';
 import { LOCAL, SERVER } from './queryCache';
 import { useWorkspace, type LocalData } from './workspace';
@@ -33,6 +33,14 @@ export function useServerRecord<Data>(path: string, query: QueryParams = {}): Lo
     subscribed: useIsFocused(),
   });
   return { data, error };
+}
+
+/** Fetches ahead what `useServerRecord` will ask for, so that it is there with no signal. */
+export function usePrefetchedRecord(path: string): void {
+  const { api, queryClient } = useWorkspace();
+  useEffect(() => {
+    void queryClient.prefetchQuery({ queryKey: [SERVER, path, {}], queryFn: () => api.get(path) });
+  }, [api, queryClient, path]);
 }
 
 export function useServerList<Item, Answer extends Page<Item> = Page<Item>>(

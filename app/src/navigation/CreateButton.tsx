@@ -6,6 +6,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePrefetchedBestSellers } from '../features/counter/queries';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/lists/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -20,6 +21,7 @@ export function CreateButton({ above }: { above: number }): ReactNode {
   const colors = useColors();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  usePrefetchedBestSellers();
 
   const closeAnd = (open: () => void) => (): void => {
     setIsOpen(false);

@@ -14,12 +14,12 @@ async function tillWithTea(qty) {
   return shop;
 }
 
-test('a best seller is sold after a restart with no signal, and the next sale starts empty', async () => {
+test('a till first opened with no signal sells a best seller, and the next sale starts empty', async () => {
   const shop = await openShop();
   await shop.sell({ product: await shop.addProduct({ stock: units(10) }) });
   const phone = await openApp(await shop.hire('staff'));
-  await tap('جديد', 'فاتورة');
-  await findTappable('أضف شاي');
+  await tap('المبيعات');
+  await see('بيع نقدي');
   phone.network.disconnect();
   phone.restart();
 
