@@ -17,13 +17,14 @@ export function createDevServer(
   dataDir: string,
   mailer: Mailer,
   eInvoicing?: EInvoicingParts,
+  clock = (): Date => new Date(),
 ): Express {
   mkdirSync(dataDir, { recursive: true });
   const { app, services } = createServer({
     db: openDatabase(path.join(dataDir, 'mizan.sqlite')),
     files: openFileStore(path.join(dataDir, 'files')),
     mailer,
-    clock: () => new Date(),
+    clock,
     log: pino({ level: 'warn' }),
     sessionSecret: 'a secret that guards only demo data',
     eInvoicing,

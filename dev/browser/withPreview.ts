@@ -5,9 +5,16 @@ import path from 'node:path';
 import express from 'express';
 import type { Mailer } from '../../server/src/mailer';
 import { createDevServer } from '../createDevServer';
+import { DEMO_TIME_ZONE, tradingDaysBefore } from '../demo/shopHours';
 import { startStandInGateway } from '../zatca/startStandInGateway';
 import { createVisitor, type Visitor } from './createVisitor';
 import { launchChromium } from './launchChromium';
+
+/** Runs from a recent evening, so that a visit at any hour finds a day's trade on the dashboard. */
+function startClockInShopHours(): () => Date {
+  const behindBy = Date.now() - tradingDaysBefore(new Date(), 1.2).getTime();
+  return () => new Date(Date.now() - behindBy);
+}
 
 /** Opens the built preview on a fresh demo company, and fails if the page logs an error. */
 export async function withPreview(visit: (visitor: Visitor) => Promise<void>): Promise<void> {
@@ -16,7 +23,8 @@ export async function withPreview(visit: (visitor: Visitor) => Promise<void>): P
   const mailer: Mailer = {
     send: async ({ text }) => void (lastCode = /\d{6}/.exec(text)?.[0] ?? ''),
   };
-  const api = createDevServer(dataDir, mailer, (await startStandInGateway()).connect());
+  const clock = startClockInShopHours();
+  const api = createDevServer(dataDir, mailer, (await startStandInGateway(clock)).connect(), clock);
   const server = express()
     .use(express.static(path.join(__dirname, '../preview/dist')), api)
     .listen(0, '127.0.0.1');
@@ -25,7 +33,11 @@ export async function withPreview(visit: (visitor: Visitor) => Promise<void>): P
   const browser = await launchChromium();
 
   try {
-    const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    const page = await browser.newPage({
+      viewport: { width: 390, height: 844 },
+      timezoneId: DEMO_TIME_ZONE,
+    });
+    await page.clock.setSystemTime(clock());
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
