@@ -36,7 +36,7 @@ async function sell(visitor: Tour): Promise<void> {
   await tap('سعر وخصم بن خولاني فاخر');
   await capture('line-open');
 
-  await tap('دفعات');
+  await tap('مقسّم');
   await type('بطاقة', '100');
   await tap('المتبقي: نقدًا');
   await type('المبلغ المستلم', '500');

@@ -19,7 +19,7 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await type('كمية بن خولاني فاخر', '10');
   await capture('bill-editor');
   await type('رقم فاتورة المورد', 'INV-5001');
-  await tap('تحويل');
+  await tap('حوالة');
   await scrollTo('حفظ مسودة');
   await capture('bill-editor-end');
   await tap('حفظ مسودة');

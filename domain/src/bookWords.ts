@@ -72,7 +72,7 @@ export const bucketNames: Record<AgingBucket, string> = {
 
 export const vatLineNames: Record<TaxCategory, string> = {
   standard: 'بالنسبة الأساسية',
-  zeroRated: 'بنسبة الصفر',
+  zeroRated: 'بنسبة صفرية',
   exempt: 'معفاة',
 };
 

@@ -9,7 +9,7 @@ export function needsOwner(standing: Standing): standing is Warned {
 /** Said in a notification, and on the screen that it opens. */
 export const standingWarnings: Record<Warned, { title: string; body: string }> = {
   expiring: {
-    title: 'شهادة الفوترة الإلكترونية تقترب من نهايتها',
+    title: 'شهادة الفوترة الإلكترونية توشك أن تنتهي',
     body: 'جدّدها برمز من منصة فاتورة حتى لا يتوقف إرسال الفواتير.',
   },
   expired: {

@@ -13,7 +13,7 @@ const fieldProblems: Record<string, string> = {
   ambiguousNumber: 'الرقم يحتمل قراءتين. اكتبه بلا فاصل آلاف.',
   tooManyDecimals: 'الخانات بعد الفاصلة أكثر من المسموح به.',
   invalidEmail: 'أدخل بريدًا إلكترونيًا صحيحًا.',
-  invalidPhone: 'أدخل رقم هاتف صحيحًا.',
+  invalidPhone: 'أدخل رقم جوال صحيحًا.',
   invalidDate: 'اختر تاريخًا صحيحًا.',
   invalidCode: 'الرمز ستة أرقام.',
   lastDayBeforeFirst: 'آخر يوم يسبق أول يوم.',

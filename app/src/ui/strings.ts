@@ -8,7 +8,7 @@ export const common = {
   edit: 'تعديل',
   delete: 'حذف',
   close: 'إغلاق',
-  clear: 'مسح',
+  clear: 'إزالة',
   choose: 'اختر',
   all: 'الكل',
   showMore: 'عرض المزيد',
@@ -38,7 +38,7 @@ export const common = {
 export const methodNames: Record<PaymentMethod, string> = {
   cash: 'نقدًا',
   card: 'بطاقة',
-  transfer: 'تحويل',
+  transfer: 'حوالة',
 };
 
 export const recordKindNames: Record<OpenItemKind, string> = {

@@ -39,7 +39,7 @@ export const eInvoicingRefusals = {
   eInvoicingNotSetUp: {
     status: 422,
     message: 'This server has no ZATCA_URL and ZATCA_KEY_SECRET.',
-    arabic: 'الخادم غير مهيأ للفوترة الإلكترونية. اطلب من مشغّله تفعيلها.',
+    arabic: 'الخادم غير مهيأ للفوترة الإلكترونية. اطلب من مسؤول الخادم تفعيلها.',
   },
   eInvoicingIsSaudi: {
     status: 422,
@@ -70,7 +70,7 @@ export const eInvoicingRefusals = {
   renewalRefused: {
     status: 422,
     message: 'The tax authority no longer knows this certificate. Join again.',
-    arabic: 'لم تعد الهيئة تقبل هذه الشهادة، فلا يمكن تجديدها. أعد الربط من جديد.',
+    arabic: 'لم تعد الهيئة تقبل هذه الشهادة، فلا يمكن تجديدها. أعد الربط.',
   },
   gatewayUnavailable: {
     status: 424,

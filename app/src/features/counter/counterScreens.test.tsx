@@ -31,7 +31,7 @@ test('a till first opened with no signal sells a best seller, and the next sale 
 
 test('230 paid with 200 by card and a 50 note gives 20 of change, and records 30 in cash', async () => {
   const shop = await tillWithTea('10');
-  await tap('دفعات');
+  await tap('مقسّم');
   await type('بطاقة', '200');
   await tap('المتبقي: نقدًا');
   await type('المبلغ المستلم', '50');

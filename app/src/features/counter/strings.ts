@@ -2,5 +2,5 @@ export const strings = {
   bestSellers: 'الأكثر مبيعًا',
   add: (name: string) => `أضف ${name}`,
   nextSale: 'بيع جديد',
-  stillDue: (amount: string) => `المبلغ المستلم ينقص ${amount}`,
+  stillDue: (amount: string) => `بقي على العميل ${amount}`,
 };

@@ -7,7 +7,7 @@ export const strings = {
   heldSales: (count: string) => `بانتظار موافقة المالك أولًا: ${count}`,
   queueNotEmpty: 'على هذا الجهاز سجلات لم تصل إلى الخادم. عالجها أولًا.',
   othersQueue: (name: string) =>
-    `على هذا الجهاز سجلات غير مرسلة باسم ${name}. تُرسل بدخول صاحبها أو المالك.`,
+    `على هذا الجهاز سجلات غير مرسلة باسم ${name}. يرسلها صاحبها أو المالك بعد تسجيل الدخول.`,
 };
 
 export const invoiceForms: PluralForms = {

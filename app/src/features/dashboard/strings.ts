@@ -64,5 +64,5 @@ export const strings = {
   addCustomer: 'أضف أول عميل',
   addCustomerHint: 'لتبيع له بالآجل وتتابع رصيده.',
   issueInvoice: 'أصدر أول فاتورة',
-  issueInvoiceHint: 'ويتحدّث المخزون والحسابات تلقائيًا.',
+  issueInvoiceHint: 'يُحدَّث بها المخزون والحسابات تلقائيًا.',
 };

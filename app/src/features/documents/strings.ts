@@ -21,7 +21,7 @@ export const strings = {
   outstanding: 'المتبقي',
   payment: 'الدفع',
   onCredit: 'آجل',
-  split: 'دفعات',
+  split: 'مقسّم',
   handedOver: 'المبلغ المستلم',
   change: 'الباقي للعميل',
   dueDate: 'تاريخ الاستحقاق',

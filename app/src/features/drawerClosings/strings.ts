@@ -21,7 +21,7 @@ export const strings = {
   returns: 'المرتجعات',
   vat: 'ضريبة المبيعات',
   byCard: 'المحصّل بالبطاقات',
-  byTransfer: 'المحصّل بالتحويل',
+  byTransfer: 'المحصّل بالحوالات',
   expenses: 'المصروفات',
   closedBy: 'أقفله',
 };

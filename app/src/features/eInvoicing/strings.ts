@@ -14,7 +14,7 @@ export const strings = {
   startJoining: 'بدء الربط',
   joinAgain: 'إعادة الربط',
   renew: 'تجديد الشهادة',
-  certificateEnds: 'نهاية الشهادة',
+  certificateEnds: 'انتهاء الشهادة',
 
   code: 'رمز التحقق',
   codeHint: 'ستة أرقام، صالحة ساعة واحدة.',
@@ -39,7 +39,7 @@ export const strings = {
   state: 'لدى الهيئة',
   awaitingClearance: 'بانتظار الاعتماد',
   cleared: 'معتمدة',
-  reported: 'تم الإبلاغ',
+  reported: 'مُبلَّغ عنها',
   notYetTaxInvoice: 'لا يُسلَّم هذا المستند للعميل بصفته الضريبية حتى تعتمده الهيئة.',
   ownerCorrects: 'وصل تنبيه إلى المالك ليصحّح البيانات ويعيد الإرسال.',
   shareXml: 'مشاركة ملف XML',

@@ -42,7 +42,7 @@ test('69 paid with 100 shows 31 of change', async () => {
 test('a customer can pay part now and the rest by a due date', async () => {
   const { shop, customer } = await editorWithTea();
 
-  await tap('العميل', customer.name, 'دفعات');
+  await tap('العميل', customer.name, 'مقسّم');
   await type('بطاقة', '10');
   await pickDate('تاريخ الاستحقاق', '2027-03-20T00:00');
   await tap('إصدار الفاتورة');

@@ -1,6 +1,6 @@
 export const strings = {
   thread: 'المحادثة',
-  search: 'ابحث بالاسم أو رقم الهاتف',
+  search: 'ابحث بالاسم أو الجوال',
   anyState: 'كل المحادثات',
   unhandled: 'بانتظار المعالجة',
   handled: 'تمت معالجتها',

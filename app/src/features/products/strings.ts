@@ -26,7 +26,7 @@ export const strings = {
   stock: 'المخزون',
   outOfStock: 'نفد',
   adjustStock: 'تسوية مخزون',
-  reorderLevelHint: 'يُنبَّه مدير الفرع متى نزل مخزونه إلى هذه الكمية.',
+  reorderLevelHint: 'يُنبَّه مدير الفرع متى انخفض مخزونه إلى هذه الكمية.',
   reachedReorderLevel: 'بلغ حد إعادة الطلب',
   history: 'حركة الصنف',
   transfer: 'تحويل إلى فرع آخر',

@@ -1,4 +1,4 @@
 export const strings = {
   whatsApp: 'واتساب',
-  addAsCustomer: 'حفظ كعميل',
+  addAsCustomer: 'إضافة عميل',
 };

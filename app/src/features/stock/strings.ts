@@ -38,9 +38,9 @@ export const strings = {
   addProduct: 'أضف صنفًا',
   send: 'تنفيذ التحويل',
   madeBy: 'نفّذه',
-  shortStock: 'الكمية غير متوفرة',
-  overrideWarning: 'سيصبح مخزون الفرع المحوِّل أقل من صفر.',
-  override: 'حوّل على أي حال',
+  shortStock: 'الكمية لا تكفي',
+  overrideWarning: 'إن حوّلت هذه الكمية صار مخزون الفرع بالسالب.',
+  override: 'حوّلها رغم ذلك',
 };
 
 /** For the moves that no numbered document made. */

@@ -5,7 +5,7 @@ export const strings = {
   empty: 'لا سندات بعد',
   oldestFirst: 'الأقدم أولًا',
   outstanding: (amount: string) => `المتبقي\u00A0${amount}`,
-  allocations: 'سدّد',
+  allocations: 'ما سدّده السند',
   unallocated: 'رصيد غير موزّع',
   allocateCredit: 'توزيع الرصيد',
   pickADocument: 'اختر فاتورة واحدة على الأقل.',
