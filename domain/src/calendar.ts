@@ -1,8 +1,14 @@
-import { dayOf, localTimeOf, monthOf, shiftDay, type Day, type Period } from './days';
+import {
+  DAY_MS,
+  dayOf,
+  localTimeOf,
+  MINUTE_MS,
+  monthOf,
+  shiftDay,
+  type Day,
+  type Period,
+} from './days';
 import { daysBetween } from './periods';
-
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** The instant at which a clock in that zone shows that day and time (HH:mm). */
 export function instantOf(day: Day, time: string, timeZone: string): string {

@@ -6,7 +6,9 @@ export interface Period {
   to: Day;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 // Numeric fields only: zone offsets, which date libraries ask Intl for, need polyfills on Hermes.

@@ -1,6 +1,4 @@
-import { monthOf, monthSoFar, shiftDay, type Day, type Period } from './days';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS, monthOf, monthSoFar, shiftDay, type Day, type Period } from './days';
 
 /** Negative when `to` comes first. */
 export function daysBetween(from: Day, to: Day): number {

@@ -1,3 +1,4 @@
+import { sourceNames } from '@mizan/domain/bookWords';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Plus from 'lucide-react-native/icons/plus';
@@ -41,29 +42,29 @@ export function CreateButton({ above }: { above: number }): ReactNode {
         <Sheet title={strings.create} onClose={() => setIsOpen(false)}>
           <ListRow
             glyph={ReceiptText}
-            title={strings.invoice}
+            title={sourceNames.invoice}
             onPress={closeAnd(() => navigation.navigate('InvoiceEditor', {}))}
           />
           <ListRow
             glyph={ArrowDownToLine}
-            title={strings.receipt}
+            title={sourceNames.receipt}
             onPress={closeAnd(() => navigation.navigate('VoucherEditor', {}))}
           />
           <ListRow
             glyph={ArrowUpFromLine}
-            title={strings.payment}
+            title={sourceNames.payment}
             onPress={closeAnd(() =>
               navigation.navigate('VoucherEditor', { initial: { type: 'payment' } }),
             )}
           />
           <ListRow
             glyph={Wallet}
-            title={strings.expense}
+            title={sourceNames.expense}
             onPress={closeAnd(() => navigation.navigate('ExpenseEditor', {}))}
           />
           <ListRow
             glyph={ShoppingCart}
-            title={strings.bill}
+            title={sourceNames.bill}
             onPress={closeAnd(() => navigation.navigate('BillEditor', {}))}
           />
         </Sheet>

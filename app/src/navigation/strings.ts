@@ -10,9 +10,4 @@ export const tabTitles: Record<keyof TabRoutes, string> = {
 
 export const strings = {
   create: 'جديد',
-  invoice: 'فاتورة',
-  bill: 'فاتورة مشتريات',
-  receipt: 'سند قبض',
-  payment: 'سند صرف',
-  expense: 'مصروف',
 };

@@ -62,3 +62,12 @@ export const periodWords = {
   to: 'إلى',
   show: 'عرض',
 };
+
+export const addressWords = {
+  address: 'العنوان',
+  street: 'الشارع',
+  buildingNumber: 'رقم المبنى',
+  district: 'الحي',
+  city: 'المدينة',
+  postcode: 'الرمز البريدي',
+};

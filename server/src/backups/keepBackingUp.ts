@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { MINUTE_MS } from '@mizan/domain/days';
 import type { Logger } from 'pino';
 import { listBackups, type Backup } from './backupFolder';
 
@@ -10,7 +11,6 @@ interface Schedule {
   BACKUP_MINUTES: number;
 }
 
-const MINUTE_MS = 60_000;
 const RETRY_MS = 5 * MINUTE_MS;
 
 /** The schedule follows the folder, so restarts neither skip a backup nor add one. */

@@ -1,4 +1,4 @@
-const inBranch = ({ branch }) => ({ branchId: branch });
+import { inBranch } from './inBranch';
 
 function casesOf(list, csv) {
   const upload = { role: 'manager', query: inBranch, body: () => Buffer.from(csv) };

@@ -1,7 +1,7 @@
 import { riyals } from '../../support/amounts';
 import { JPEG } from '../../support/money';
+import { inBranch } from './inBranch';
 
-const inBranch = ({ branch }) => ({ branchId: branch });
 const reason = () => ({ reason: 'سُجّل بالخطأ' });
 const cash = { amount: riyals(5), method: 'cash' };
 const toInvoice = ({ invoice }) => [{ documentId: invoice, amount: riyals(5) }];

@@ -1,4 +1,5 @@
-const inBranch = ({ branch }) => ({ branchId: branch });
+import { inBranch } from './inBranch';
+
 const ofBranches = { role: 'manager', filters: inBranch };
 
 const withFile = (name, details = ofBranches) => ({

@@ -1,6 +1,6 @@
 import { riyals, units } from '../../support/amounts';
+import { inBranch } from './inBranch';
 
-const inBranch = ({ branch }) => ({ branchId: branch });
 const oneUnit = ({ product }) => ({ productId: product, qty: units(1) });
 
 export const stockCases = {

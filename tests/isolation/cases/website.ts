@@ -1,6 +1,5 @@
 import { sampleOrder } from '../../support/website';
-
-const inBranch = ({ branch }) => ({ branchId: branch });
+import { inBranch } from './inBranch';
 
 const webhook = (body) => ({
   role: 'website',

@@ -3,6 +3,8 @@ import type { Product } from '@mizan/domain/api/products';
 import { findEInvoiceProblem } from '@mizan/domain/eInvoiceRules';
 import { refusals } from '@mizan/domain/refusals';
 import { companyAsTrader } from '@mizan/domain/traders';
+import { useProfile } from '../../data/profile';
+import { useLocalRecord, type Loading } from '../../data/reads';
 import { findParty, type LocalParty } from '../../data/replica/parties';
 import { findProducts } from '../../data/replica/products';
 import type { LocalData } from '../../data/workspace';
@@ -45,4 +47,9 @@ export async function findSaleProblem(
   if (problem.line)
     return { text: strings.ofProduct(problem.line.name, text), product: problem.line };
   return { text, customer: problem.isAboutBuyer ? party : null };
+}
+
+export function useSaleProblem(sale: Sale): Loading<SaleProblem | null> {
+  const { company } = useProfile();
+  return useLocalRecord(['saleProblem', sale], (local) => findSaleProblem(local, company, sale));
 }

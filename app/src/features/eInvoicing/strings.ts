@@ -1,6 +1,6 @@
 import type { EInvoiceState, Standing } from '@mizan/domain/api/eInvoicing';
 import type { ChipLook } from '../../ui/Chip';
-import { addressWords } from '../../ui/forms/AddressFields';
+import { addressWords } from '../../ui/strings';
 import { strings as companyStrings } from '../company/strings';
 
 export const strings = {

@@ -1,3 +1,4 @@
+import { sourceNames } from '@mizan/domain/bookWords';
 import type { OutboxState } from '../../data/outbox';
 import type { ChipLook } from '../../ui/Chip';
 
@@ -25,10 +26,7 @@ export const strings = {
 };
 
 export const kindNames = {
-  invoice: 'فاتورة',
-  receipt: 'سند قبض',
-  payment: 'سند صرف',
-  expense: 'مصروف',
+  ...sourceNames,
   customer: 'عميل جديد',
   supplier: 'مورد جديد',
 };

@@ -11,9 +11,8 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { leftToRight } from '../../ui/format';
-import { addressWords } from '../../ui/forms/AddressFields';
 import { Pair } from '../../ui/layout';
-import { common } from '../../ui/strings';
+import { addressWords, common } from '../../ui/strings';
 import { strings } from './strings';
 
 export function PartyContact({ party }: { party: Party }): ReactNode {

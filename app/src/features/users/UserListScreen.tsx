@@ -2,13 +2,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { leftToRight } from '../../ui/format';
 import { List } from '../../ui/lists/List';
-import { ListRow } from '../../ui/lists/ListRow';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import { chipOf } from './chip';
 import { useUsers } from './queries';
 import { strings } from './strings';
+import { UserRow } from './UserRow';
 
 export function UserListScreen({ navigation }: ScreenProps<'Users'>): ReactNode {
   useHeaderButton({
@@ -22,14 +20,7 @@ export function UserListScreen({ navigation }: ScreenProps<'Users'>): ReactNode 
       from={useUsers()}
       empty={{ glyph: UserRound, title: strings.empty, hint: strings.emailHint }}
       renderItem={(user) => (
-        <ListRow
-          glyph={UserRound}
-          tone={user.active ? 'accent' : 'muted'}
-          title={user.displayName}
-          details={[leftToRight(user.email)]}
-          chip={chipOf(user)}
-          onPress={() => navigation.navigate('User', { id: user.id })}
-        />
+        <UserRow user={user} onPress={() => navigation.navigate('User', { id: user.id })} />
       )}
     />
   );

@@ -1,7 +1,6 @@
 import type { User } from '@mizan/domain/api/users';
 import { canSeeAllBranches } from '@mizan/domain/permissions';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useBranchName } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -9,17 +8,15 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
-import { leftToRight } from '../../ui/format';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/lists/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import { chipOf } from './chip';
 import { useUser, useUserActions } from './queries';
 import { SignedInPhones } from './SignedInPhones';
 import { handOverQuestion, strings } from './strings';
+import { UserRow } from './UserRow';
 
 export function UserScreen({ route }: ScreenProps<'User'>): ReactNode {
   return (
@@ -42,13 +39,7 @@ function UserDetail({ user }: { user: User }): ReactNode {
   return (
     <>
       <RowGroup>
-        <ListRow
-          glyph={UserRound}
-          tone={user.active ? 'accent' : 'muted'}
-          title={user.displayName}
-          details={[leftToRight(user.email)]}
-          chip={chipOf(user)}
-        />
+        <UserRow user={user} />
       </RowGroup>
       <Card>
         <Fact

@@ -3,16 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Card } from '../Card';
 import { Pair } from '../layout';
+import { addressWords } from '../strings';
 import { TextField } from './TextField';
-
-export const addressWords = {
-  address: 'العنوان',
-  street: 'الشارع',
-  buildingNumber: 'رقم المبنى',
-  district: 'الحي',
-  city: 'المدينة',
-  postcode: 'الرمز البريدي',
-};
 
 export const blankAddress = {
   street: '',

@@ -1,0 +1,1 @@
+export const inBranch = ({ branch }) => ({ branchId: branch });
