@@ -1,6 +1,7 @@
 import { deflateRawSync } from 'node:zlib';
 import { strToU8, Zip, zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/universal';
+import { download } from './download';
 
 export const csv = (...lines) => Buffer.from(lines.join('\n'));
 
@@ -47,10 +48,6 @@ export const importFile = (shop, list, file, options?) =>
 
 export const previewFile = (shop, list, file, options?) =>
   upload(shop, `/imports/${list}/preview`, file, options);
-
-export async function download(shop, path) {
-  return (await shop.request('get', path).responseType('blob').expect(200)).body;
-}
 
 export const exportFile = (shop, list) =>
   download(shop, `/exports/${list}?branchId=${shop.branchId}`);

@@ -20,7 +20,8 @@ import { watchLevel } from './lowStock';
 import { requirePostable } from './requirePostable';
 
 /** The record that moves stock, and why it does. */
-export type Mover = PostedRecord & Pick<typeof stockMoves.$inferSelect, 'reason' | 'source' | 'at'>;
+export type MoveCause = PostedRecord &
+  Pick<typeof stockMoves.$inferSelect, 'reason' | 'source' | 'at'>;
 
 const insertMove = preparedInsert(stockMoves);
 
@@ -106,12 +107,12 @@ export function requireStock(
 /** Takes goods out at their average cost, and answers with that cost. */
 export function takeFromStock(
   context: Context,
-  mover: Mover,
+  cause: MoveCause,
   productId: string,
   qty: number,
 ): number {
   const cost = valueAtAverage(holdingOf(context, productId), qty);
-  moveStock(context, mover, { productId, qty: negate(qty), value: negate(cost) });
+  moveStock(context, cause, { productId, qty: negate(qty), value: negate(cost) });
   return cost;
 }
 
@@ -121,13 +122,13 @@ export function takeFromStock(
  */
 export function putInStock(
   context: Context,
-  mover: Mover,
+  cause: MoveCause,
   productId: string,
   qty: number,
   value: number,
 ): number {
   const added = valueAddedBy(holdingOf(context, productId), qty, value);
-  moveStock(context, mover, { productId, qty, value: added });
+  moveStock(context, cause, { productId, qty, value: added });
   return added;
 }
 
@@ -139,13 +140,13 @@ export function moveBetweenBranches(
   qty: number,
 ): void {
   const { fromBranchId, toBranchId, ...record } = transfer;
-  const out: Mover = {
+  const out: MoveCause = {
     ...record,
     source: 'transfer',
     reason: 'transferOut',
     branchId: fromBranchId,
   };
-  const into: Mover = { ...out, reason: 'transferIn', branchId: toBranchId };
+  const into: MoveCause = { ...out, reason: 'transferIn', branchId: toBranchId };
   moveStock(context, out, { productId, qty: negate(qty), value: 0 });
   moveStock(context, into, { productId, qty, value: 0 });
 }
@@ -156,11 +157,11 @@ function holdingOf(context: Context, productId: string): Holding {
 
 function moveStock(
   context: Context,
-  mover: Mover,
+  cause: MoveCause,
   move: { productId: string; qty: number; value: number },
 ): void {
   const { db, company, actor } = context;
-  const { id: refId, branchId, reason, source, date, at } = mover;
+  const { id: refId, branchId, reason, source, date, at } = cause;
   requirePostable(move.value);
   const { productId, qty, value } = move;
   insertMove(db, {

@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { branchFilterAtom } from '../../data/atoms';
 import type { DocumentFilters } from '../../navigation/routes';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 
 export interface DocumentFiltering {
   query: DocumentQuery;
@@ -20,7 +20,7 @@ export function useDocumentFilters(initial: DocumentFilters): DocumentFiltering 
   const [typed, setTyped] = useState('');
   const [status, setStatus] = useState(initial.status);
   const [period, setPeriod] = useState(initial.period);
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const query = { search, status, branchId, partyId: initial.partyId, ...period };
   return { query, typed, period, setTyped, setStatus, setPeriod };
 }

@@ -8,7 +8,7 @@ import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { recordTitle } from '../../ui/recordTitle';
 import { common } from '../../ui/strings';
 import { useEInvoices } from './queries';
@@ -24,7 +24,7 @@ export function EInvoiceListScreen({ navigation, route }: ScreenProps<'EInvoices
 
   return (
     <List
-      from={useEInvoices({ state, search: useSettled(search) })}
+      from={useEInvoices({ state, search: useDebouncedSearch(search) })}
       isFiltered={search !== ''}
       empty={{ glyph: Files, title: strings.empty, hint: strings.emptyHint }}
       controls={

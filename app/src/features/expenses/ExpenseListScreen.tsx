@@ -13,7 +13,7 @@ import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { methodNames } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useQueuedFirst } from '../outbox/queries';
@@ -26,7 +26,7 @@ export function ExpenseListScreen({ navigation, route }: ScreenProps<'Expenses'>
   const branchId = useAtomValue(branchFilterAtom);
   const [typed, setTyped] = useState(route.params.search ?? '');
   const [period, setPeriod] = useState(route.params.period);
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const expenses = useQueuedFirst(
     'expense',
     useExpenses({ branchId, search, ...period }),

@@ -10,7 +10,7 @@ import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { optionsOf } from '../../ui/options';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useHrActions } from './queries';
@@ -21,7 +21,7 @@ export function HrActionListScreen({ navigation }: ScreenProps<'HrActions'>): Re
   const managesPeople = canManagePeople(useProfile().user);
   const [kind, setKind] = useState<HrActionKind>();
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
 
   const add = managesPeople && {
     label: strings.add,

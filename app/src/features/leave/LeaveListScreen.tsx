@@ -10,7 +10,7 @@ import { Banner } from '../../ui/Banner';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { common } from '../../ui/strings';
 import { space } from '../../ui/tokens';
 import { useHeaderButton } from '../../ui/useHeaderButton';
@@ -25,7 +25,7 @@ export function LeaveListScreen({ navigation }: ScreenProps<'LeaveRequests'>): R
   const [status, setStatus] = useState<LeaveStatus>();
   const [userId, setUserId] = useState<string>();
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const searchField = { label: strings.search, value: typed, onChange: setTyped };
 
   const add = hasSupervisor(user) && {

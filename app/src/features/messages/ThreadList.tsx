@@ -9,7 +9,7 @@ import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { optionsOf } from '../../ui/options';
 import { common } from '../../ui/strings';
 import { Text } from '../../ui/Text';
@@ -27,7 +27,7 @@ export function ThreadList(): ReactNode {
   const branchId = useAtomValue(branchFilterAtom);
   const [typed, setTyped] = useState('');
   const [handled, setHandled] = useState<ThreadQuery['handled']>();
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const nextStep = useConnectStep();
 
   return (

@@ -10,7 +10,7 @@ import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { common } from '../../ui/strings';
 import { useRecentMoment } from '../../ui/useRecentMoment';
 import { useConnectStep } from '../websiteConnections/useConnectStep';
@@ -23,7 +23,7 @@ export function OrderList(): ReactNode {
   const branchId = useAtomValue(branchFilterAtom);
   const [typed, setTyped] = useState('');
   const [status, setStatus] = useState<OrderStatus>();
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const nextStep = useConnectStep();
 
   return (

@@ -9,7 +9,7 @@ import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { quantityChip } from '../products/stockChip';
 import { strings as productStrings } from '../products/strings';
 import { useLowStock } from './queries';
@@ -24,7 +24,7 @@ export function LowStockScreen({ navigation }: ScreenProps<'LowStock'>): ReactNo
 
   return (
     <List
-      from={useLowStock({ branchId, search: useSettled(search) })}
+      from={useLowStock({ branchId, search: useDebouncedSearch(search) })}
       controls={
         <ListControls search={{ label: productStrings.search, value: search, onChange: setSearch }}>
           <BranchFilter />

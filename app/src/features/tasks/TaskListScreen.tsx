@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { optionsOf } from '../../ui/options';
 import { common } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
@@ -20,7 +20,7 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'Tasks'>): Rea
   const [assigneeId, setAssigneeId] = useState(route.params.isMine ? user.id : undefined);
   const [status, setStatus] = useState(route.params.status);
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
 
   const add = {
     label: strings.newTask,

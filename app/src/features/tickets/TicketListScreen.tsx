@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { optionsOf, type Option } from '../../ui/options';
 import { common } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
@@ -28,7 +28,7 @@ export function TicketListScreen({ navigation, route }: ScreenProps<'Tickets'>):
   const [priority, setPriority] = useState<TicketPriority>();
   const [myPart, setMyPart] = useState<MyPart>();
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const tickets = useTickets({
     status,
     priority,

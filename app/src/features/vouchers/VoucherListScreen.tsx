@@ -13,7 +13,7 @@ import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { PeriodFilter } from '../../ui/lists/PeriodFilter';
-import { useSettled } from '../../ui/lists/useSettled';
+import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { common, methodNames } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useQueuedFirst } from '../outbox/queries';
@@ -27,7 +27,7 @@ export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>
   const branchId = useAtomValue(branchFilterAtom);
   const [typed, setTyped] = useState('');
   const [period, setPeriod] = useState(route.params.period);
-  const search = useSettled(typed);
+  const search = useDebouncedSearch(typed);
   const vouchers = useQueuedFirst(
     'voucher',
     useVouchers({ type, partyId, branchId, search, ...period }),

@@ -1,7 +1,7 @@
 import { sumOf } from '@mizan/domain/money';
 import { requireFittingPayments } from '@mizan/domain/payments';
 import { credit, debit, postEntry } from '../../books/journal';
-import { putInStock, type Mover } from '../../books/stock';
+import { putInStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid, putOnAccount } from '../documents/putOnAccount';
@@ -19,7 +19,7 @@ export function receiveBill(context: Context, draft: NewDocument): void {
   const cost = sumOf(lines, (line) => line.cost);
   insertDocument(context, { ...bill, lines });
 
-  const delivery: Mover = { ...bill, reason: 'purchase', source: 'bill' };
+  const delivery: MoveCause = { ...bill, reason: 'purchase', source: 'bill' };
   let stocked = 0;
   for (const line of lines) {
     if (!line.isService)

@@ -21,7 +21,7 @@ const WARNING_AFTER_HOURS = 18;
 
 const insertEInvoice = preparedInsert(eInvoices);
 
-export function queueInvoice(context: Context, invoice: TradeDocument): void {
+export function queueEInvoice(context: Context, invoice: TradeDocument): void {
   if (!context.company.eInvoicing) return;
   const { code, line } = findEInvoiceProblem(invoice) ?? {};
   if (code) throw new Refusal(code, line && { [`lines[${line.position}].productId`]: code });
@@ -29,7 +29,7 @@ export function queueInvoice(context: Context, invoice: TradeDocument): void {
 }
 
 /** A return is never refused for the details of its invoice, which may be from before joining. */
-export function queueCreditNote(context: Context, note: TradeDocument): void {
+export function queueECreditNote(context: Context, note: TradeDocument): void {
   if (!context.company.eInvoicing) return;
   const { party, partyId, company } = note;
   if (!party || !partyId || Object.keys(findBuyerProblems(party, company)).length === 0)

@@ -1,5 +1,6 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { download, exportFile, importFile, partiesOf, productsOf } from '@mizan/tests/imports';
+import { download } from '@mizan/tests/download';
+import { exportFile, importFile, partiesOf, productsOf } from '@mizan/tests/imports';
 import { openShop } from '@mizan/tests/shop';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';

@@ -3,12 +3,12 @@ import { requireFittingPayments } from '@mizan/domain/payments';
 import { amendClosingAfter } from '../../books/amendClosing';
 import { credit, debit, postEntry } from '../../books/journal';
 import { addToProductSales } from '../../books/productSales';
-import { requireStock, takeFromStock, type Mover } from '../../books/stock';
+import { requireStock, takeFromStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid, putOnAccount } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
-import { queueInvoice } from '../eInvoicing/queueEInvoice';
+import { queueEInvoice } from '../eInvoicing/queueEInvoice';
 import { amendCountsAfter } from '../stockCounts/amendCounts';
 
 export function issueInvoice(context: Context, draft: NewDocument, overrideStock?: boolean): void {
@@ -18,7 +18,7 @@ export function issueInvoice(context: Context, draft: NewDocument, overrideStock
 
   const invoice = numberDocument(context, draft);
   const { id, branchId, date, at } = invoice;
-  const sale: Mover = { id, branchId, date, at, reason: 'sale', source: 'invoice' };
+  const sale: MoveCause = { id, branchId, date, at, reason: 'sale', source: 'invoice' };
   const lines = invoice.lines.map((line) => ({
     ...line,
     cost: line.isService ? 0 : takeFromStock(context, sale, line.productId, line.qty),
@@ -36,5 +36,5 @@ export function issueInvoice(context: Context, draft: NewDocument, overrideStock
   addToProductSales(context, invoice, lines);
   if (invoice.partyId) putOnAccount(context, invoice, invoice.partyId, 'receipt');
   else amendClosingAfter(context, invoice, invoice.payments);
-  queueInvoice(context, invoice);
+  queueEInvoice(context, invoice);
 }

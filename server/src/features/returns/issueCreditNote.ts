@@ -3,12 +3,12 @@ import { negate } from '@mizan/domain/money';
 import { returnedShare } from '@mizan/domain/returns';
 import { credit, debit, postEntry } from '../../books/journal';
 import { addToProductSales } from '../../books/productSales';
-import { putInStock, type Mover } from '../../books/stock';
+import { putInStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid } from '../documents/putOnAccount';
 import { insertDocument, numberDocument } from '../documents/storeDocument';
-import { queueCreditNote } from '../eInvoicing/queueEInvoice';
+import { queueECreditNote } from '../eInvoicing/queueEInvoice';
 import { composeReturn } from './composeReturn';
 import { takeOffAccount } from './takeOffAccount';
 
@@ -25,7 +25,7 @@ export function issueCreditNote(
   }));
   insertDocument(context, { ...note, lines });
 
-  const comeback: Mover = { ...note, reason: 'sale', source: 'creditNote' };
+  const comeback: MoveCause = { ...note, reason: 'sale', source: 'creditNote' };
   let restocked = 0;
   for (const { productId, qty, cost, isService } of lines) {
     if (!isService) restocked += putInStock(context, comeback, productId, qty, cost);
@@ -49,6 +49,6 @@ export function issueCreditNote(
     })),
   );
   if (note.partyId) takeOffAccount(context, note, note.partyId, 'payment');
-  queueCreditNote(context, note);
+  queueECreditNote(context, note);
   return note;
 }

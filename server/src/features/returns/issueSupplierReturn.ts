@@ -1,7 +1,7 @@
 import type { ReturnableDocument, ReturnInput } from '@mizan/domain/api/returns';
 import { sumOf } from '@mizan/domain/money';
 import { credit, debit, postEntry } from '../../books/journal';
-import { requireStock, takeFromStock, type Mover } from '../../books/stock';
+import { requireStock, takeFromStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
 import { owedOrPaid } from '../documents/putOnAccount';
@@ -26,7 +26,7 @@ export function issueSupplierReturn(
   const cost = sumOf(lines, (line) => line.cost);
   insertDocument(context, { ...note, lines });
 
-  const sending: Mover = { ...note, reason: 'purchase', source: 'supplierReturn' };
+  const sending: MoveCause = { ...note, reason: 'purchase', source: 'supplierReturn' };
   let valueAtAverage = 0;
   for (const { productId, qty, isService } of lines) {
     if (!isService) valueAtAverage += takeFromStock(context, sending, productId, qty);

@@ -3,7 +3,7 @@ import { canAdjustStock } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { dateRecord } from '../../books/dating';
 import { postEntry } from '../../books/journal';
-import { requireStock, stockLevelOf, type Mover } from '../../books/stock';
+import { requireStock, stockLevelOf, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
@@ -27,7 +27,7 @@ export function adjustStock(context: Context, input: StockAdjustmentInput): Stoc
   const adjustment = { id, productId, branchId, qty, reason, isOpening, date };
   insertAdjustment(context.db, { ...adjustment, companyId: context.company.id });
 
-  const mover: Mover = { id, branchId, date, at, reason: 'adjust', source: 'stockAdjustment' };
-  postEntry(context, 'stockAdjustment', mover, correctStock(context, mover, product, adjustment));
+  const cause: MoveCause = { id, branchId, date, at, reason: 'adjust', source: 'stockAdjustment' };
+  postEntry(context, 'stockAdjustment', cause, correctStock(context, cause, product, adjustment));
   return adjustment;
 }

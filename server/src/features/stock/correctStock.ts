@@ -3,7 +3,7 @@ import { valueOf } from '@mizan/domain/money';
 import { Refusal } from '@mizan/domain/refusals';
 import { valueAtAverage, type Holding } from '@mizan/domain/stock';
 import { credit, debit, type EntryLine } from '../../books/journal';
-import { putInStock, takeFromStock, type Mover } from '../../books/stock';
+import { putInStock, takeFromStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 
 interface Correction {
@@ -20,19 +20,19 @@ export function valueOfCorrection(product: Holding, { qty, isOpening }: Correcti
 /** Moves stock that was neither bought nor sold, and answers with the lines to post for it. */
 export function correctStock(
   context: Context,
-  mover: Mover,
+  cause: MoveCause,
   product: Holding & { id: string },
   correction: Correction,
 ): EntryLine[] {
   const { qty, isOpening } = correction;
   const otherSide = isOpening ? 'equity' : 'costOfGoods';
   if (qty < 0) {
-    const cost = takeFromStock(context, mover, product.id, -qty);
+    const cost = takeFromStock(context, cause, product.id, -qty);
     return [debit(otherSide, cost), credit('inventory', cost)];
   }
 
   const value = valueOfCorrection(product, correction);
   if (value > limits.amount) throw new Refusal('totalTooLarge');
-  const added = putInStock(context, mover, product.id, qty, value);
+  const added = putInStock(context, cause, product.id, qty, value);
   return [debit('inventory', added), debit('costOfGoods', value - added), credit(otherSide, value)];
 }

@@ -3,7 +3,7 @@ import type { StockCountLine } from '@mizan/domain/api/stockCounts';
 import { sumOf } from '@mizan/domain/money';
 import { and, eq, sql } from 'drizzle-orm';
 import { debit, postEntry, type EntryLine, type PostedRecord } from '../../books/journal';
-import { stockLevelOf, type Mover } from '../../books/stock';
+import { stockLevelOf, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import { param, prepared } from '../../db/prepared';
 import { stockCountLines } from '../../db/schema/stockCounts';
@@ -39,8 +39,8 @@ export function postDifferences(context: Context, count: PostedRecord, lines: Di
 function moveByDifference(context: Context, count: PostedRecord, line: Difference): EntryLine[] {
   const { productId, countedAt, difference } = line;
   // Timed as the shelf was counted, so that a later count finds it already in the books.
-  const mover: Mover = { ...count, at: countedAt, reason: 'adjust', source: 'stockCount' };
-  const entryLines = correctStock(context, mover, findProduct(context, productId), {
+  const cause: MoveCause = { ...count, at: countedAt, reason: 'adjust', source: 'stockCount' };
+  const entryLines = correctStock(context, cause, findProduct(context, productId), {
     qty: difference,
     isOpening: stockLevelOf(context, productId, count.branchId) === undefined,
   });

@@ -1,16 +1,18 @@
 import { riyals, units } from '@mizan/tests/amounts';
-import { download, moveMoney } from '@mizan/tests/books';
+import { moveMoney } from '@mizan/tests/books';
+import { downloadText } from '@mizan/tests/download';
 import { openShop } from '@mizan/tests/shop';
 import { parse } from 'papaparse';
 
 async function readCsv(shop, name, query = {}) {
-  return parse(await download(shop, `/reports/${name}.csv`, query), { skipEmptyLines: true }).data;
+  return parse(await downloadText(shop, `/reports/${name}.csv`, query), { skipEmptyLines: true })
+    .data;
 }
 
 test('a CSV starts with the mark by which Excel knows UTF-8', async () => {
   const shop = await openShop();
 
-  expect(await download(shop, '/reports/profit.csv')).toMatch(/^\uFEFFالبند,/);
+  expect(await downloadText(shop, '/reports/profit.csv')).toMatch(/^\uFEFFالبند,/);
 });
 
 test('amounts are plain numbers, negative ones too', async () => {
@@ -98,7 +100,7 @@ test("the journal is written in hledger's format, with a branch's name kept on o
   const shop = await openShop({ branchName: 'فرع\nالعليا' });
   await moveMoney(shop, 'capital', riyals(1500));
 
-  const journal = await download(shop, '/reports/journal');
+  const journal = await downloadText(shop, '/reports/journal');
 
   expect(journal.split('\n\n')[1].split('\n')).toEqual([
     '2027-03-10 moneyMove  ; branch: فرع العليا',
