@@ -88,8 +88,9 @@ async function lessQueuedSales(
      from outbox, json_each(body, '$.lines')
      where kind = 'invoice' and body ->> 'status' = 'issued' and state <> 'refused'
        and not may_be_in_replica and record_id <> ?
+       and productId in (select wanted.value from json_each(?) as wanted)
      group by productId, branchId`,
-    [editedId],
+    [editedId, JSON.stringify(products.map(({ id }) => id))],
   );
   return products.map((product) =>
     product.isService
