@@ -27,10 +27,15 @@ async function captureTours(names: string[]): Promise<void> {
     const { tour }: { tour(tour: Tour): Promise<void> } = await import(
       path.join(toursDir, `${name}.ts`)
     );
-    await withPreview((visitor) =>
-      tour({ ...visitor, capture: (screen) => capture(visitor.page, `${name}/${screen}`) }),
-    );
-    console.log(`screenshots/${name}`);
+    try {
+      await withPreview((visitor) =>
+        tour({ ...visitor, capture: (screen) => capture(visitor.page, `${name}/${screen}`) }),
+      );
+      console.log(`screenshots/${name}`);
+    } catch (error) {
+      console.error(`The ${name} tour failed.`, error);
+      process.exitCode = 1;
+    }
   }
 }
 

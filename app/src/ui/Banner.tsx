@@ -1,9 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './layout';
+import { common } from './strings';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -14,9 +17,10 @@ interface Props {
   text: string;
   glyph?: Glyph;
   onPress?: () => void;
+  onClose?: () => void;
 }
 
-export function Banner({ tone, text, glyph = CircleAlert, onPress }: Props): ReactNode {
+export function Banner({ tone, text, glyph = CircleAlert, onPress, onClose }: Props): ReactNode {
   const colors = useColors();
   const content = (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
@@ -27,6 +31,11 @@ export function Banner({ tone, text, glyph = CircleAlert, onPress }: Props): Rea
         </Text>
       </Column>
       {onPress && <Icon glyph={ChevronLeft} color={tone} />}
+      {onClose && (
+        <Column style={styles.close}>
+          <IconButton label={common.close} glyph={X} color={tone} onPress={onClose} />
+        </Column>
+      )}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
@@ -34,4 +43,5 @@ export function Banner({ tone, text, glyph = CircleAlert, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius.md },
+  close: { margin: -space.md, marginStart: 0 },
 });

@@ -31,11 +31,13 @@ test('the camera adds a product to a bill', async () => {
   expect(await see('شاي، الكمية 1')).toBeVisible();
 });
 
-test('an unknown barcode is named', async () => {
+test('an unknown barcode is still named after the next product is scanned', async () => {
   await appWithTea();
   await tap('جديد', 'فاتورة');
 
   await scan('999');
+  await scan(BARCODE);
+  await see('23.00 ر.س');
 
   expect(await see(/لا صنف بالباركود .999/)).toBeVisible();
 });

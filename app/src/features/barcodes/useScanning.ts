@@ -3,23 +3,24 @@ import { useState } from 'react';
 import { useDevice } from '../../data/phone';
 import { findProductByCode } from '../../data/replica/products';
 import { useWorkspace } from '../../data/workspace';
-import { errorText, UserError } from '../../ui/errorText';
+import { errorText } from '../../ui/errorText';
 import { leftToRight, useFormat } from '../../ui/format';
 import { strings } from './strings';
 
 /** Adds one of a product, and answers with how much of it there now is. */
 export type AddOne = (product: Product) => number | Promise<number>;
 
-interface Outcome {
-  isAdded: boolean;
+interface Miss {
   text: string;
   unknownCode?: string;
 }
 
 interface Scanning {
   scan(code: string): Promise<void>;
-  /** Of the last scan. */
-  outcome: Outcome | undefined;
+  /** What the last scan added, if it added anything. */
+  added: string | undefined;
+  /** Outlasts later scans, since a cashier may scan a whole basket before looking up. */
+  miss: Miss | undefined;
   forget(): void;
 }
 
@@ -28,25 +29,28 @@ export function useScanning(addOne: AddOne): Scanning {
   const device = useDevice();
   const format = useFormat();
   const { database } = useWorkspace();
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [added, setAdded] = useState<string>();
+  const [miss, setMiss] = useState<Miss>();
 
-  async function addByCode(code: string): Promise<Outcome> {
+  async function addByCode(code: string): Promise<void> {
     const product = await findProductByCode(database, code);
-    if (!product)
-      return { isAdded: false, text: strings.unknown(leftToRight(code)), unknownCode: code };
-    if (product.archived) throw new UserError(strings.archived(product.name));
+    if (!product) return showMiss({ text: strings.unknown(leftToRight(code)), unknownCode: code });
+    if (product.archived) return showMiss({ text: strings.archived(product.name) });
 
     const qty = await addOne(product);
     device.signalSuccess();
-    return { isAdded: true, text: strings.scanned(product.name, format.quantity(qty)) };
+    setAdded(strings.scanned(product.name, format.quantity(qty)));
+  }
+
+  function showMiss(next: Miss | undefined): void {
+    setAdded(undefined);
+    setMiss(next);
   }
 
   return {
-    outcome,
-    forget: () => setOutcome(undefined),
-    scan: (code) =>
-      addByCode(code).then(setOutcome, (error: unknown) =>
-        setOutcome({ isAdded: false, text: errorText(error) }),
-      ),
+    added,
+    miss,
+    forget: () => showMiss(undefined),
+    scan: (code) => addByCode(code).catch((error: unknown) => showMiss({ text: errorText(error) })),
   };
 }

@@ -14,7 +14,7 @@ import { strings as documentStrings } from '../documents/strings';
 import { strings } from './strings';
 
 /** On an invoice that was sold a moment ago: the change to hand back, and the next sale. */
-export function AfterSale(): ReactNode {
+export function AfterSale({ isUnpaid }: { isUnpaid?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
   const format = useFormat();
@@ -39,6 +39,7 @@ export function AfterSale(): ReactNode {
         </Row>
       )}
       <Button
+        look={isUnpaid ? 'secondary' : 'primary'}
         glyph={Plus}
         label={strings.nextSale}
         onPress={() => navigation.replace('InvoiceEditor', { initial: { branchId } })}

@@ -3,7 +3,7 @@ import { startInvoice } from '@mizan/tests/flows';
 import { findTappable, see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 async function tillWithTea(qty) {
   const shop = await openShop();
@@ -41,6 +41,17 @@ test('230 paid with 200 by card and a 50 note gives 20 of change, and records 30
 
   expect(screen.getByLabelText('الباقي للعميل')).toHaveTextContent(/20\.00/);
   expect(shop.accountBalance('cash')).toBe(riyals(30));
+});
+
+test('a cash sale of 69 is not issued when only 50 was handed over', async () => {
+  const shop = await tillWithTea('3');
+  await type('المبلغ المستلم', '50');
+
+  await tap('إصدار الفاتورة');
+
+  // Once under the field, and once above the button.
+  await waitFor(() => expect(screen.getAllByText(/أقل من المطلوب.*19\.00/)).toHaveLength(2));
+  expect(shop.accountBalance('cash')).toBe(0);
 });
 
 test('a line of any quantity is removed in two taps', async () => {

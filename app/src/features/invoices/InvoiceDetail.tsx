@@ -25,7 +25,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         amount={invoice.total}
         chip={statusChip(invoice)}
       />
-      <AfterSale />
+      <AfterSale isUnpaid={invoice.paid < invoice.total} />
       {invoice.status === 'draft' && <DraftActions draft={invoice} />}
       <SettleButton document={invoice} />
       <EInvoiceCard document={invoice} />

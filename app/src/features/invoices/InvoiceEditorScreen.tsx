@@ -4,12 +4,15 @@ import { useDefaultBranchId, useProfile } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { UserError } from '../../ui/errorText';
+import { useFormat } from '../../ui/format';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { useEditor } from '../../ui/forms/useEditor';
 import { Loaded } from '../../ui/Loaded';
 import { BestSellerTiles } from '../counter/BestSellerTiles';
 import { changeOf } from '../counter/change';
 import { CustomerAndBranch } from '../counter/CustomerAndBranch';
+import { strings as counterStrings } from '../counter/strings';
 import {
   documentFormSchema,
   toDocumentForm,
@@ -45,6 +48,7 @@ function InvoiceEditor({
   lines: FormLine[];
 }): ReactNode {
   const navigation = useAppNavigation();
+  const format = useFormat();
   const { company } = useProfile();
   const branchId = useDefaultBranchId();
   const saving = useSaveInvoice(initial.soldAt, initial.orderId);
@@ -52,11 +56,13 @@ function InvoiceEditor({
   const editor = useEditor(documentFormSchema, startingValues);
 
   const issue = editor.submit(async (form) => {
+    const change = changeOf(form, totalsOf(form).total);
+    if (change < 0) throw new UserError(counterStrings.stillDue(format.money(-change)));
     if (!(await saving.issue(form))) return;
     const isAtCounter = !initial.id && !initial.orderId;
     if (!isAtCounter) return showSaved(navigation, 'invoice', form.id);
 
-    const justSold = { branchId: form.branchId, change: changeOf(form, totalsOf(form).total) };
+    const justSold = { branchId: form.branchId, change };
     navigation.replace('Invoice', { id: form.id, justSold });
   });
 

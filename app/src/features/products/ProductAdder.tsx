@@ -29,11 +29,11 @@ interface Props {
 export function ProductAdder({ branchId, group, priceOf, onScan, onPick }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { user } = useProfile();
-  const { scan, outcome, forget } = useScanning(onScan);
+  const { scan, added, miss, forget } = useScanning(onScan);
   const [sheet, setSheet] = useState<'camera' | 'list'>();
   const close = (): void => setSheet(undefined);
-  const barcode = outcome?.unknownCode;
-  const failure = outcome?.isAdded === false && <Banner tone="danger" text={outcome.text} />;
+  const barcode = miss?.unknownCode;
+  const failure = miss && <Banner tone="danger" text={miss.text} onClose={forget} />;
 
   function open(next: typeof sheet): void {
     forget();
@@ -71,7 +71,7 @@ export function ProductAdder({ branchId, group, priceOf, onScan, onPick }: Props
       {sheet === 'camera' && (
         <CameraSheet onScan={scan} onClose={close}>
           {failure}
-          {outcome?.isAdded && <Banner tone="accent" glyph={CircleCheck} text={outcome.text} />}
+          {added && <Banner tone="accent" glyph={CircleCheck} text={added} />}
           <Button label={barcodeStrings.done} onPress={close} />
         </CameraSheet>
       )}

@@ -19,7 +19,7 @@ interface ChoicesProps<Value> {
 function Choices<Value>({ role, options, isChosen, onPress }: ChoicesProps<Value>): ReactNode {
   const colors = useColors();
   return (
-    <Row gap="sm" wraps>
+    <Row gap="xs" wraps>
       {options.map(({ value, label }) => (
         <Tappable
           key={String(value)}
