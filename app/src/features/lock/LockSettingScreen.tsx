@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { preferencesAtom } from '../../data/atoms';
 import { changePreferences, usePhone } from '../../data/phone';
 import { useSystemSetting } from '../../data/useSystemSetting';
+import { useWorkspace } from '../../data/workspace';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { UserError } from '../../ui/errorText';
@@ -14,6 +15,7 @@ import { strings } from './strings';
 export function LockSettingScreen(): ReactNode {
   const phone = usePhone();
   const { security } = phone.device;
+  const { sync } = useWorkspace();
   const { lockEnabled } = useAtomValue(preferencesAtom);
   const hasBiometrics = useSystemSetting(security.hasBiometrics);
   const { run, failure } = useAction();
@@ -22,6 +24,8 @@ export function LockSettingScreen(): ReactNode {
     // Tried once first, so that nobody turns on a lock that they cannot open.
     if (isOn && !(await security.authenticate())) throw new UserError(strings.notRecognised);
     await changePreferences(phone, { lockEnabled: isOn });
+    // A sync schedules the reminders again, with their text or without it.
+    void sync();
   }
 
   return (
@@ -35,6 +39,7 @@ export function LockSettingScreen(): ReactNode {
           onChange={(isOn) => run(() => setLock(isOn))}
         />
       </Card>
+      {lockEnabled && <Banner tone="info" text={strings.noticesHidden} />}
       {hasBiometrics === false && (
         <Banner tone="info" text={lockEnabled ? strings.passcodeOnly : strings.noBiometrics} />
       )}

@@ -2,6 +2,7 @@ import { riyals, units } from '@mizan/tests/amounts';
 import { signIn, startInvoice } from '@mizan/tests/flows';
 import { see, seeNo, tap } from '@mizan/tests/gestures';
 import { openAppWithLock } from '@mizan/tests/lock';
+import { addMeeting } from '@mizan/tests/meeting';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -55,6 +56,32 @@ test('a notification that starts the app opens its record only after the lock', 
 
   await phone.unlockWithPasscode();
   expect(await see('سند قبض رقم 1')).toBeVisible();
+});
+
+test('with the lock on, a system notification says nothing of its record', async () => {
+  const shop = await openShop();
+  const { notifications } = (await openAppWithLock(shop)).device;
+
+  await shop.collect({ customer: await shop.addCustomer(), amount: riyals(50) });
+
+  await waitFor(() =>
+    expect(notifications.sent).toMatchObject([
+      { title: 'إشعار جديد', body: 'افتح ميزان لقراءته.' },
+    ]),
+  );
+});
+
+test('turning the lock on takes the text out of reminders that are already scheduled', async () => {
+  const shop = await openShop();
+  await addMeeting(shop);
+
+  const { notifications } = (await openAppWithLock(shop)).device;
+
+  await waitFor(() =>
+    expect(notifications.reminders).toMatchObject([
+      { title: 'تذكير بموعد', body: 'افتح ميزان لقراءته.' },
+    ]),
+  );
 });
 
 test('with biometrics and passcode both removed, the only way in is to sign in again', async () => {
