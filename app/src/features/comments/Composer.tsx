@@ -2,17 +2,11 @@ import type { Colleague } from '@mizan/domain/api/colleagues';
 import { commentInputSchema, type CommentInput } from '@mizan/domain/api/comments';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWatch } from 'react-hook-form';
 import { useProfile } from '../../data/profile';
-import { Banner } from '../../ui/Banner';
-import { Button, IconButton } from '../../ui/Button';
-import { FieldBox, Problem } from '../../ui/forms/FieldFrame';
-import { DiscardGuard } from '../../ui/forms/FormScreen';
-import { Input } from '../../ui/forms/Input';
+import { IconButton } from '../../ui/Button';
 import { useEditor } from '../../ui/forms/useEditor';
-import { Column, Row } from '../../ui/layout';
-import { TAP_SIZE } from '../../ui/tokens';
+import { WritingBar } from '../../ui/forms/WritingBar';
 import { UserPicker } from '../colleagues/UserPicker';
 import { completeMention, findTypedAt, mentionsLeftIn } from './mentions';
 import { strings } from './strings';
@@ -20,18 +14,11 @@ import { strings } from './strings';
 export function Composer({ send }: { send(input: CommentInput): Promise<void> }): ReactNode {
   const { user } = useProfile();
   const editor = useEditor(commentInputSchema, { body: '' });
-  const {
-    field: { value: body, onChange: setBody },
-    fieldState: { error },
-  } = useController({ control: editor.control, name: 'body' });
+  const body = useWatch({ control: editor.control, name: 'body' });
+  const setBody = (text: string): void => editor.form.setValue('body', text, { shouldDirty: true });
   const [picked, setPicked] = useState<Colleague[]>([]);
   // Where the @ stands that the open picker will complete.
   const [mentionIndex, setMentionIndex] = useState<number>();
-
-  function type(text: string): void {
-    setMentionIndex(findTypedAt(body, text));
-    setBody(text);
-  }
 
   function startMention(): void {
     const text = `${body.trimEnd()} @`.trimStart();
@@ -51,29 +38,16 @@ export function Composer({ send }: { send(input: CommentInput): Promise<void> })
   });
 
   return (
-    <Column gap="sm">
-      <DiscardGuard editor={editor} />
-      {editor.saving.failure && !error && <Banner tone="danger" text={editor.saving.failure} />}
-      <Row gap="sm" style={styles.row}>
-        <Column fills>
-          <FieldBox hasProblem={error !== undefined}>
-            <Input
-              multiline
-              aria-label={strings.write}
-              placeholder={strings.write}
-              value={body}
-              onChangeText={type}
-              readOnly={editor.saving.isBusy}
-              style={styles.input}
-            />
-            <IconButton label={strings.mention} glyph={AtSign} onPress={startMention} />
-          </FieldBox>
-        </Column>
-        {body.trim() !== '' && (
-          <Button label={strings.send} onPress={submit} isBusy={editor.saving.isBusy} />
-        )}
-      </Row>
-      <Problem code={error?.message} />
+    <>
+      <WritingBar
+        editor={editor}
+        name="body"
+        label={strings.write}
+        sendLabel={strings.send}
+        end={<IconButton label={strings.mention} glyph={AtSign} onPress={startMention} />}
+        onType={(text) => setMentionIndex(findTypedAt(body, text))}
+        onSend={submit}
+      />
       {mentionIndex !== undefined && (
         <UserPicker
           title={strings.mention}
@@ -82,11 +56,6 @@ export function Composer({ send }: { send(input: CommentInput): Promise<void> })
           onClose={() => setMentionIndex(undefined)}
         />
       )}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
-  input: { minHeight: TAP_SIZE, maxHeight: 3 * TAP_SIZE, textAlignVertical: 'center' },
-});

@@ -2,13 +2,12 @@ import type { MessageThread } from '@mizan/domain/api/messages';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Chip } from '../../ui/Chip';
+import { WritingScreen } from '../../ui/forms/WritingBar';
 import { Loaded, NotLoaded } from '../../ui/Loaded';
-import { OfflineBar } from '../../ui/OfflineBar';
 import { space } from '../../ui/tokens';
 import { Sender } from '../senders/Sender';
 import { Bubble } from './Bubble';
@@ -25,18 +24,11 @@ export function ThreadScreen({ route }: ScreenProps<'MessageThread'>): ReactNode
 }
 
 function Conversation({ thread }: { thread: MessageThread }): ReactNode {
-  const insets = useSafeAreaInsets();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const { data, error, loadMore } = useMessages(thread.id);
 
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
-      <OfflineBar />
+    <WritingScreen>
       {!isTyping && (
         <View style={styles.sender}>
           <Sender {...thread} />
@@ -55,7 +47,7 @@ function Conversation({ thread }: { thread: MessageThread }): ReactNode {
         contentContainerStyle={styles.messages}
       />
       <ReplyBox threadId={thread.id} />
-    </KeyboardAvoidingView>
+    </WritingScreen>
   );
 }
 
@@ -73,7 +65,6 @@ function Handled({ thread }: { thread: MessageThread }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   sender: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   messages: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
   handled: { alignItems: 'center' },

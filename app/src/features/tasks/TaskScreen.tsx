@@ -13,7 +13,7 @@ import { common } from '../../ui/strings';
 import { TitleCard } from '../../ui/TitleCard';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useColleague, useColleagueName } from '../colleagues/queries';
-import { ThreadScreen } from '../comments/ThreadScreen';
+import { CommentThread } from '../comments/CommentThread';
 import { useSaveTask, useTask } from './queries';
 import { statusNames, strings } from './strings';
 import { taskChip } from './TaskRow';
@@ -38,7 +38,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
   useHeaderButton(assignee !== undefined && canEditTask(user, task, assignee) && edit);
 
   return (
-    <ThreadScreen parentType="task" parentId={task.id}>
+    <CommentThread parentType="task" parentId={task.id}>
       <TitleCard title={task.title} chip={taskChip(task)} text={task.body}>
         <Fact label={strings.assignee} value={assignee?.displayName} />
         <Fact label={strings.dueAt} value={task.dueAt && format.day(task.dueAt)} />
@@ -52,6 +52,6 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
           />
         )}
       </TitleCard>
-    </ThreadScreen>
+    </CommentThread>
   );
 }

@@ -15,7 +15,7 @@ import { useAction } from '../../ui/useAction';
 import { useRecentMoment } from '../../ui/useRecentMoment';
 import { useColleague } from '../colleagues/queries';
 import { UserInput } from '../colleagues/UserField';
-import { ThreadScreen } from '../comments/ThreadScreen';
+import { CommentThread } from '../comments/CommentThread';
 import { useAssignTicket, useSetTicketStatus, useTicket } from './queries';
 import { priorityNames, statusNames, strings } from './strings';
 import { ticketChip } from './TicketRow';
@@ -35,7 +35,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactNode {
   const assignee = useColleague(ticket.assigneeId);
 
   return (
-    <ThreadScreen parentType="ticket" parentId={ticket.id}>
+    <CommentThread parentType="ticket" parentId={ticket.id}>
       <TitleCard title={ticket.subject} chip={ticketChip(ticket)} text={ticket.body}>
         <Fact label={strings.openedBy} value={author?.displayName} />
         <Fact label={common.date} value={recentMoment(ticket.at)} />
@@ -52,7 +52,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactNode {
           </>
         )}
       </TitleCard>
-    </ThreadScreen>
+    </CommentThread>
   );
 }
 

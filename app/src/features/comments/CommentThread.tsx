@@ -2,14 +2,11 @@ import type { Comment, CommentInput } from '@mizan/domain/api/comments';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Section } from '../../ui/Card';
+import { WritingScreen } from '../../ui/forms/WritingBar';
 import { Column } from '../../ui/layout';
 import { NotLoaded } from '../../ui/Loaded';
-import { OfflineBar } from '../../ui/OfflineBar';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useScrolling } from '../../ui/useScrolling';
 import { CommentBubble } from './CommentBubble';
@@ -18,9 +15,10 @@ import { useAddComment, useComments, type Parent } from './queries';
 import { strings } from './strings';
 
 /** A record, then its comments, with the field for a new one kept above the keyboard. */
-export function ThreadScreen({ children, ...parent }: Parent & { children: ReactNode }): ReactNode {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
+export function CommentThread({
+  children,
+  ...parent
+}: Parent & { children: ReactNode }): ReactNode {
   const { refreshControl } = useScrolling();
   const { data, error, loadMore } = useComments(parent);
   const addComment = useAddComment(parent);
@@ -42,13 +40,7 @@ export function ThreadScreen({ children, ...parent }: Parent & { children: React
   }, [sentId, hasSent]);
 
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
-      <OfflineBar />
+    <WritingScreen>
       <FlashList
         ref={list}
         data={data ?? []}
@@ -72,28 +64,11 @@ export function ThreadScreen({ children, ...parent }: Parent & { children: React
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <Column
-        style={[
-          styles.footer,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.divider,
-            paddingBottom: insets.bottom + space.sm,
-          },
-        ]}
-      >
-        <Composer send={send} />
-      </Column>
-    </KeyboardAvoidingView>
+      <Composer send={send} />
+    </WritingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   content: { padding: space.lg },
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
 });
