@@ -113,3 +113,14 @@ test('a body past the limit is refused, and the connection says so', async () =>
 
   expect((await site.lastDelivery()).refusal.code).toBe('bodyTooLarge');
 });
+
+test.each([
+  ['its phone as a number', { phone: 500000123 }, { phone: '500000123' }],
+  ['a SKU as a number', tea({ sku: 4021 }), { items: [{ sku: '4021' }] }],
+  ['a null currency', { currency: null }, { total: 3700 }],
+  ['a long note for a phone', { phone: 'اتصلوا بعد العصر '.repeat(20) }, { status: 'new' }],
+])('an order with %s is accepted', async (_what, fields, stored) => {
+  const site = await connectSite(await openShop());
+
+  expect(await site.order(fields)).toMatchObject(stored);
+});

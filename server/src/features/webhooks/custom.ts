@@ -5,27 +5,31 @@ import { object } from 'yup';
 import { validate } from '../../http/input';
 import type { IncomingMessage } from '../messages/receiveMessage';
 import type { IncomingOrder } from '../orders/receiveOrder';
-import { requireCurrency, toAmount, type Site } from './site';
+import { requireCurrency, toAmount, toPhone, type Site } from './site';
 import { decimal, numberOrText, toQuantity } from './siteFields';
 
 // The bodies that a company's own website sends. Fields that are not named here are ignored.
 
-const reference = numberOrText
-  .required('required')
-  .test('filled', 'required', (value) => value !== '')
-  .test('length', 'tooLong', (value) => String(value).length <= limits.nameLength);
+function identifier(maxLength: number) {
+  return numberOrText
+    .required('required')
+    .test('filled', 'required', (value) => value !== '')
+    .test('length', 'tooLong', (value) => String(value).length <= maxLength);
+}
+
+const reference = identifier(limits.nameLength);
 
 // Whatever the buyer typed: an odd phone number is no reason to lose an order.
-const phone = text(limits.codeLength).nullable();
+const phone = numberOrText.nullable();
 
 const orderSchema = object({
   externalRef: reference,
   customerName: name,
   phone,
-  currency: text(3),
+  currency: text(3).nullable(),
   items: linesOf(
     object({
-      sku: requiredText(limits.codeLength),
+      sku: identifier(limits.codeLength),
       name: text(limits.nameLength).nullable(),
       qty: decimal.required('required'),
       price: decimal.required('required'),
@@ -42,9 +46,9 @@ export function readCustomOrder(body: unknown, site: Site): IncomingOrder {
   return {
     externalRef: String(order.externalRef),
     customerName: order.customerName,
-    phone: order.phone || null,
+    phone: toPhone(order.phone),
     items: order.items.map((item) => ({
-      sku: item.sku,
+      sku: String(item.sku),
       name: item.name || null,
       qty: toQuantity(item.qty),
       price: toAmount(site, item.price),
@@ -70,7 +74,7 @@ export function readMessage(body: unknown): IncomingMessage {
     externalRef: String(message.externalRef),
     threadRef: String(message.threadRef),
     customerName: message.customerName,
-    phone: message.phone || null,
+    phone: toPhone(message.phone),
     body: message.body,
   };
 }

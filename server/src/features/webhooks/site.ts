@@ -15,13 +15,17 @@ export function toAmount(site: Site, value: NumberOrText | null | undefined): nu
   return toInteger(value, currencies[site.currency].decimals);
 }
 
-export function requireCurrency(site: Site, currency: string | undefined): void {
+export function requireCurrency(site: Site, currency: string | null | undefined): void {
   if (currency && currency.toUpperCase() !== site.currency) throw new Refusal('wrongCurrency');
 }
 
 /** A store cannot be asked to send a shorter name, so a long one is cut and the order kept. */
 export function toName(...parts: (string | null | undefined)[]): string {
   return parts.join(' ').trim().slice(0, limits.nameLength);
+}
+
+export function toPhone(phone: NumberOrText | null | undefined): string | null {
+  return String(phone ?? '').slice(0, limits.codeLength) || null;
 }
 
 export const UNNAMED_BUYER = 'عميل الموقع';

@@ -3,7 +3,15 @@ import { sumOf } from '@mizan/domain/money';
 import { array, object, string } from 'yup';
 import { validate } from '../../http/input';
 import type { IncomingOrder } from '../orders/receiveOrder';
-import { priceLine, requireCurrency, toAmount, toName, UNNAMED_BUYER, type Site } from './site';
+import {
+  priceLine,
+  requireCurrency,
+  toAmount,
+  toName,
+  toPhone,
+  UNNAMED_BUYER,
+  type Site,
+} from './site';
 import { decimal, numberOrText, toQuantity, type NumberOrText } from './siteFields';
 
 // WooCommerce states every amount but the total before VAT, with its VAT in a field beside it.
@@ -60,7 +68,7 @@ export function readWooCommerceOrder(body: unknown, site: Site): IncomingOrder |
     externalRef: String(order.id),
     customerName:
       toName(billing?.first_name, billing?.last_name) || toName(billing?.company) || UNNAMED_BUYER,
-    phone: toName(billing?.phone) || null,
+    phone: toPhone(billing?.phone),
     items: order.line_items.map((line) => ({
       sku: line.sku ?? '',
       name: toName(line.name) || null,
