@@ -79,6 +79,7 @@ describe.each([
   test.each([
     ['on the order', tea()],
     ['on its line', tea({ discount: 20, tax: 12, total: 92 })],
+    ['on its line, stated with its VAT', tea({ discount: 23, tax: 12, total: 92 })],
   ])('goods 100, shipping 15 and a coupon of 20 %s total 109.25', async (_where, item) => {
     const { store } = await openStore({ pricesIncludeVat });
 

@@ -80,13 +80,18 @@ function readItem(
   const names = { sku: String(sku ?? ''), name: toName(name) || null };
   const qty = toQuantity(quantity);
   const price = toAmount(site, amounts.price_without_tax.amount);
-  const discount = toAmount(site, amounts.total_discount?.amount);
-  if (!site.pricesIncludeVat) return { ...names, qty, price, discount };
+  const paid = toAmount(site, amounts.total.amount);
+  // Salla does not say whether a line's discount includes VAT, so its size is taken from the total.
+  const isDiscounted = toAmount(site, amounts.total_discount?.amount) !== 0;
+  if (!site.pricesIncludeVat) {
+    const value = valueOf(qty, price);
+    const net = isDiscounted ? Math.min(value, paid - vatOf(amounts, site)) : value;
+    return { ...names, qty, price, discount: value - net };
+  }
 
   // The price before VAT was rounded, so an undiscounted line's total is the truer shelf price.
-  const paid = toAmount(site, amounts.total.amount);
   const rate = toInteger(amounts.tax?.percent, RATE_DECIMALS);
-  const value = discount === 0 ? paid : valueOf(qty, prorate(price, FULL_RATE + rate, FULL_RATE));
+  const value = isDiscounted ? valueOf(qty, prorate(price, FULL_RATE + rate, FULL_RATE)) : paid;
   return { ...names, ...priceLine(qty, value, paid) };
 }
 
