@@ -1,4 +1,5 @@
 import { riyals } from '@mizan/tests/amounts';
+import { addMeeting } from '@mizan/tests/meeting';
 import { createNetwork } from '@mizan/tests/network';
 import { openShop } from '@mizan/tests/shop';
 import { createSqlDriver } from '../../dev/createSqlDriver';
@@ -72,6 +73,44 @@ test('a notification that came with no signal is shown when it is back', async (
   await syncInBackground(device);
 
   expect(device.notifications.sent).toHaveLength(1);
+});
+
+test('a closed app schedules the reminder of a new event', async () => {
+  const shop = await openShop();
+  const { device } = await closedApp(shop);
+  const meeting = await addMeeting(shop);
+
+  await syncInBackground(device);
+
+  expect(device.notifications.reminders).toMatchObject([
+    { title: 'تذكير: اجتماع الفريق', refId: meeting.id },
+  ]);
+});
+
+test('a closed app moves a reminder with its event', async () => {
+  const shop = await openShop();
+  const meeting = await addMeeting(shop);
+  const { device } = await closedApp(shop);
+  await shop.patch(`/events/${meeting.id}`, {
+    start: '2040-03-01T09:00:00Z',
+    end: '2040-03-01T10:00:00Z',
+  });
+
+  await syncInBackground(device);
+
+  expect(device.notifications.reminders).toMatchObject([{ at: '2040-03-01T08:30:00.000Z' }]);
+});
+
+test('a closed app drops the reminder of a deleted event', async () => {
+  const shop = await openShop();
+  const meeting = await addMeeting(shop);
+  const { device } = await closedApp(shop);
+  expect(device.notifications.reminders).toHaveLength(1);
+  await shop.delete(`/events/${meeting.id}`);
+
+  await syncInBackground(device);
+
+  expect(device.notifications.reminders).toEqual([]);
 });
 
 test('signing out clears the reminders', async () => {

@@ -4,14 +4,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { createApiClient, Unreachable, type ApiClient } from './apiClient';
-import {
-  branchFilterAtom,
-  isOfflineAtom,
-  preferencesAtom,
-  profileAtom,
-  syncFaultAtom,
-} from './atoms';
-import { digitsOf, noticeInDigits } from './digits';
+import { branchFilterAtom, isOfflineAtom, profileAtom, syncFaultAtom } from './atoms';
 import type { LocalDatabase } from './localDatabase';
 import { createOutbox, type Outbox } from './outbox';
 import type { Phone } from './phone';
@@ -21,6 +14,7 @@ import { isDraft, pathOfKind } from './queuedRecords';
 import { createReminderKeeper } from './reminders';
 import { syncOnce, type SyncParts } from './sync';
 import { createSyncLoop } from './syncLoop';
+import { toSystemNotice } from './systemNotice';
 
 export interface LocalData {
   database: LocalDatabase;
@@ -90,9 +84,8 @@ export async function openWorkspace(
     async onPulled(changes) {
       if (changes.notifications.length > 0) areListsStale = true;
       takeProfile(phone, queryClient, changes);
-      const digits = digitsOf(store.get(preferencesAtom), device);
-      for (const each of changes.notifications) pushes.add(noticeInDigits(each, digits));
-      await keepReminders(changes.reminders.map((each) => noticeInDigits(each, digits)));
+      for (const each of changes.notifications) pushes.add(toSystemNotice(phone, each));
+      await keepReminders(changes.reminders.map((each) => toSystemNotice(phone, each)));
     },
   };
 
