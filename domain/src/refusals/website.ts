@@ -4,6 +4,11 @@ export const websiteRefusals = {
     message: 'The signature does not match the body and the secret of this connection.',
     arabic: 'التوقيع غير صحيح. تأكد من أن الموقع يستخدم المفتاح السري الحالي.',
   },
+  branchHasWebsite: {
+    status: 422,
+    message: 'A branch that a website sends its orders to cannot be archived.',
+    arabic: 'تصل طلبات الموقع إلى هذا الفرع. انقل ربط الموقع إلى فرع آخر أو احذفه قبل الأرشفة.',
+  },
   wrongCurrency: {
     status: 422,
     message: "The order is not in the company's currency.",

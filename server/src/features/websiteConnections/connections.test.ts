@@ -96,3 +96,22 @@ test('an accepted delivery replaces a refused one', async () => {
 
   expect(await site.lastDelivery()).toEqual({ at: '2027-03-10T09:00:00.000Z', refusal: null });
 });
+
+test('a branch that a website sends to cannot be archived', async () => {
+  const shop = await openShop();
+  const branch = await shop.post('/branches', { name: 'فرع العليا' });
+  await connectSite(shop, { branchId: branch.id });
+
+  await expect(shop.post(`/branches/${branch.id}/archive`)).rejects.toMatchObject({
+    code: 'branchHasWebsite',
+  });
+});
+
+test('a removed connection does not keep its branch from being archived', async () => {
+  const shop = await openShop();
+  const branch = await shop.post('/branches', { name: 'فرع العليا' });
+  const site = await connectSite(shop, { branchId: branch.id });
+  await shop.delete(`/website-connections/${site.id}`);
+
+  expect(await shop.post(`/branches/${branch.id}/archive`)).toMatchObject({ archived: true });
+});
