@@ -32,6 +32,7 @@ CREATE TABLE `notifications` (
 	`body` text NOT NULL,
 	`ref_type` text NOT NULL,
 	`ref_id` text NOT NULL,
+	`search_text` text NOT NULL,
 	`read` integer DEFAULT false NOT NULL,
 	`at` text NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action

@@ -1,4 +1,5 @@
 import type { Notice } from '@mizan/domain/api/notifications';
+import { toSearchText } from '@mizan/domain/arabicText';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import { preparedInsert } from '../db/prepared';
@@ -12,9 +13,10 @@ export interface AddressedNotice extends Notice {
 const insertNotification = preparedInsert(notifications);
 
 export function notify(context: Context, { to, ...notice }: AddressedNotice): void {
+  const searchText = toSearchText(notice.title, notice.body);
   for (const userId of new Set(to)) {
     const notification = { ...notice, id: newId(), read: false, at: context.now.toISOString() };
-    const seq = insertNotification(context.db, { ...notification, userId });
+    const seq = insertNotification(context.db, { ...notification, userId, searchText });
     context.afterCommit.push(({ streams }) => streams.deliver(userId, notification, seq));
   }
 }

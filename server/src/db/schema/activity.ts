@@ -33,6 +33,7 @@ export const notifications = sqliteTable(
     body: text().notNull(),
     refType: text().$type<RefType>().notNull(),
     refId: text().notNull(),
+    searchText: text().notNull(),
     read: flag(),
     at: text().notNull(),
   },

@@ -79,3 +79,14 @@ test('a stream that dropped before its first notification resumes too', async ()
 
   expect(await resumed.next('notification')).toMatchObject({ refId: missed.id });
 });
+
+test('a search of the feed finds only what it names, however that is spelled', async () => {
+  const shop = await openShop();
+  const expense = { branchId: shop.branchId, amount: 5000, method: 'cash' };
+  const rent = await shop.post('/expenses', { ...expense, category: 'إيجار' });
+  await shop.post('/expenses', { ...expense, category: 'كهرباء' });
+
+  const { items } = await shop.get(`/notifications?search=${encodeURIComponent('ايجار')}`);
+
+  expect(items).toMatchObject([{ refId: rent.id }]);
+});

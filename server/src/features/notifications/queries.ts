@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { notifications } from '../../db/schema/activity';
+import { matchesSearch } from '../../db/sql';
 
 type NotificationRow = typeof notifications.$inferSelect;
 
@@ -33,7 +34,12 @@ export function isOwnNotification(context: Context): SQL {
   return eq(notifications.userId, context.actor.id);
 }
 
-export function toNotification({ seq, userId, ...notification }: NotificationRow): Notification {
+export function toNotification({
+  seq,
+  userId,
+  searchText,
+  ...notification
+}: NotificationRow): Notification {
   return notification;
 }
 
@@ -42,7 +48,13 @@ export function listNotifications(context: Context, query: ListQuery): Page<Noti
   const rows = context.db
     .select()
     .from(notifications)
-    .where(and(isOwnNotification(context), paging.afterCursor))
+    .where(
+      and(
+        isOwnNotification(context),
+        matchesSearch(notifications.searchText, query.search),
+        paging.afterCursor,
+      ),
+    )
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
