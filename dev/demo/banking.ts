@@ -3,8 +3,8 @@ import { prorate } from '@mizan/domain/money';
 import { endOfLastMonth } from '@mizan/domain/periods';
 import { netDebit } from '../../server/src/books/accountTotals';
 import type { Context } from '../../server/src/context';
-import { moveMoney } from '../../server/src/features/moneyMoves/moveMoney';
 import { getVatReturn } from '../../server/src/features/reports/vatReturn';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
 const NOTE_OF_100 = 10_000;
@@ -13,8 +13,13 @@ const FLOAT = 30 * NOTE_OF_100;
 export function bankTheTakings(demo: Demo): void {
   for (const branchId of [demo.mainBranchId, demo.secondBranchId]) {
     demo.act(demo.owner, DAYS_OF_TRADING, (context) => {
-      moveMoney(context, { kind: 'opening', branchId, account: 'cash', amount: FLOAT });
-      moveMoney(context, { kind: 'opening', branchId, account: 'bank', amount: 4_000_000 });
+      commands.moveMoney(context, { kind: 'opening', branchId, account: 'cash', amount: FLOAT });
+      commands.moveMoney(context, {
+        kind: 'opening',
+        branchId,
+        account: 'bank',
+        amount: 4_000_000,
+      });
     });
     for (let daysAgo = DAYS_OF_TRADING - 4; daysAgo > 0; daysAgo -= 7)
       demo.act(demo.owner, daysAgo, (context) => bankOneWeek(context, branchId));
@@ -23,8 +28,8 @@ export function bankTheTakings(demo: Demo): void {
   demo.act(demo.owner, 10, (context) => {
     const branchId = demo.mainBranchId;
     const { unpaid } = getVatReturn(context, { to: endOfLastMonth(context.today) });
-    if (unpaid > 0) moveMoney(context, { kind: 'vatPayment', branchId, amount: unpaid });
-    moveMoney(context, { kind: 'drawings', branchId, amount: 500_000 });
+    if (unpaid > 0) commands.moveMoney(context, { kind: 'vatPayment', branchId, amount: unpaid });
+    commands.moveMoney(context, { kind: 'drawings', branchId, amount: 500_000 });
   });
 }
 
@@ -34,7 +39,7 @@ function bankOneWeek(context: Context, branchId: string): void {
 
   const cards = balanceOf('card');
   if (cards > 0)
-    moveMoney(context, {
+    commands.moveMoney(context, {
       kind: 'cardSettlement',
       branchId,
       amount: cards,
@@ -43,5 +48,5 @@ function bankOneWeek(context: Context, branchId: string): void {
 
   const spareNotes = Math.floor((balanceOf('cash') - FLOAT) / NOTE_OF_100);
   if (spareNotes > 0)
-    moveMoney(context, { kind: 'deposit', branchId, amount: spareNotes * NOTE_OF_100 });
+    commands.moveMoney(context, { kind: 'deposit', branchId, amount: spareNotes * NOTE_OF_100 });
 }

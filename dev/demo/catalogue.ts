@@ -1,9 +1,7 @@
 import type { Party } from '@mizan/domain/api/parties';
 import type { Product } from '@mizan/domain/api/products';
 import { ONE_UNIT } from '@mizan/domain/money';
-import { addParty } from '../../server/src/features/parties/saveParty';
-import { addProduct } from '../../server/src/features/products/saveProduct';
-import { adjustStock } from '../../server/src/features/stock/adjustStock';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
 const goods = [
@@ -47,9 +45,13 @@ export interface Catalogue {
 export function stockTheShelves(demo: Demo): Catalogue {
   return demo.act(demo.owner, DAYS_OF_TRADING, (context) => {
     const products = goods.map((product, index) =>
-      addProduct(context, { ...product, barcode: demoBarcode(index), reorderLevel: 25 * ONE_UNIT }),
+      commands.addProduct(context, {
+        ...product,
+        barcode: demoBarcode(index),
+        reorderLevel: 25 * ONE_UNIT,
+      }),
     );
-    addProduct(context, {
+    commands.addProduct(context, {
       sku: 'DELIVERY',
       name: 'توصيل',
       unit: 'طلب',
@@ -60,12 +62,19 @@ export function stockTheShelves(demo: Demo): Catalogue {
 
     for (const { id: productId } of products) {
       for (const branchId of [demo.mainBranchId, demo.secondBranchId]) {
-        adjustStock(context, { productId, branchId, qty: 120 * ONE_UNIT, reason: 'رصيد افتتاحي' });
+        commands.adjustStock(context, {
+          productId,
+          branchId,
+          qty: 120 * ONE_UNIT,
+          reason: 'رصيد افتتاحي',
+        });
       }
     }
     return {
       products,
-      customers: customers.map((customer) => addParty(context, { ...customer, kind: 'customer' })),
+      customers: customers.map((customer) =>
+        commands.addParty(context, { ...customer, kind: 'customer' }),
+      ),
     };
   });
 }

@@ -1,10 +1,5 @@
-import { recordExpense } from '../../server/src/features/expenses/recordExpense';
-import { reverseExpense } from '../../server/src/features/expenses/reverseExpense';
 import { deleteParty } from '../../server/src/features/parties/deleteParty';
-import { setOpeningBalance } from '../../server/src/features/parties/openingBalance';
-import { addParty } from '../../server/src/features/parties/saveParty';
-import { recordVoucher } from '../../server/src/features/vouchers/recordVoucher';
-import { reverseVoucher } from '../../server/src/features/vouchers/reverseVoucher';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
 const monthlyCosts = [
@@ -25,7 +20,7 @@ export function payExpenses(demo: Demo): void {
     demo.act(demo.owner, daysAgo, (context) => {
       for (const branchId of [mainBranchId, demo.secondBranchId]) {
         for (const cost of monthlyCosts)
-          recordExpense(context, { ...cost, branchId, method: 'transfer' });
+          commands.recordExpense(context, { ...cost, branchId, method: 'transfer' });
       }
     });
   }
@@ -33,12 +28,18 @@ export function payExpenses(demo: Demo): void {
   const inCash = { branchId: mainBranchId, method: 'cash' } as const;
   for (let daysAgo = 66; daysAgo >= 0; daysAgo -= 3) {
     const cost = { ...random.pick(pettyCosts), amount: random.between(3, 12) * 500 };
-    demo.act(demo.cashier, daysAgo, (context) => recordExpense(context, { ...inCash, ...cost }));
+    demo.act(demo.cashier, daysAgo, (context) =>
+      commands.recordExpense(context, { ...inCash, ...cost }),
+    );
   }
 
   demo.act(demo.manager, 2, (context) => {
-    const { id } = recordExpense(context, { ...inCash, category: 'تسويق', amount: 18_000 });
-    reverseExpense(context, { reason: 'أُلغي الإعلان ورُدّ المبلغ' }, id);
+    const { id } = commands.recordExpense(context, {
+      ...inCash,
+      category: 'تسويق',
+      amount: 18_000,
+    });
+    commands.reverseExpense(context, { reason: 'أُلغي الإعلان ورُدّ المبلغ' }, id);
   });
 }
 
@@ -46,11 +47,11 @@ export function payExpenses(demo: Demo): void {
 export function carryOldDebts(demo: Demo): void {
   const branchId = demo.mainBranchId;
   const partyId = demo.act(demo.owner, DAYS_OF_TRADING, (context) => {
-    const closed = addParty(context, { kind: 'customer', name: 'بقالة الروضة' });
-    setOpeningBalance(context, { branchId, amount: 32_000 }, closed.id);
+    const closed = commands.addParty(context, { kind: 'customer', name: 'بقالة الروضة' });
+    commands.setOpeningBalance(context, { branchId, amount: 32_000 }, closed.id);
     deleteParty(context, closed.id);
 
-    const { id } = addParty(context, {
+    const { id } = commands.addParty(context, {
       kind: 'customer',
       name: 'استراحات الوادي',
       phone: '0500000107',
@@ -63,16 +64,18 @@ export function carryOldDebts(demo: Demo): void {
         postcode: '13455',
       },
     });
-    setOpeningBalance(context, { branchId, amount: 240_000 }, id);
+    commands.setOpeningBalance(context, { branchId, amount: 240_000 }, id);
     return id;
   });
 
   const receipt = { type: 'receipt', method: 'transfer', branchId, partyId } as const;
   const bounced = demo.act(demo.cashier, 20, (context) =>
-    recordVoucher(context, { ...receipt, amount: 100_000 }),
+    commands.recordVoucher(context, { ...receipt, amount: 100_000 }),
   );
   demo.act(demo.manager, 18, (context) =>
-    reverseVoucher(context, { reason: 'لم يصل التحويل إلى البنك' }, bounced.id),
+    commands.reverseVoucher(context, { reason: 'لم يصل التحويل إلى البنك' }, bounced.id),
   );
-  demo.act(demo.cashier, 9, (context) => recordVoucher(context, { ...receipt, amount: 80_000 }));
+  demo.act(demo.cashier, 9, (context) =>
+    commands.recordVoucher(context, { ...receipt, amount: 80_000 }),
+  );
 }

@@ -1,11 +1,8 @@
 import type { Product } from '@mizan/domain/api/products';
 import { shiftDay } from '@mizan/domain/days';
 import { ONE_UNIT } from '@mizan/domain/money';
-import { saveBill } from '../../server/src/features/bills/saveBill';
-import { addParty } from '../../server/src/features/parties/saveParty';
-import { returnFromBill } from '../../server/src/features/returns/takeReturn';
-import { recordVoucher } from '../../server/src/features/vouchers/recordVoucher';
 import type { Catalogue } from './catalogue';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
 const suppliers = [
@@ -25,7 +22,7 @@ const PAID_AFTER_DAYS = 40;
 export function buyFromSuppliers(demo: Demo, { products }: Catalogue): void {
   const deliveries = suppliers.flatMap(({ skuPrefix, deliveredDaysAgo, ...supplier }) => {
     const { id } = demo.act(demo.manager, DAYS_OF_TRADING, (context) =>
-      addParty(context, { ...supplier, kind: 'supplier' }),
+      commands.addParty(context, { ...supplier, kind: 'supplier' }),
     );
     const goods = products.filter(({ sku }) => sku.startsWith(skuPrefix));
     return deliveredDaysAgo.map((daysAgo) => ({ partyId: id, goods, daysAgo }));
@@ -37,13 +34,15 @@ export function buyFromSuppliers(demo: Demo, { products }: Catalogue): void {
   );
 
   const damaged = { reason: 'وصلت الأكياس ممزقة', lines: [{ position: 0, qty: 2 * ONE_UNIT }] };
-  demo.act(demo.manager, 5, (context) => returnFromBill(context, damaged, billIds.at(-1) ?? ''));
+  demo.act(demo.manager, 5, (context) =>
+    commands.returnFromBill(context, damaged, billIds.at(-1) ?? ''),
+  );
 }
 
 function receive(demo: Demo, partyId: string, goods: Product[], daysAgo: number): string {
   const branchId = demo.mainBranchId;
   const { id, total: amount } = demo.act(demo.manager, daysAgo, (context) =>
-    saveBill(context, {
+    commands.saveBill(context, {
       status: 'received',
       branchId,
       partyId,
@@ -61,7 +60,7 @@ function receive(demo: Demo, partyId: string, goods: Product[], daysAgo: number)
   if (daysAgo >= PAID_AFTER_DAYS) {
     const allocations = [{ documentId: id, amount }];
     demo.act(demo.manager, daysAgo - PAID_AFTER_DAYS, (context) =>
-      recordVoucher(context, {
+      commands.recordVoucher(context, {
         type: 'payment',
         method: 'transfer',
         branchId,

@@ -3,8 +3,7 @@ import { shiftDay } from '@mizan/domain/days';
 import { ONE_UNIT } from '@mizan/domain/money';
 import type { Context } from '../../server/src/context';
 import { listDocuments } from '../../server/src/features/documents/queries';
-import { returnFromInvoice } from '../../server/src/features/returns/takeReturn';
-import { voidInvoice } from '../../server/src/features/returns/voidDocument';
+import { commands } from './commands';
 import type { Demo } from './team';
 
 const lines = [{ position: 0, qty: ONE_UNIT }];
@@ -12,15 +11,15 @@ const lines = [{ position: 0, qty: ONE_UNIT }];
 export function takeReturnsAndVoid(demo: Demo): void {
   demo.act(demo.manager, 16, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId !== null);
-    returnFromInvoice(context, { lines, reason: 'زيادة عن الطلب' }, id);
+    commands.returnFromInvoice(context, { lines, reason: 'زيادة عن الطلب' }, id);
   });
   demo.act(demo.manager, 9, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId === null);
-    returnFromInvoice(context, { lines, reason: 'عبوة تالفة' }, id);
+    commands.returnFromInvoice(context, { lines, reason: 'عبوة تالفة' }, id);
   });
   demo.act(demo.manager, 1, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId === null);
-    voidInvoice(context, { reason: 'سُجّلت مرتين' }, id);
+    commands.voidInvoice(context, { reason: 'سُجّلت مرتين' }, id);
   });
 }
 

@@ -3,9 +3,8 @@ import { shiftDay } from '@mizan/domain/days';
 import { ONE_UNIT, prorate } from '@mizan/domain/money';
 import { calculateTotals } from '@mizan/domain/totals';
 import type { Context } from '../../server/src/context';
-import { saveInvoice } from '../../server/src/features/invoices/saveInvoice';
-import { recordVoucher } from '../../server/src/features/vouchers/recordVoucher';
 import type { Catalogue } from './catalogue';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
 
 const DAYS_BETWEEN_SALES = 0.13;
@@ -51,7 +50,7 @@ function sell(context: Context, { random }: Demo, catalogue: Catalogue, branchId
 
   if (random.chance(0.3)) {
     const partyId = random.pick(catalogue.customers).id;
-    return saveInvoice(context, {
+    return commands.saveInvoice(context, {
       status: 'issued',
       branchId,
       lines,
@@ -64,7 +63,7 @@ function sell(context: Context, { random }: Demo, catalogue: Catalogue, branchId
     context.company.vatRate,
     context.company.pricesIncludeVat,
   );
-  return saveInvoice(context, {
+  return commands.saveInvoice(context, {
     status: 'issued',
     branchId,
     lines,
@@ -74,7 +73,7 @@ function sell(context: Context, { random }: Demo, catalogue: Catalogue, branchId
 
 function collect(context: Context, { id, partyId, branchId }: Invoice, amount: number): void {
   if (!partyId) return;
-  recordVoucher(context, {
+  commands.recordVoucher(context, {
     type: 'receipt',
     method: 'transfer',
     branchId,

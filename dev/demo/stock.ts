@@ -1,7 +1,7 @@
 import { ONE_UNIT } from '@mizan/domain/money';
 import { stockLevelOf } from '../../server/src/books/stock';
-import { transferStock } from '../../server/src/features/stock/transferStock';
 import type { Catalogue } from './catalogue';
+import { commands } from './commands';
 import type { Demo } from './team';
 
 const LEFT_BEHIND = 18 * ONE_UNIT;
@@ -17,6 +17,6 @@ export function sendDatesToSecondBranch(demo: Demo, { products }: Catalogue): vo
         qty: (stockLevelOf(context, id, fromBranchId) ?? 0) - LEFT_BEHIND,
       }))
       .filter(({ qty }) => qty > 0);
-    transferStock(context, { fromBranchId, toBranchId, lines, note: 'لمهرجان التمور' });
+    commands.transferStock(context, { fromBranchId, toBranchId, lines, note: 'لمهرجان التمور' });
   });
 }

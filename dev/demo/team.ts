@@ -1,10 +1,9 @@
 import type { User } from '@mizan/domain/api/users';
 import { commit, createContext, type Context } from '../../server/src/context';
-import { addBranch } from '../../server/src/features/branches/saveBranch';
 import { createCompany } from '../../server/src/features/companies/createCompany';
-import { inviteUser } from '../../server/src/features/users/inviteUser';
 import type { Services } from '../../server/src/services';
 import { createRandom, type Random } from '../random';
+import { commands } from './commands';
 import { tradingDaysBefore } from './shopHours';
 
 export const demoEmails = {
@@ -46,15 +45,15 @@ export function foundDemoCompany(services: Services): Demo {
   const [mainBranchId = ''] = owner.branchIds;
 
   return act(owner, DAYS_OF_TRADING, (context) => {
-    const secondBranchId = addBranch(context, { name: 'فرع العليا' }).id;
+    const secondBranchId = commands.addBranch(context, { name: 'فرع العليا' }).id;
     const branchIds = [mainBranchId];
-    const manager = inviteUser(context, {
+    const manager = commands.inviteUser(context, {
       email: demoEmails.manager,
       displayName: 'مدير الفرع',
       role: 'manager',
       branchIds,
     });
-    const cashier = inviteUser(context, {
+    const cashier = commands.inviteUser(context, {
       email: demoEmails.cashier,
       displayName: 'أمين الصندوق',
       role: 'staff',

@@ -2,21 +2,14 @@ import type { User } from '@mizan/domain/api/users';
 import { instantOf, shiftMinutes } from '@mizan/domain/calendar';
 import { shiftDay } from '@mizan/domain/days';
 import { addComment } from '../../server/src/features/comments/addComment';
-import { addEvent } from '../../server/src/features/events/saveEvent';
-import { issueHrAction } from '../../server/src/features/hrActions/issueHrAction';
-import { decideLeave } from '../../server/src/features/leave/decideLeave';
-import { requestLeave } from '../../server/src/features/leave/requestLeave';
 import { findTaskThread } from '../../server/src/features/tasks/queries';
-import { addTask, changeTask } from '../../server/src/features/tasks/saveTask';
-import { assignTicket, setTicketStatus } from '../../server/src/features/tickets/changeTicket';
-import { openTicket } from '../../server/src/features/tickets/openTicket';
 import { findTicketThread } from '../../server/src/features/tickets/queries';
-import { inviteUser } from '../../server/src/features/users/inviteUser';
+import { commands } from './commands';
 import { DAYS_OF_TRADING, demoEmails, type Demo } from './team';
 
 export function workTogether(demo: Demo): void {
   const agent = demo.act(demo.owner, DAYS_OF_TRADING, (context) =>
-    inviteUser(context, {
+    commands.inviteUser(context, {
       email: demoEmails.support,
       displayName: 'فني الدعم',
       role: 'staff',
@@ -33,7 +26,7 @@ export function workTogether(demo: Demo): void {
 function handOutTasks({ act, owner, manager, cashier }: Demo): void {
   const assign = (from: User, to: User, title: string, dueInDays: number, body = ''): string =>
     act(from, 4, (context) =>
-      addTask(context, {
+      commands.addTask(context, {
         title,
         body,
         assigneeId: to.id,
@@ -45,7 +38,7 @@ function handOutTasks({ act, owner, manager, cashier }: Demo): void {
   assign(manager, owner, 'اعتماد أسعار علب الهدايا', 9);
   assign(owner, manager, 'متابعة تحصيل المقاهي المتأخرة', 7);
   const labels = assign(manager, cashier, 'تحديث بطاقات الأسعار', 2);
-  act(cashier, 3, (context) => changeTask(context, { status: 'done' }, labels));
+  act(cashier, 3, (context) => commands.changeTask(context, { status: 'done' }, labels));
 
   const display = assign(
     manager,
@@ -55,7 +48,7 @@ function handOutTasks({ act, owner, manager, cashier }: Demo): void {
     'السكري في الواجهة، وعلب الهدايا عند الصندوق.',
   );
   act(cashier, 1, (context) => {
-    changeTask(context, { status: 'inProgress' }, display);
+    commands.changeTask(context, { status: 'inProgress' }, display);
     addComment(context, findTaskThread(context, display), {
       body: 'رتّبت الواجهة، وينقصنا رف لعلب الهدايا.',
     });
@@ -70,40 +63,40 @@ function handOutTasks({ act, owner, manager, cashier }: Demo): void {
 
 function askForSupport({ act, manager, cashier }: Demo, agent: User): void {
   const scale = act(manager, 12, (context) =>
-    openTicket(context, {
+    commands.openTicket(context, {
       subject: 'ميزان البن يحتاج معايرة',
       body: 'يزيد بضعة غرامات في كل وزنة.',
     }),
   );
-  act(agent, 11, (context) => setTicketStatus(context, { status: 'resolved' }, scale.id));
+  act(agent, 11, (context) => commands.setTicketStatus(context, { status: 'resolved' }, scale.id));
 
   const printer = act(cashier, 1, (context) =>
-    openTicket(context, {
+    commands.openTicket(context, {
       subject: 'طابعة الإيصالات لا تطبع',
       priority: 'high',
       body: 'تسحب الورق وتخرجه أبيض.',
     }),
   );
   act(agent, 0.95, (context) => {
-    assignTicket(context, { assigneeId: agent.id }, printer.id);
-    setTicketStatus(context, { status: 'inProgress' }, printer.id);
+    commands.assignTicket(context, { assigneeId: agent.id }, printer.id);
+    commands.setTicketStatus(context, { status: 'inProgress' }, printer.id);
     addComment(context, findTicketThread(context, printer.id), {
       body: 'اقلب لفة الورق ثم جرّب من جديد.',
     });
   });
 
   act(manager, 0.1, (context) =>
-    openTicket(context, { subject: 'الشبكة ضعيفة في المستودع', priority: 'low' }),
+    commands.openTicket(context, { subject: 'الشبكة ضعيفة في المستودع', priority: 'low' }),
   );
 }
 
 function lookAfterStaff({ act, owner, manager, cashier }: Demo, agent: User): void {
   const sickDay = act(agent, 20, (context) =>
-    requestLeave(context, { from: context.today, to: context.today, type: 'sick' }),
+    commands.requestLeave(context, { from: context.today, to: context.today, type: 'sick' }),
   );
-  act(manager, 20, (context) => decideLeave(context, { status: 'approved' }, sickDay.id));
+  act(manager, 20, (context) => commands.decideLeave(context, { status: 'approved' }, sickDay.id));
   act(cashier, 0.2, (context) =>
-    requestLeave(context, {
+    commands.requestLeave(context, {
       from: shiftDay(context.today, 10),
       to: shiftDay(context.today, 14),
       type: 'annual',
@@ -112,14 +105,14 @@ function lookAfterStaff({ act, owner, manager, cashier }: Demo, agent: User): vo
   );
 
   act(manager, 40, (context) =>
-    issueHrAction(context, {
+    commands.issueHrAction(context, {
       userId: agent.id,
       kind: 'warning',
       note: 'تكرر التأخر عن بداية الدوام.',
     }),
   );
   act(owner, 15, (context) =>
-    issueHrAction(context, {
+    commands.issueHrAction(context, {
       userId: cashier.id,
       kind: 'promotion',
       note: 'ترقية إلى مشرف وردية تقديرًا لدقة الصندوق.',
@@ -177,7 +170,7 @@ function fillTheCalendar({
   act(owner, 5, (context) => {
     for (const { inDays, time, attendees, ...plan } of plans) {
       const start = instantOf(shiftDay(today, inDays), time, context.company.timeZone);
-      addEvent(context, {
+      commands.addEvent(context, {
         ...plan,
         start,
         end: shiftMinutes(start, 60),

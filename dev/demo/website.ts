@@ -1,17 +1,14 @@
 import type { WebsiteConnection } from '@mizan/domain/api/websiteConnections';
-import { saveInvoice } from '../../server/src/features/invoices/saveInvoice';
-import { addReply, markHandled } from '../../server/src/features/messages/answerThread';
 import { listReplies, markCollected } from '../../server/src/features/messages/collectReplies';
 import {
   receiveMessage,
   type IncomingMessage,
 } from '../../server/src/features/messages/receiveMessage';
-import { decideOrder } from '../../server/src/features/orders/decideOrder';
 import { getOrder } from '../../server/src/features/orders/queries';
 import { receiveOrder } from '../../server/src/features/orders/receiveOrder';
 import { readCustomOrder } from '../../server/src/features/webhooks/custom';
 import { noteAccepted } from '../../server/src/features/webhooks/deliveries';
-import { addConnection } from '../../server/src/features/websiteConnections/saveConnection';
+import { commands } from './commands';
 import { demoSite } from './site';
 import type { Demo } from './team';
 
@@ -22,7 +19,7 @@ const office = { customerName: 'مكتب المدى الهندسي', phone: '050
 
 export function runTheWebsite(demo: Demo): void {
   const site = demo.act(demo.owner, 7, (context) =>
-    addConnection(context, { ...demoSite, kind: 'custom', branchId: demo.mainBranchId }),
+    commands.addConnection(context, { ...demoSite, kind: 'custom', branchId: demo.mainBranchId }),
   );
   takeOrders(demo, site);
   answerMessages(demo, site);
@@ -40,12 +37,16 @@ function takeOrders(demo: Demo, site: WebsiteConnection): void {
   const giftBox = { sku: 'GIFT-01', name: 'صندوق هدايا التمور', qty: 1, price: 120 };
 
   const rejected = arrive(5, { externalRef: 'W-1037', ...office, items: [honey], total: 218.5 });
-  demo.act(demo.manager, 5, (context) => decideOrder(context, { status: 'rejected' }, rejected));
+  demo.act(demo.manager, 5, (context) =>
+    commands.decideOrder(context, { status: 'rejected' }, rejected),
+  );
 
   invoice(demo, arrive(2, { externalRef: 'W-1038', ...hotel, items: [dates], total: 149.5 }));
 
   const accepted = arrive(1, { externalRef: 'W-1039', ...office, items: [coffee], total: 106.95 });
-  demo.act(demo.cashier, 1, (context) => decideOrder(context, { status: 'accepted' }, accepted));
+  demo.act(demo.cashier, 1, (context) =>
+    commands.decideOrder(context, { status: 'accepted' }, accepted),
+  );
 
   arrive(0.1, { externalRef: 'W-1040', ...bakery, items: [giftBox, dates], total: 269.5 });
   arrive(0.02, {
@@ -61,7 +62,7 @@ function takeOrders(demo: Demo, site: WebsiteConnection): void {
 function invoice(demo: Demo, orderId: string): void {
   demo.act(demo.owner, 0, (context) => {
     const { branchId, customer, pricesIncludeVat, lines, total } = getOrder(context, orderId);
-    saveInvoice(context, {
+    commands.saveInvoice(context, {
       status: 'issued',
       orderId,
       branchId,
@@ -81,7 +82,7 @@ function answerMessages(demo: Demo, site: WebsiteConnection): void {
     demo.act(demo.owner, daysAgo, (context) => receiveMessage(context, site, message).threadId);
   const reply = (daysAgo: number, threadId: string, body: string): void =>
     demo.act(demo.cashier, daysAgo, (context) => {
-      addReply(context, { body }, threadId);
+      commands.addReply(context, { body }, threadId);
       markCollected(context, listReplies(context, site.id, 0));
     });
 
@@ -92,7 +93,7 @@ function answerMessages(demo: Demo, site: WebsiteConnection): void {
     body: 'متى تفتحون يوم الجمعة؟',
   });
   reply(2.99, hours, 'نفتح من الرابعة عصرًا حتى الحادية عشرة مساءً.');
-  demo.act(demo.cashier, 2.99, (context) => markHandled(context, {}, hours));
+  demo.act(demo.cashier, 2.99, (context) => commands.markHandled(context, {}, hours));
 
   const fromHotel = { ...hotel, threadRef: 'T-2' };
   const dates = arrive(1, {
