@@ -40,6 +40,7 @@ const datePatterns = {
   weekdayShortDateAndTime: 'EEEE d MMMM، h:mm a',
   time: 'h:mm a',
   unbrokenTime: 'h:mm\u00A0a',
+  hour: 'h a',
   shortWeekday: 'EEEEEE',
   dayOfMonth: 'd',
   month: 'MMMM yyyy',

@@ -46,7 +46,7 @@ export function DayView({ day, onChoose }: { day: Day; onChoose(day: Day): void 
 function HourRow({ day, hour: { id: time, events } }: { day: Day; hour: Hour }): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
-  const label = useFormat().day(`${day}T${time}`, 'h a');
+  const label = useFormat().day(`${day}T${time}`, 'hour');
   return (
     <Row style={[styles.hour, { backgroundColor: colors.surface }]}>
       <Text variant="caption" color="muted" style={styles.label}>
