@@ -14,7 +14,8 @@ const tappableRoles = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] a
 
 export function createVisitor(page: Page, lastCode: () => string): Visitor {
   async function tap(name: string | RegExp): Promise<void> {
-    const sheet = page.getByRole('dialog');
+    // Not by its role, which a sheet gets only once it has faded in.
+    const sheet = page.locator('[aria-modal]');
     const area = (await sheet.count()) > 0 ? sheet.last() : page;
     const targets = tappableRoles.map((role) => area.getByRole(role, { name, exact: true }));
     await targets
