@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { preferencesAtom } from '../../data/atoms';
 import { changePreferences, usePhone } from '../../data/phone';
 import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
 import { ChoiceInput } from '../../ui/forms/ChoiceField';
 import { optionsOf } from '../../ui/options';
 import { Screen } from '../../ui/Screen';
@@ -29,6 +30,9 @@ export function AppearanceScreen(): ReactNode {
           value={preferences.digits}
           onChange={(digits) => changePreferences(phone, { digits })}
         />
+      </Card>
+      <Card>
+        <Fact label={strings.language} value={strings.arabic} />
       </Card>
     </Screen>
   );

@@ -34,6 +34,8 @@ export const strings = {
   appearance: 'المظهر والأرقام',
   appLock: 'قفل التطبيق',
   outbox: 'قائمة الإرسال',
+  language: 'اللغة',
+  arabic: 'العربية',
   theme: 'المظهر',
   digits: 'الأرقام',
   signOut: 'تسجيل الخروج',
