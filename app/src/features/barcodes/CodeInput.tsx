@@ -1,7 +1,7 @@
 import { limits } from '@mizan/domain/limits';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { useIsCovered } from '../../ui/BehindLock';
 import { Input } from '../../ui/forms/Input';
 import { Row } from '../../ui/layout';
@@ -29,8 +29,13 @@ export function CodeInput({ isPaused, onCode, end }: Props): ReactNode {
   const listens = useIsFocused() && !isLocked && !isPaused;
 
   useEffect(() => {
-    if (listens) input.current?.focus();
-    else input.current?.blur();
+    if (!listens) return input.current?.blur();
+    input.current?.focus();
+    // Once a quantity or a search has been typed, the next scan would have nowhere to go.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
+    });
+    return () => subscription.remove();
   }, [listens]);
 
   function submit(text: string): void {
