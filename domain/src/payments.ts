@@ -1,3 +1,4 @@
+import type { PaymentMethod } from './accounts';
 import type { Payment } from './api/documents';
 import type { DocumentKind } from './documentStatus';
 import { sumOf } from './money';
@@ -15,4 +16,8 @@ export function requireFittingPayments({ kind, partyId, total, payments }: PaidI
   if (paid > total) throw new Refusal('paymentsExceedTotal');
   if (paid < total && !partyId)
     throw new Refusal(kind === 'bill' ? 'cashPurchaseUnpaid' : 'cashSaleUnpaid');
+}
+
+export function paidWith(method: PaymentMethod, payments: Payment[]): number {
+  return sumOf(payments, (payment) => (payment.method === method ? payment.amount : 0));
 }

@@ -1,8 +1,9 @@
-import { paymentMethods, type PaymentMethod } from './accounts';
+import { paymentMethods } from './accounts';
 import type { DocumentLine, Payment } from './api/documents';
 import type { ReturnableLine, ReturnLineInput } from './api/returns';
 import type { Settlement } from './api/vouchers';
-import { prorate, shareOut, sumOf, valueOf } from './money';
+import { prorate, shareOut, valueOf } from './money';
+import { paidWith } from './payments';
 import { Refusal } from './refusals';
 import { addUpLines, type Totals } from './totals';
 
@@ -60,11 +61,11 @@ export function excessOf(returned: number, original: { total: number; paid: numb
 
 /** Shares a refund over the methods that were paid with, by what each has not yet given back. */
 export function refundAsPaid(amount: number, paid: Payment[], refunded: Payment[]): Payment[] {
-  const sumBy = (payments: Payment[], method: PaymentMethod): number =>
-    sumOf(payments, (payment) => (payment.method === method ? payment.amount : 0));
   const shares = shareOut(
     amount,
-    paymentMethods.map((method) => Math.max(sumBy(paid, method) - sumBy(refunded, method), 0)),
+    paymentMethods.map((method) =>
+      Math.max(paidWith(method, paid) - paidWith(method, refunded), 0),
+    ),
   );
   return paymentMethods
     .map((method, index) => ({ method, amount: shares[index] ?? 0 }))

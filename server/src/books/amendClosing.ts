@@ -1,5 +1,5 @@
 import type { Payment } from '@mizan/domain/api/documents';
-import { sumOf } from '@mizan/domain/money';
+import { paidWith } from '@mizan/domain/payments';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { param, prepared } from '../db/prepared';
@@ -24,7 +24,7 @@ export function amendClosingAfter(
   { branchId, at }: { branchId: string; at: string },
   payments: Payment[],
 ): void {
-  const cash = sumOf(payments, ({ method, amount }) => (method === 'cash' ? amount : 0));
+  const cash = paidWith('cash', payments);
   const closing = cash !== 0 && closedSince(context.db).get({ branchId, at });
   if (!closing) return;
 

@@ -1,4 +1,4 @@
-import { paymentMethods, type PaymentMethod } from '@mizan/domain/accounts';
+import { paymentMethods } from '@mizan/domain/accounts';
 import { supplierFields } from '@mizan/domain/api/bills';
 import type { Company } from '@mizan/domain/api/companies';
 import {
@@ -12,6 +12,7 @@ import {
 import { amount, choice, exactly, flag, name, rate, requiredId } from '@mizan/domain/api/fields';
 import type { Product } from '@mizan/domain/api/products';
 import { sumOf } from '@mizan/domain/money';
+import { paidWith } from '@mizan/domain/payments';
 import {
   calculateTotals,
   lineAmount,
@@ -140,8 +141,6 @@ export function toDocumentForm(
   } = input;
   const { vatRate = company.vatRate, pricesIncludeVat = company.pricesIncludeVat } = input;
   const { total } = totalsOf({ lines, vatRate, pricesIncludeVat, printedVat: input.printedVat });
-  const paidWith = (method: PaymentMethod): number =>
-    sumOf(payments, (payment) => (payment.method === method ? payment.amount : 0));
   const inFull = payments.find((payment) => payment.amount === total);
 
   return {
@@ -154,6 +153,10 @@ export function toDocumentForm(
     vatRate,
     pricesIncludeVat,
     paidBy: payments.length === 0 ? null : (inFull?.method ?? 'split'),
-    split: { cash: paidWith('cash'), card: paidWith('card'), transfer: paidWith('transfer') },
+    split: {
+      cash: paidWith('cash', payments),
+      card: paidWith('card', payments),
+      transfer: paidWith('transfer', payments),
+    },
   };
 }
