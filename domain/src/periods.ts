@@ -5,11 +5,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-export function earlierOf(first: Day, second: Day): Day {
+function earlierOf(first: Day, second: Day): Day {
   return first < second ? first : second;
 }
 
-export function endOfMonth(day: Day): Day {
+function endOfMonth(day: Day): Day {
   return endOfLastMonth(shiftDay(monthSoFar(day).from, 31));
 }
 

@@ -2,8 +2,7 @@ import type { CalendarEvent } from './api/events';
 import type { Task } from './api/tasks';
 import type { Ticket, TicketStatus } from './api/tickets';
 
-export const roles = ['owner', 'manager', 'staff'] as const;
-export type Role = (typeof roles)[number];
+export type Role = 'owner' | 'manager' | 'staff';
 
 export interface Member {
   id: string;

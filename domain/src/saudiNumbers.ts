@@ -2,7 +2,7 @@ import type { Company } from './api/companies';
 import type { FieldProblems } from './refusals';
 
 /** The shapes that Saudi Arabia gives a business's numbers. */
-export const saudiNumbers = {
+const saudiNumbers = {
   vatNumber: /^3\d{13}3$/,
   registrationNumber: /^\d{10}$/,
   buildingNumber: /^\d{4}$/,
@@ -20,7 +20,8 @@ export function findSaudiNumberProblems({
   address,
 }: Pick<Company, 'vatNumber' | 'registrationNumber' | 'address'>): FieldProblems {
   const problems: FieldProblems = {};
-  if (vatNumber && !saudiNumbers.vatNumber.test(vatNumber)) problems.vatNumber = 'notSaudiVatNumber';
+  if (vatNumber && !saudiNumbers.vatNumber.test(vatNumber))
+    problems.vatNumber = 'notSaudiVatNumber';
   if (registrationNumber && !saudiNumbers.registrationNumber.test(registrationNumber))
     problems.registrationNumber = 'notSaudiRegistration';
   if (address?.buildingNumber && !saudiNumbers.buildingNumber.test(address.buildingNumber))

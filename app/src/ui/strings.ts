@@ -10,7 +10,6 @@ export const common = {
   close: 'إغلاق',
   clear: 'إزالة',
   choose: 'اختر',
-  all: 'الكل',
   showMore: 'عرض المزيد',
   retry: 'أعد المحاولة',
   loading: 'جارٍ التحميل',
