@@ -31,6 +31,29 @@ module.exports = defineConfig(
   },
   // A phone's log can be read from outside the app, so nothing is written to it.
   { files: ['{app,domain}/**/*.{ts,tsx}'], rules: { 'no-console': 'error' } },
+  {
+    files: ['app/src/features/**/*.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/data/reads', '**/data/writes'],
+              importNames: [
+                'useSend',
+                'useServerList',
+                'useServerRecord',
+                'useLocalList',
+                'useLocalRecord',
+              ],
+              message: "Give it a named hook in the feature's queries.ts.",
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
