@@ -73,7 +73,7 @@ export function carryOldDebts(demo: Demo): void {
     commands.recordVoucher(context, { ...receipt, amount: 100_000 }),
   );
   demo.act(demo.manager, 18, (context) =>
-    commands.reverseVoucher(context, { reason: 'لم يصل التحويل إلى البنك' }, bounced.id),
+    commands.reverseVoucher(context, { reason: 'لم تصل الحوالة إلى البنك' }, bounced.id),
   );
   demo.act(demo.cashier, 9, (context) =>
     commands.recordVoucher(context, { ...receipt, amount: 80_000 }),

@@ -16,6 +16,7 @@ async function visitCustomer({ tap, see, back, capture }: Tour): Promise<void> {
   }
 
   await tap('العملاء');
+  await see('استراحات الوادي');
   await capture('customers');
   await tap(/استراحات الوادي/);
   await capture('customer');

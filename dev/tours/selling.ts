@@ -16,6 +16,7 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await tap('جديد');
   await tap('فاتورة');
   await tap('العميل');
+  await see('استراحات الوادي');
   await capture('customer-picker');
   await tap(/مقهى الأصيل/);
   await tap('أضف صنفًا');

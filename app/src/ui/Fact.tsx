@@ -8,7 +8,9 @@ export function Fact({ label, value }: { label: string; value: ReactNode }): Rea
   if (!value) return null;
   return (
     <Row wraps style={styles.fact}>
-      <Text color="muted">{label}</Text>
+      <Text color="muted" style={styles.label}>
+        {label}
+      </Text>
       {typeof value === 'string' ? (
         <Text variant="strong" selectable>
           {value}
@@ -21,5 +23,7 @@ export function Fact({ label, value }: { label: string; value: ReactNode }): Rea
 }
 
 const styles = StyleSheet.create({
-  fact: { justifyContent: 'space-between', rowGap: 0 },
+  // A value that wraps stays on the side where the other values are.
+  fact: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
 });

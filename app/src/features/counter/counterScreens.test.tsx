@@ -19,7 +19,7 @@ test('a till first opened with no signal sells a best seller, and the next sale 
   await shop.sell({ product: await shop.addProduct({ stock: units(10) }) });
   const phone = await openApp(await shop.hire('staff'));
   await tap('المبيعات');
-  await see('بيع نقدي');
+  await see('مقهى الأصيل');
   phone.network.disconnect();
   phone.restart();
 

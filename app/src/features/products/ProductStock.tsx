@@ -1,9 +1,9 @@
 import type { Product } from '@mizan/domain/api/products';
 import { canAdjustStock } from '@mizan/domain/permissions';
 import { isLowStock } from '@mizan/domain/stock';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Diff from 'lucide-react-native/icons/diff';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useOwnBranches, useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
@@ -43,7 +43,7 @@ export function ProductStock({ product }: { product: Product }): ReactNode {
         />
         {canTransfer && (
           <ListRow
-            glyph={Truck}
+            glyph={ArrowLeftRight}
             title={strings.transfer}
             onPress={() => navigate('StockTransferEditor', { product })}
           />

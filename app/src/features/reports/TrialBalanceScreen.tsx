@@ -3,6 +3,7 @@ import { accountNames, bookWords } from '@mizan/domain/bookWords';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
+import { variantToFit } from '../../ui/Amount';
 import { RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
@@ -81,8 +82,8 @@ function Cells({ name, debit, credit, ground = 'surface' }: CellsProps): ReactNo
         <Text variant="label">{name}</Text>
       </Column>
       {[debit, credit].map((text, column) => (
-        <Column key={column} fills style={styles.amount}>
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+        <Column key={column} style={styles.amount}>
+          <Text variant={variantToFit(text, 'label')} numberOfLines={1} adjustsFontSizeToFit>
             {text}
           </Text>
         </Column>
@@ -93,5 +94,5 @@ function Cells({ name, debit, credit, ground = 'surface' }: CellsProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { padding: space.md },
-  amount: { alignItems: 'flex-end' },
+  amount: { flex: 1.3, alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { branchFilterAtom } from '../../data/atoms';
 import { useBranchName } from '../../data/profile';
@@ -34,7 +34,7 @@ export function TransferListScreen({ navigation }: ScreenProps<'StockTransfers'>
         </ListControls>
       }
       empty={{
-        glyph: Truck,
+        glyph: ArrowLeftRight,
         title: strings.noTransfers,
         hint: strings.noTransfersHint,
         nextStep: add,
