@@ -30,7 +30,7 @@ export function PostingRow({ posting, chip, detail }: Props): ReactNode {
     <ListRow
       chip={chip}
       title={withNumber(sourceNames[source], number, format)}
-      details={[subject, format.day(date), detail]}
+      details={[format.day(date), detail, subject]}
       amount={amount}
       onPress={opener()}
     />
