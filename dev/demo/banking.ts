@@ -27,7 +27,7 @@ export function bankTheTakings(demo: Demo): void {
 
   demo.act(demo.owner, 10, (context) => {
     const branchId = demo.mainBranchId;
-    const { unpaid } = getVatReturn(context, { to: endOfLastMonth(context.today) });
+    const { unpaid = 0 } = getVatReturn(context, { to: endOfLastMonth(context.today) });
     if (unpaid > 0) commands.moveMoney(context, { kind: 'vatPayment', branchId, amount: unpaid });
     commands.moveMoney(context, { kind: 'drawings', branchId, amount: 500_000 });
   });

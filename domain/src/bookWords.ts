@@ -1,6 +1,7 @@
 import type { Account, EntrySource } from './accounts';
 import type { AgingBucket } from './aging';
 import type { MoneyMoveKind } from './api/moneyMoves';
+import type { BalanceSheetAccount } from './api/reports';
 import type { TaxCategory } from './totals';
 
 // The Arabic that a report's screen and its CSV have in common.
@@ -56,9 +57,11 @@ export const moveNames: Record<MoneyMoveKind, string> = {
   withdrawal: 'سحب إلى الصندوق',
   cardSettlement: 'تسوية بطاقات',
   vatPayment: 'سداد الضريبة',
+  vatRefund: 'استرداد الضريبة',
   capital: 'زيادة رأس المال',
   drawings: 'مسحوبات المالك',
   opening: 'رصيد افتتاحي',
+  openingVat: 'ضريبة مستحقة سابقة',
 };
 
 export const bucketNames: Record<AgingBucket, string> = {
@@ -92,8 +95,15 @@ export const bookWords = {
   credit: 'دائن',
   vat: 'الضريبة',
   vatDue: 'صافي الضريبة المستحقة',
+  vatRefundable: 'ضريبة قابلة للاسترداد',
   assets: 'الأصول',
   liabilities: 'الالتزامات',
   equity: 'حقوق الملكية',
   retainedProfit: 'الأرباح المتراكمة',
+};
+
+export const balanceSheetNames: Record<BalanceSheetAccount, string> = {
+  ...accountNames,
+  vatDue: 'ضريبة غير مسددة',
+  vatRefundable: bookWords.vatRefundable,
 };

@@ -10,9 +10,11 @@ export const moneyMoveKinds = [
   'withdrawal',
   'cardSettlement',
   'vatPayment',
+  'vatRefund',
   'capital',
   'drawings',
   'opening',
+  'openingVat',
 ] as const;
 export type MoneyMoveKind = (typeof moneyMoveKinds)[number];
 
@@ -58,7 +60,9 @@ export const sidesOfMove: Record<MoneyMoveKind, { from?: Account; to?: Account }
   withdrawal: { from: 'bank', to: 'cash' },
   cardSettlement: { from: 'card', to: 'bank' },
   vatPayment: { to: 'vatCollected' },
+  vatRefund: { from: 'vatPaid' },
   capital: { from: 'equity' },
   drawings: { to: 'equity' },
   opening: { from: 'equity' },
+  openingVat: { from: 'vatCollected', to: 'equity' },
 };

@@ -152,8 +152,11 @@ export interface VatReturn {
   vatPaid: number;
   /** Negative when the tax authority owes the company. */
   due: number;
-  /** All that fell due up to the period's end, less every payment made so far. */
-  unpaid: number;
+  /**
+   * All that fell due up to the period's end, less every payment made so far. The company pays as
+   * one, so a report on some of its branches has none.
+   */
+  unpaid?: number;
 }
 
 export interface ProductValue extends ReportedProduct {
@@ -179,8 +182,16 @@ export interface TrialBalance {
   credit: number;
 }
 
+/** The two VAT accounts are settled against each other, so the sheet shows only their net. */
+export type BalanceSheetAccount = Account | 'vatDue' | 'vatRefundable';
+
+export interface BalanceSheetRow {
+  account: BalanceSheetAccount;
+  amount: number;
+}
+
 export interface BalanceSheetSide {
-  rows: { account: Account; amount: number }[];
+  rows: BalanceSheetRow[];
   total: number;
 }
 

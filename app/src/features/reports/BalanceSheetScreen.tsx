@@ -1,5 +1,9 @@
-import type { BalanceSheet, BalanceSheetSide } from '@mizan/domain/api/reports';
-import { accountNames, bookWords } from '@mizan/domain/bookWords';
+import type {
+  BalanceSheet,
+  BalanceSheetAccount,
+  BalanceSheetSide,
+} from '@mizan/domain/api/reports';
+import { balanceSheetNames, bookWords } from '@mizan/domain/bookWords';
 import type { Day, Period } from '@mizan/domain/days';
 import { yearSoFar } from '@mizan/domain/periods';
 import { useState, type ReactNode } from 'react';
@@ -59,14 +63,21 @@ interface SideProps {
 
 function Side({ title, side, period, children }: SideProps): ReactNode {
   const { navigate } = useAppNavigation();
+
+  function open(account: BalanceSheetAccount): void {
+    // The trial balance has the two accounts behind the net VAT.
+    if (account === 'vatDue' || account === 'vatRefundable') navigate('TrialBalance', { period });
+    else navigate('Ledger', { account, period });
+  }
+
   return (
     <RowGroup title={title}>
       {side.rows.map(({ account, amount }) => (
         <Line
           key={account}
-          label={accountNames[account]}
+          label={balanceSheetNames[account]}
           amount={amount}
-          onPress={() => navigate('Ledger', { account, period })}
+          onPress={() => open(account)}
         />
       ))}
       {children}

@@ -37,11 +37,14 @@ export function VatReturnScreen({ route }: ScreenProps<'VatReturn'>): ReactNode 
 function Declaration({ report, period }: { report: VatReturn; period?: Period }): ReactNode {
   const { navigate } = useAppNavigation();
   const format = useFormat();
-  const { due, unpaid } = report;
+  const { due, unpaid = 0 } = report;
 
   return (
     <>
-      <Headline title={due < 0 ? strings.vatRefund : bookWords.vatDue} amount={Math.abs(due)} />
+      <Headline
+        title={due < 0 ? bookWords.vatRefundable : bookWords.vatDue}
+        amount={Math.abs(due)}
+      />
       <Side
         title={bookWords.sales}
         lines={report.sales}

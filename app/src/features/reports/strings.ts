@@ -63,7 +63,6 @@ export const strings = {
   fellBy: (amount: string) => `نقص ${amount}`,
   inAndOut: (moneyIn: string, moneyOut: string) => `داخل ${moneyIn}، خارج ${moneyOut}`,
 
-  vatRefund: 'ضريبة قابلة للاسترداد',
   returnsOf: (category: string) => `مرتجعات ${category}`,
   unpaidVat: (amount: string) => `غير المسدد حتى نهاية هذه الفترة: ${amount}`,
   payVat: 'تسجيل سداد الضريبة',

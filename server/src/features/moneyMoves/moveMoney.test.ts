@@ -12,6 +12,8 @@ test.each([
   ['deposit', undefined, 'cash', 'bank'],
   ['withdrawal', undefined, 'bank', 'cash'],
   ['vatPayment', undefined, 'bank', 'vatCollected'],
+  ['vatRefund', undefined, 'vatPaid', 'bank'],
+  ['openingVat', undefined, 'vatCollected', 'equity'],
 ])('%s (%s) moves money from %s to %s', async (kind, account, from, to) => {
   const shop = await openShop();
 

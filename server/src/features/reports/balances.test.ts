@@ -45,6 +45,29 @@ test('on the balance sheet, assets equal liabilities and equity with its profit'
   });
 });
 
+test('once the VAT is paid, none is left on either side of the balance sheet', async () => {
+  const shop = await openShop();
+  await shop.sell({ unitPrice: riyals(1000) });
+  await spend(shop, { amount: riyals(115), vat: riyals(15) });
+
+  await moveMoney(shop, 'vatPayment', riyals(135));
+
+  expect(await shop.get('/reports/balance-sheet')).toMatchObject({
+    assets: { total: riyals(900) },
+    liabilities: { total: 0 },
+  });
+});
+
+test('more VAT paid than collected is an asset, by the difference', async () => {
+  const shop = await openShop();
+  await shop.sell();
+  await spend(shop, { amount: riyals(115), vat: riyals(15) });
+
+  const { assets } = await shop.get('/reports/balance-sheet');
+
+  expect(assets.rows).toContainEqual({ account: 'vatRefundable', amount: riyals(12) });
+});
+
 test("a ledger's running balance carries from page to page", async () => {
   const shop = await openShop();
   for (const [date, amount] of [

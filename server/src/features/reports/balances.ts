@@ -2,6 +2,7 @@ import { accounts, type Account } from '@mizan/domain/accounts';
 import type {
   AsOfQuery,
   BalanceSheet,
+  BalanceSheetRow,
   BalanceSheetSide,
   Movement,
   ReportQuery,
@@ -19,8 +20,7 @@ import {
 import type { Context } from '../../context';
 import { requirePermission } from '../../db/scope';
 
-const assets: Account[] = ['cash', 'card', 'bank', 'receivables', 'inventory', 'vatPaid'];
-const liabilities: Account[] = ['payables', 'vatCollected'];
+const assets: Account[] = ['cash', 'card', 'bank', 'receivables', 'inventory'];
 const results: Account[] = ['sales', 'costOfGoods', 'expenses'];
 
 export function movementOf(
@@ -54,19 +54,31 @@ export function getTrialBalance(context: Context, query: ReportQuery): TrialBala
 export function getBalanceSheet(context: Context, { asOf }: AsOfQuery): BalanceSheet {
   requirePermission(context, canSeeWholeBooks);
   const totals = totalsBySource(context, accounts, { to: asOf });
-  const owed = (account: Account): number => creditOf(totals, account);
-  const retainedProfit = sumOf(results, owed);
-  const equity = sideOf(['equity'], owed);
+  const held = (account: Account): BalanceSheetRow => ({
+    account,
+    amount: debitOf(totals, account),
+  });
+  const owed = (account: Account): BalanceSheetRow => ({
+    account,
+    amount: creditOf(totals, account),
+  });
+  const retainedProfit = sumOf(results, (account) => creditOf(totals, account));
+  const equity = sideOf([owed('equity')]);
+
+  const assetRows = assets.map(held);
+  const liabilityRows = [owed('payables')];
+  const netVat = creditOf(totals, 'vatCollected') - debitOf(totals, 'vatPaid');
+  if (netVat < 0) assetRows.push({ account: 'vatRefundable', amount: -netVat });
+  else liabilityRows.push({ account: 'vatDue', amount: netVat });
 
   return {
-    assets: sideOf(assets, (account) => debitOf(totals, account)),
-    liabilities: sideOf(liabilities, owed),
+    assets: sideOf(assetRows),
+    liabilities: sideOf(liabilityRows),
     equity: { ...equity, total: equity.total + retainedProfit },
     retainedProfit,
   };
 }
 
-function sideOf(side: Account[], amountOf: (account: Account) => number): BalanceSheetSide {
-  const rows = side.map((account) => ({ account, amount: amountOf(account) }));
+function sideOf(rows: BalanceSheetRow[]): BalanceSheetSide {
   return { rows, total: sumOf(rows, (row) => row.amount) };
 }

@@ -1,11 +1,10 @@
 import type { StockValue, StockValueQuery } from '@mizan/domain/api/reports';
 import { sumOf } from '@mizan/domain/money';
-import { canSeeAllBranches } from '@mizan/domain/permissions';
 import { valueAtAverage, type Holding } from '@mizan/domain/stock';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { products, stockLevels, stockMoves } from '../../db/schema/products';
-import { inScope } from '../../db/scope';
+import { branchesInScope, inScope } from '../../db/scope';
 import { sum, type Condition } from '../../db/sql';
 import { findProduct } from '../products/queries';
 import { pageRanked } from './ranking';
@@ -17,7 +16,7 @@ interface Held {
 }
 
 export function getStockValue(context: Context, query: StockValueQuery): StockValue {
-  const isWholeCompany = !query.branchId && canSeeAllBranches(context.actor);
+  const isWholeCompany = !branchesInScope(context, query.branchId);
   const holdings = readHoldings(context, query);
   const held = isWholeCompany
     ? holdings.map(({ id, stockQty, stockValue }) => ({ id, qty: stockQty, value: stockValue }))

@@ -79,3 +79,43 @@ test('paying the VAT lowers what is unpaid, and leaves the return as it was', as
     unpaid: riyals(50),
   });
 });
+
+test("one branch's return asks for no payment, since another may have made it", async () => {
+  const shop = await openShop();
+  const olaya = await shop.addBranch();
+  await shop.sell({ unitPrice: riyals(1000) });
+  await moveMoney(shop, 'vatPayment', riyals(150), { branchId: olaya.id });
+
+  const report = await shop.get('/reports/vat-return', { branchId: shop.branchId });
+
+  expect(report).not.toHaveProperty('unpaid');
+});
+
+test("paying VAT from before the books began leaves this quarter's unpaid", async () => {
+  const shop = await openShop();
+  await moveMoney(shop, 'openingVat', riyals(900));
+  await shop.sell({ unitPrice: riyals(1000) });
+
+  await moveMoney(shop, 'vatPayment', riyals(900));
+
+  expect((await shop.get('/reports/vat-return', quarter)).unpaid).toBe(riyals(150));
+});
+
+test('VAT that was refunded is not set against later sales', async () => {
+  const shop = await openShop();
+  await buy(shop, { unitPrice: riyals(400) });
+  await moveMoney(shop, 'vatRefund', riyals(60));
+
+  await shop.sell({ unitPrice: riyals(1000) });
+
+  expect((await shop.get('/reports/vat-return', quarter)).unpaid).toBe(riyals(150));
+});
+
+test('a refund leaves nothing unpaid in an earlier period', async () => {
+  const shop = await openShop();
+  await buy(shop, { unitPrice: riyals(400) });
+
+  await moveMoney(shop, 'vatRefund', riyals(60));
+
+  expect((await shop.get('/reports/vat-return', { to: '2026-12-31' })).unpaid).toBe(0);
+});

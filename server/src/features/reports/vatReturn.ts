@@ -1,4 +1,5 @@
 import type { ReportQuery, VatLine, VatReturn } from '@mizan/domain/api/reports';
+import type { Day } from '@mizan/domain/days';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
 import { sumOf } from '@mizan/domain/money';
 import { taxCategories, type TaxCategory } from '@mizan/domain/totals';
@@ -12,7 +13,7 @@ import {
 } from '../../books/accountTotals';
 import type { Context } from '../../context';
 import { taxTotals } from '../../db/schema/journal';
-import { inScope } from '../../db/scope';
+import { branchesInScope, inScope } from '../../db/scope';
 import { sum, within } from '../../db/sql';
 import { readExpenseTotals } from './expenseTotals';
 
@@ -27,11 +28,7 @@ interface Traded {
 /** The VAT itself comes from its two accounts, so the return cannot differ from the books. */
 export function getVatReturn(context: Context, query: ReportQuery): VatReturn {
   const { vatCollected, vatPaid, due } = vatOf(totalsBySource(context, vatAccounts, query));
-  const dueInAll = vatOf(totalsBySource(context, vatAccounts, { ...query, from: undefined })).due;
-  const payments = netDebit(context, vatAccounts, {
-    branchId: query.branchId,
-    source: 'moneyMove',
-  });
+  const isWholeCompany = !branchesInScope(context, query.branchId);
   const traded = readTraded(context, query);
 
   return {
@@ -40,8 +37,16 @@ export function getVatReturn(context: Context, query: ReportQuery): VatReturn {
     vatCollected,
     vatPaid,
     due,
-    unpaid: Math.max(dueInAll - payments, 0),
+    unpaid: isWholeCompany ? unpaidUpTo(context, query.to) : undefined,
   };
+}
+
+/** A period's VAT is paid after it ends, so payments count whatever their date. */
+function unpaidUpTo(context: Context, to: Day | undefined): number {
+  const totals = totalsBySource(context, vatAccounts, { to });
+  const refunded = creditOf(totals, 'vatPaid', 'moneyMove');
+  const paidLessOpening = netDebit(context, ['vatCollected'], { source: 'moneyMove' });
+  return Math.max(vatOf(totals).due + refunded - paidLessOpening, 0);
 }
 
 // Paying the tax authority is no trade, so it changes no return.

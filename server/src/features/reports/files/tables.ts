@@ -16,6 +16,7 @@ import type {
 } from '@mizan/domain/api/reports';
 import {
   accountNames,
+  balanceSheetNames,
   bookWords as words,
   bucketNames,
   sourceGroupNames,
@@ -138,7 +139,7 @@ export function trialBalanceTable({ rows }: TrialBalance): Table {
 
 export function balanceSheetTable(sheet: BalanceSheet): Table {
   const rowsOf = (name: string, side: BalanceSheetSide): Table =>
-    side.rows.map(({ account, amount }) => [name, accountNames[account], amount]);
+    side.rows.map(({ account, amount }) => [name, balanceSheetNames[account], amount]);
   return [
     ['القسم', 'الحساب', 'المبلغ'],
     ...rowsOf(words.assets, sheet.assets),
