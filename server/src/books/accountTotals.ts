@@ -1,5 +1,5 @@
 import type { Account, EntrySource } from '@mizan/domain/accounts';
-import { monthOf, shiftDay, type Day, type Period } from '@mizan/domain/days';
+import { monthOf, shiftDay, type Period } from '@mizan/domain/days';
 import { negate, sumOf } from '@mizan/domain/money';
 import { wholeMonthsOf } from '@mizan/domain/periods';
 import { and, eq, inArray, sql } from 'drizzle-orm';

@@ -8,7 +8,7 @@ import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { parties, type PartyRow } from '../../db/schema/parties';
 import { inScope, requireInScope } from '../../db/scope';
-import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
+import { equalsIfGiven, matchesSearch } from '../../db/sql';
 
 const partyById = prepared((db) =>
   db
