@@ -9,7 +9,7 @@ import { clientFor } from './server';
 import { startSmtp } from './smtp';
 
 const ROOT = path.join(__dirname, '../..');
-export const START = 'exec node --max-semi-space-size=4 --require tsx/cjs server/src/main.ts';
+export const START = 'exec node --optimize-for-size --require tsx/cjs server/src/main.ts';
 
 /** The production server in a process of its own, on loopback, with a real folder and real SMTP. */
 export async function startProduction({ command = START, ...settings } = {}) {
