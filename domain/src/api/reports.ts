@@ -43,7 +43,7 @@ export const agingQuerySchema = stockValueQuerySchema.shape({
 });
 export type AgingQuery = InferType<typeof agingQuerySchema>;
 
-export const partyAgingQuerySchema = asOfQuerySchema.shape({ branchId: id });
+export const partyAgingQuerySchema = asOfQuerySchema.shape({ branchId: id }).concat(paging);
 export type PartyAgingQuery = InferType<typeof partyAgingQuerySchema>;
 
 /** Every figure of sales is before VAT and after returns. */
@@ -117,10 +117,9 @@ export interface Aging extends Page<AgedParty> {
   totals: Ages;
 }
 
-/** Each item's `remaining` is as it stood on `asOf`. */
-export interface PartyAging extends AgedParty {
+/** Oldest first. Each item's `remaining` is as it stood on `asOf`. */
+export interface PartyAging extends AgedParty, Page<OpenItem> {
   asOf: Day;
-  items: OpenItem[];
 }
 
 export interface MoneyFlow {

@@ -4,7 +4,6 @@ import type { AgedParty, Aging } from '@mizan/domain/api/reports';
 import { accountOfParty } from '@mizan/domain/balances';
 import { accountNames } from '@mizan/domain/bookWords';
 import type { Day } from '@mizan/domain/days';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,13 +19,13 @@ import { useColors } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 import { AgeLines, bucketChip } from './parts/AgeLines';
 import { AsOfFilter } from './parts/AsOfFilter';
+import { noDebts } from './parts/emptyStates';
 import { ReportControls } from './parts/ReportControls';
 import { Summary } from './parts/Summary';
 import { useReminder } from './parts/useReminder';
 import { useAsOf, usePagedReport } from './queries';
 import { agingTitles, strings } from './strings';
 
-const noDebts = { glyph: BadgeCheck, title: strings.noDebts, hint: strings.noDebtsHint };
 const oldestFirst = agingBuckets.filter((bucket) => bucket !== 'credit').reverse();
 
 export function AgingScreen({ route }: ScreenProps<'Aging'>): ReactNode {

@@ -41,7 +41,6 @@ export const strings = {
   expensesByCategory: 'أين ذهبت المصروفات',
 
   byAge: 'حسب التأخر عن الاستحقاق',
-  openDocuments: 'المستندات غير المسددة',
   amountDue: (amount: string) => `المستحق ${amount}`,
   dueOn: (day: string) => `الاستحقاق ${day}`,
   noDebts: 'لا أرصدة مفتوحة',

@@ -82,3 +82,17 @@ test("a party's row opens its documents, each with what remained on that day", a
 
   expect(items).toMatchObject([{ id: invoice.id, remaining: riyals(20) }]);
 });
+
+test("a party's documents come a page at a time, oldest first, under the whole balance", async () => {
+  const shop = await openShop();
+  const customer = await shop.addCustomer();
+  for (const day of ['03', '01', '02'])
+    await shop.sell({ customer, soldAt: `2027-03-${day}T09:00:00Z` });
+  const path = `/reports/aging/${customer.id}`;
+
+  const first = await shop.get(path, { limit: 2 });
+  const rest = await shop.get(path, { cursor: first.nextCursor });
+
+  expect(first).toMatchObject({ balance: riyals(69), items: [{ number: 2 }, { number: 3 }] });
+  expect(rest).toMatchObject({ items: [{ number: 1 }], nextCursor: null });
+});

@@ -2,6 +2,7 @@ import { ageItems } from '@mizan/domain/aging';
 import type { OpenItem } from '@mizan/domain/api/openItems';
 import type { Aging, AgingQuery, PartyAging, PartyAgingQuery } from '@mizan/domain/api/reports';
 import type { Day } from '@mizan/domain/days';
+import { daysBetween } from '@mizan/domain/periods';
 import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
@@ -41,8 +42,13 @@ export function getPartyAging(context: Context, query: PartyAgingQuery, id: stri
   const { asOf = context.today, branchId } = query;
   const { name, phone } = getParty(context, id);
   const items = itemsOpenOn(context, asOf, branchId, eq(openItems.partyId, id));
-  items.sort((first, second) => first.date.localeCompare(second.date));
-  return { id, name, phone, asOf, items, ...ageItems(items, asOf) };
+  const page = pageRanked(
+    items,
+    (item) => daysBetween(item.date, asOf),
+    query,
+    (item) => item,
+  );
+  return { id, name, phone, asOf, ...page, ...ageItems(items, asOf) };
 }
 
 /** What is open now, with every later allocation undone. Settled history is never read. */
