@@ -39,9 +39,13 @@ export function findEInvoiceProblem<Line extends TaxedLine>(sale: {
   if (hasAny(buyerProblems)) return { code: 'buyerAddressIncomplete', isAboutBuyer: true };
 
   const untaxed = lines.filter((line) => line.taxCategory !== 'standard');
-  if (untaxed.length < lines.length && !STANDARD_RATES.includes(vatRate))
+  if (untaxed.length < lines.length && !isStandardRate(vatRate))
     return { code: 'vatRateNotAllowed' };
   return findExemptionProblem(untaxed);
+}
+
+export function isStandardRate(vatRate: number): boolean {
+  return STANDARD_RATES.includes(vatRate);
 }
 
 export function findSellerProblems(seller: Trader): FieldProblems {

@@ -51,6 +51,13 @@ test('a tax invoice that is not yet cleared says so, and has no QR', () => {
   });
 });
 
+test('a rejected simplified invoice says so, and has no QR', () => {
+  expect(headingOf({ eInvoice: { state: 'rejected', needsClearance: false, qr: null } })).toEqual({
+    title: { arabic: 'فاتورة', english: 'Invoice' },
+    warning: expect.stringContaining('رفضت'),
+  });
+});
+
 test('a draft is provisional, with no QR', () => {
   const { title, qr } = headingOf({ number: null, status: 'draft' });
 

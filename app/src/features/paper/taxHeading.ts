@@ -20,6 +20,8 @@ export function taxHeading(sale: PrintedSale, company: Issuer['company']): TaxHe
   const ofKind = sale.kind === 'creditNote' ? titles.creditNote : titles.invoice;
   const warning = sale.status === 'void' ? strings.voided : undefined;
   if (!sale.company.taxNo) return { title: ofKind.plain, warning };
+  if (sale.eInvoice?.state === 'rejected')
+    return { title: ofKind.plain, warning: warning ?? strings.rejected };
   if (sale.eInvoice?.needsClearance && !sale.eInvoice.qr)
     return { title: ofKind.plain, warning: warning ?? strings.notCleared };
 

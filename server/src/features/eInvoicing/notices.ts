@@ -1,6 +1,7 @@
 import type { DocumentSummary } from '@mizan/domain/api/documents';
 import type { GatewayMessage } from '@mizan/domain/api/eInvoicing';
 import { standingWarnings, type Warned } from '@mizan/domain/eInvoicingWarnings';
+import { limits } from '@mizan/domain/limits';
 import type { AddressedNotice } from '../../changes/notify';
 import type { Context } from '../../context';
 
@@ -27,11 +28,12 @@ export function documentRejected(
 }
 
 export function deadlineNear({ company }: Context, count: number): AddressedNotice {
+  const counted = count < limits.eInvoiceCount ? count : `${count} أو أكثر`;
   return {
     to: [company.ownerId],
     type: 'eInvoiceDeadline',
     title: 'مهلة إبلاغ الهيئة توشك أن تنتهي',
-    body: `المهلة 24 ساعة من وقت البيع. عدد المستندات التي لم تُقبل بعد: ${count}`,
+    body: `المهلة 24 ساعة من وقت البيع. عدد المستندات التي لم تُقبل بعد: ${counted}`,
     refType: 'eInvoicing',
     refId: company.id,
   };

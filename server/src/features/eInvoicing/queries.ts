@@ -72,7 +72,7 @@ export function getStatus(context: Context): EInvoicingStatus {
   };
 }
 
-function countIn(context: Context, state: EInvoiceState): number {
+export function countIn(context: Context, state: EInvoiceState): number {
   const { db } = context;
   const first = db
     .select({ seq: eInvoices.seq })

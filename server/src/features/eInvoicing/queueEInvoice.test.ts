@@ -114,3 +114,15 @@ test('a return from before joining takes the address and reason that its invoice
   expect(await lastSent(shop, 'cac:AccountingCustomerParty', 'cbc:PostalZone')).toBe('12211');
   expect(await lastSent(shop, 'cbc:TaxExemptionReasonCode')).toBe('VATEX-SA-35');
 });
+
+test('a return from before registering for VAT is not sent', async () => {
+  const shop = await openRegisteredShop();
+  await shop.patch('/company', { vatRegistered: false });
+  const invoice = await shop.sell();
+  await shop.patch('/company', { vatRegistered: true, ...taxDetails });
+  await shop.join();
+
+  await shop.takeBack(invoice);
+
+  expect(await shop.sent()).toEqual([]);
+});

@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import { preparedInsert } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
 import { eInvoices } from '../../db/schema/eInvoicing';
+import { findDocument } from '../documents/queries';
 import { getParty } from '../parties/queries';
 import { sendWaiting } from './sendWaiting';
 import { stampDocument } from './stampDocument';
@@ -30,13 +31,19 @@ export function queueEInvoice(context: Context, invoice: TradeDocument): void {
 
 /** A return is never refused for the details of its invoice, which may be from before joining. */
 export function queueECreditNote(context: Context, note: TradeDocument): void {
-  if (!context.company.eInvoicing) return;
+  if (!context.company.eInvoicing || amendsSaleBeforeVat(context, note)) return;
   const { party, partyId, company } = note;
   if (!party || !partyId || Object.keys(findBuyerProblems(party, company)).length === 0)
     return stampAndQueue(context, note);
 
   const buyer = { ...party, address: getParty(context, partyId).address };
   stampAndQueue(context, changeTraders(context, note, { company, party: buyer }));
+}
+
+/** A sale made before registering for VAT was no tax invoice, and the rules would refuse its note. */
+function amendsSaleBeforeVat(context: Context, { originalId, vatRate }: TradeDocument): boolean {
+  if (!originalId || vatRate !== 0) return false;
+  return !findDocument(context, 'invoice', originalId).company.taxNo;
 }
 
 export function changeTraders(

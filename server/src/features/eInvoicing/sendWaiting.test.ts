@@ -155,6 +155,18 @@ test('the owner is told once, six hours before the 24 run out', async () => {
   expect(shop.noticesOf('eInvoiceDeadline')).toHaveLength(1);
 });
 
+test('a second warning also counts the documents that the first spoke of', async () => {
+  const shop = await openJoinedShop();
+  shop.gateway.answerNext(400, 400);
+  await shop.sell();
+  await shop.wait(18 * HOURS);
+
+  await shop.sell();
+  await shop.wait(18 * HOURS);
+
+  expect(shop.noticesOf('eInvoiceDeadline')[1].body).toMatch(/: 2$/);
+});
+
 test('the owner sees what is waiting, warned and rejected', async () => {
   const shop = await openJoinedShop();
   shop.gateway.answerNext(undefined, 202, 400, 503);

@@ -8,6 +8,7 @@ import { inScope } from '../../db/scope';
 import type { Services } from '../../services';
 import { ownerContext } from './background';
 import { deadlineNear, unitNeedsOwner } from './notices';
+import { countIn } from './queries';
 import { sendWaiting } from './sendWaiting';
 import { changeUnit, findLatestUnit, standingOf } from './units';
 
@@ -61,7 +62,8 @@ function tellOfDeadline(services: Services, context: Context): void {
 
   // One notice speaks for all that is unaccepted, or a long outage would send one for each sale.
   commit(services, context, () => {
-    const { changes } = db.update(eInvoices).set({ warnAt: null }).where(untold).run();
-    notify(context, deadlineNear(context, changes));
+    db.update(eInvoices).set({ warnAt: null }).where(untold).run();
+    const unaccepted = countIn(context, 'waiting') + countIn(context, 'rejected');
+    notify(context, deadlineNear(context, unaccepted));
   });
 }

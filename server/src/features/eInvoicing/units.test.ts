@@ -96,6 +96,14 @@ test('a company that has joined keeps its address', async () => {
   });
 });
 
+test('a company that has joined keeps a rate that the authority accepts', async () => {
+  const shop = await openJoinedShop();
+
+  await expect(shop.patch('/company', { vatRate: 1000 })).rejects.toMatchObject({
+    code: 'vatRateNotAllowed',
+  });
+});
+
 test('a new VAT number needs a new unit', async () => {
   const shop = await openJoinedShop();
 

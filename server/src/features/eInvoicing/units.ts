@@ -1,5 +1,5 @@
 import type { Standing } from '@mizan/domain/api/eInvoicing';
-import { findSellerProblems } from '@mizan/domain/eInvoiceRules';
+import { findSellerProblems, isStandardRate } from '@mizan/domain/eInvoiceRules';
 import { Refusal } from '@mizan/domain/refusals';
 import { isSaudi } from '@mizan/domain/saudiNumbers';
 import { companyAsTrader } from '@mizan/domain/traders';
@@ -92,4 +92,6 @@ export function requireFitSeller(company: CompanyRow): void {
   if (!isSaudi(company)) throw new Refusal('eInvoicingIsSaudi');
   const problems = findSellerProblems(companyAsTrader(company));
   if (Object.keys(problems).length > 0) throw new Refusal('sellerIncomplete', problems);
+  // At any other rate, every sale would be refused.
+  if (!isStandardRate(company.vatRate)) throw new Refusal('vatRateNotAllowed');
 }
