@@ -18,6 +18,7 @@ import {
   sampleStatement,
   sampleVoucher,
 } from './samples';
+import { makeStampedSale } from './stampedSale';
 
 // Prints each kind of paper to a PDF, and reads each QR back with pdftoppm and zbarimg.
 
@@ -43,15 +44,23 @@ const sales: Record<string, PrintedSale> = {
   'credit-note': sampleCreditNote,
 };
 
+interface Sample {
+  name: string;
+  paper: Paper;
+  qr?: string;
+}
+
+function inBothSizes(name: string, sale: PrintedSale): Sample[] {
+  const { qr } = taxHeading(sale, issuer.company);
+  return [
+    { name: `${name}.a4`, paper: saleSheet(sale, issuer), qr },
+    { name: `${name}.80mm`, paper: saleReceipt(sale, issuer), qr },
+  ];
+}
+
 const inArabicDigits = { ...issuer, format: createFormat(issuer.company, 'arabic') };
-const samples: { name: string; paper: Paper; qr?: string }[] = [
-  ...Object.entries(sales).flatMap(([name, sale]) => {
-    const { qr } = taxHeading(sale, issuer.company);
-    return [
-      { name: `${name}.a4`, paper: saleSheet(sale, issuer), qr },
-      { name: `${name}.80mm`, paper: saleReceipt(sale, issuer), qr },
-    ];
-  }),
+const samples: Sample[] = [
+  ...Object.entries(sales).flatMap(([name, sale]) => inBothSizes(name, sale)),
   { name: 'arabic-digits.a4', paper: saleSheet(sampleSale({}, awkwardLines), inArabicDigits) },
   { name: 'arabic-digits.80mm', paper: saleReceipt(sampleSale({}, awkwardLines), inArabicDigits) },
   { name: 'voucher.a4', paper: voucherSheet(sampleVoucher, issuer) },
@@ -72,10 +81,11 @@ function readQr(pdf: string): string {
 async function printSamples(): Promise<void> {
   rmSync(FOLDER, { recursive: true, force: true });
   const fonts = { regular: readFont('400Regular'), bold: readFont('600SemiBold') };
+  const stamped = inBothSizes('stamped', await makeStampedSale());
   const browser = await launchChromium();
   try {
     const page = await browser.newPage({ offline: true });
-    for (const { name, paper, qr } of samples) {
+    for (const { name, paper, qr } of [...stamped, ...samples]) {
       const path = `${FOLDER}/${name}.pdf`;
       await page.setContent(toPrintJob(paper, fonts).html);
       await page.pdf({ path, preferCSSPageSize: true });
