@@ -25,10 +25,12 @@ export function PeriodLockScreen(): ReactNode {
   const { lockedThrough } = useProfile().company;
   const lockThrough = useLockThrough();
   const [day, setDay] = useState(endOfLastMonth(useToday()));
+  const reopensDays = lockedThrough !== null && day < lockedThrough;
   const lockQuestion = {
     title: strings.lockTitle(format.day(day)),
-    message: strings.lockMessage,
+    message: reopensDays ? strings.reopenMessage : strings.lockMessage,
     confirmLabel: strings.lock,
+    isDestructive: reopensDays,
   };
 
   return (

@@ -1,4 +1,5 @@
 import { riyals, units } from '@mizan/tests/amounts';
+import { lockThrough } from '@mizan/tests/books';
 import { findTappable, see, seeNo, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
@@ -102,6 +103,17 @@ test('the owner locks the books through last month', async () => {
   await tap('كل التقارير', 'إقفال الفترة', 'أقفل الدفاتر');
 
   expect(await see('الدفاتر مقفلة حتى 28 فبراير 2027.')).toBeVisible();
+});
+
+test('locking through an earlier day warns that locked days will open', async () => {
+  const shop = await openShop();
+  await lockThrough(shop, '2027-03-05');
+  const confirm = jest.fn().mockResolvedValue(false);
+  await openApp(shop, { confirm });
+
+  await tap('كل التقارير', 'إقفال الفترة', 'أقفل الدفاتر');
+
+  expect(confirm.mock.calls[0][0].message).toContain('ستُفتح الأيام المقفلة');
 });
 
 test('staff are shown neither the month nor a way to the reports', async () => {

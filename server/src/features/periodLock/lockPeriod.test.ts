@@ -1,7 +1,9 @@
 import { riyals, units } from '@mizan/tests/amounts';
 import { lockThrough, moveMoney } from '@mizan/tests/books';
+import { closeDrawer, countShelf, decideCount } from '@mizan/tests/counting';
 import { setOpeningBalance, spend } from '@mizan/tests/money';
 import { openShop } from '@mizan/tests/shop';
+import { transfer } from '@mizan/tests/stock';
 import { buy, returnFrom, voidDocument } from '@mizan/tests/trade';
 
 const FEBRUARY = '2027-02-20T09:00:00Z';
@@ -27,10 +29,7 @@ test('money cannot be moved on the last locked day', async () => {
 
 test('nothing of any kind posts in a locked period', async () => {
   const shop = await openShop();
-  shop.server.setTime(FEBRUARY);
-  const records = await tradeInEveryWay(shop);
-  shop.server.setTime('2027-03-10T09:00:00Z');
-  await lockThrough(shop, '2027-02-28');
+  const records = await lockAfter(shop, () => tradeInEveryWay(shop));
   const before = rowsThrough(shop, '2027-02-28');
 
   await tradeInEveryWay(shop);
@@ -76,6 +75,48 @@ function rowsThrough({ server }, day) {
     server.db.$client.prepare(`select count(*) from ${table} where date <= ?`).pluck().get(day),
   );
 }
+
+/** Runs `prepare` in February, then locks that month from 10 March. */
+async function lockAfter(shop, prepare) {
+  shop.server.setTime(FEBRUARY);
+  const prepared = await prepare();
+  shop.server.setTime('2027-03-10T09:00:00Z');
+  await lockThrough(shop, '2027-02-28');
+  return prepared;
+}
+
+test('a count made in a locked period posts its loss on the day of approval', async () => {
+  const shop = await openShop();
+  const count = await lockAfter(shop, async () =>
+    countShelf(shop, await shop.addProduct({ stock: units(10) }), units(8)),
+  );
+
+  await decideCount(shop, count);
+
+  expect((await shop.get('/reports/stock-value', { asOf: '2027-02-28' })).value).toBe(riyals(120));
+  expect((await shop.get('/reports/profit', { from: '2027-03-10' })).costOfGoods).toBe(riyals(24));
+});
+
+test("a shortage in a locked period's takings is an expense of the day of closing", async () => {
+  const shop = await openShop();
+  await lockAfter(shop, () =>
+    shop.sell({ customer: null, payments: [{ method: 'cash', amount: riyals(23) }] }),
+  );
+
+  await closeDrawer(shop, riyals(20));
+
+  expect((await shop.get('/reports/profit', { from: '2027-03-10' })).expenses).toBe(riyals(3));
+});
+
+test("a transfer leaves a branch's stock in the locked period as it was", async () => {
+  const shop = await openShop();
+  const product = await lockAfter(shop, () => shop.addProduct({ stock: units(10) }));
+
+  await transfer(shop, product, units(4), await shop.addBranch());
+
+  const query = { asOf: '2027-02-28', branchId: shop.branchId };
+  expect((await shop.get('/reports/stock-value', query)).value).toBe(riyals(120));
+});
 
 test('today cannot be locked', async () => {
   const shop = await openShop();
