@@ -6,7 +6,7 @@ void withPreview(async ({ signIn, tap, see }) => {
   await tap('جديد');
   await tap('فاتورة');
   await tap('أضف صنفًا');
-  await tap(/بن خولاني/);
+  await tap(/^بن خولاني/);
   await tap('إصدار الفاتورة');
   await see(/^فاتورة رقم \d+$/);
   await see('166.75');

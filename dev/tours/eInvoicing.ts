@@ -39,7 +39,7 @@ async function sellAndCorrect({ tap, type, see, back, capture }: Tour): Promise<
   await type('الرقم الضريبي', UNREGISTERED_VAT_NUMBER);
   await tap('حفظ');
   await tap('أضف صنفًا');
-  await tap(/بن خولاني/);
+  await tap(/^بن خولاني/);
   await see(/أكمل العنوان الوطني/);
   await capture('editor-warning');
 

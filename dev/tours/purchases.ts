@@ -15,7 +15,7 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await tap('المورد');
   await tap(/جبال البن/);
   await tap('أضف صنفًا');
-  await tap(/بن خولاني/);
+  await tap(/^بن خولاني/);
   await type('كمية بن خولاني فاخر', '10');
   await capture('bill-editor');
   await type('رقم فاتورة المورد', 'INV-5001');

@@ -21,7 +21,7 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await tap(/مقهى الأصيل/);
   await tap('أضف صنفًا');
   await capture('product-picker');
-  await tap(/بن خولاني/);
+  await tap(/^بن خولاني/);
   await capture('invoice-editor');
   await tap('إصدار الفاتورة');
   await see('تحصيل');

@@ -40,7 +40,7 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await tap('جديد');
   await tap('فاتورة');
   await tap('أضف صنفًا');
-  await tap(/بن خولاني/);
+  await tap(/^بن خولاني/);
   await tap('إصدار الفاتورة');
   await see('مدفوعة');
   await back();
