@@ -1,6 +1,6 @@
 import { startServer } from '@mizan/tests/server';
 import { startSmtp } from '@mizan/tests/smtp';
-import { createSmtpMailer, mustEncrypt } from './mailer';
+import { createSmtpMailer, encryptionFor } from './mailer';
 
 const FROM = 'mizan@example.com';
 const email = 'someone@example.com';
@@ -24,10 +24,18 @@ test('a mail server that never answers is given up on', async () => {
   await expect(sent).rejects.toThrow(/too long|timeout|never received/);
 });
 
+test('a relay on loopback gets its mail under a certificate of its own making', async () => {
+  const smtp = await startSmtp({ disabledCommands: [] });
+
+  await createSmtpMailer(smtp.url, FROM).send({ to: email, subject: '', text: 'رمز دخولك 123456' });
+
+  expect(smtp.codes).toEqual(['123456']);
+});
+
 test.each([
-  ['smtp://mizan:password@mail.example.com:587', true],
-  ['smtp://mizan:password@127.0.0.1', false],
-  ['smtp://relay.example.com', false],
-])('that %s must be encrypted is %s', (url, expected) => {
-  expect(mustEncrypt(url)).toBe(expected);
+  ['smtp://mizan:password@mail.example.com:587', { requireTLS: true }],
+  ['smtp://mizan:password@127.0.0.1.example.com', { requireTLS: true }],
+  ['smtp://relay.example.com', {}],
+])('%s has its certificate checked, and gets a password only over TLS', (url, expected) => {
+  expect(encryptionFor(url)).toEqual(expected);
 });

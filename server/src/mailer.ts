@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import type { ConnectionOptions } from 'node:tls';
 import { createTransport } from 'nodemailer';
 
 interface Mail {
@@ -20,13 +21,15 @@ interface SmtpError extends Error {
 // Shorter than the phone waits, so that the user is told why no code came.
 const TIMEOUT_MS = 15_000;
 
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+
 export function createSmtpMailer(url: string, from: string, timeoutMs = TIMEOUT_MS): Mailer {
   const transport = createTransport({
     url,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs,
-    ...(mustEncrypt(url) && { requireTLS: true }),
+    ...encryptionFor(url),
   });
 
   // nodemailer's timeouts are for each step, and a slow server can use up all of them in turn.
@@ -44,10 +47,12 @@ export function createSmtpMailer(url: string, from: string, timeoutMs = TIMEOUT_
   };
 }
 
-/** Left alone, nodemailer sends its password in the clear to a server that offers no STARTTLS. */
-export function mustEncrypt(url: string): boolean {
+export function encryptionFor(url: string): { requireTLS?: boolean; tls?: ConnectionOptions } {
   const { password, hostname } = new URL(url);
-  return password !== '' && !['localhost', '127.0.0.1', '[::1]'].includes(hostname);
+  // This mail never leaves the machine, and no authority signs a certificate for its address.
+  if (LOOPBACK.test(hostname)) return { tls: { rejectUnauthorized: false } };
+  // Left alone, nodemailer sends its password in the clear to a server that offers no STARTTLS.
+  return password ? { requireTLS: true } : {};
 }
 
 /** A mail server's reply can quote the login or the message, and this error will be logged. */
