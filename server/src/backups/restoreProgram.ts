@@ -14,10 +14,12 @@ runProgram('Nothing was restored:', async () => {
     options: { last: { type: 'string', multiple: true }, 'despite-problems': { type: 'boolean' } },
   });
   const [file, another] = positionals;
-  if (!file || another)
-    throw new OperatorError(
-      [USAGE, ...listBackups(BACKUP_DIR).map((each) => each.file)].join('\n'),
-    );
+  if (another) throw new OperatorError(USAGE);
+  if (!file) {
+    // Options with no file are a restore that was meant, so it must not seem to succeed.
+    if (Object.keys(values).length > 0) throw new OperatorError(USAGE);
+    return printBackups(BACKUP_DIR);
+  }
 
   report(
     await restore({
@@ -30,6 +32,11 @@ runProgram('Nothing was restored:', async () => {
     }),
   );
 });
+
+function printBackups(folder: string): void {
+  const files = listBackups(folder).map((backup) => backup.file);
+  console.log(files.length > 0 ? [...files, USAGE].join('\n') : `${folder} has no backups.`);
+}
 
 function report({ problems, nextNumbers, knowsLastNumbers, replacedIn }: Restored): void {
   console.log(problems.length > 0 ? 'Restored, with problems:' : 'Restored. The books agree.');
