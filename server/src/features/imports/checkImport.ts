@@ -30,7 +30,8 @@ export interface CheckedImport {
 
 /** Reads a file and tries every row against the company's records. It writes nothing. */
 export async function checkImport(context: Context, upload: Upload): Promise<CheckedImport> {
-  const file = await readApart({ ...upload, currency: context.company.currency });
+  const { currency, pricesIncludeVat } = context.company;
+  const file = await readApart({ ...upload, currency, pricesIncludeVat });
   const plan = await createPlanner(context, upload, file);
   const counts = { rows: 0, created: 0, updated: 0, unchanged: 0, stockKept: 0, badRows: 0 };
   const preview: ImportPreview = { ...file.layout, ...counts, problems: [] };

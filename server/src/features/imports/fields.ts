@@ -30,6 +30,7 @@ export interface ImportRow {
 export type ExportRow = Partial<Record<ImportField, Value | null>>;
 
 export const amountFields: ImportField[] = ['cost', 'price', 'openingBalance'];
+export const codeFields: ImportField[] = ['sku', 'barcode', 'phone', 'taxNo'];
 export const quantityFields: ImportField[] = ['qty', 'reorderLevel'];
 
 /** An export writes the first word of each. */

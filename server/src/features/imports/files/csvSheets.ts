@@ -3,7 +3,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { parse } from 'papaparse';
 import { holdsAnything, type Sheet, type SheetRow } from './sheet';
 
-const SEPARATORS = [',', ';', '\t', '|', '؛'];
+const SEPARATORS = [',', ';', '\t', '|', '؛', '،'];
 
 /** A title above the header misleads a guess at the separator, so each one is offered. */
 export function csvSheets(bytes: Uint8Array): Sheet[] {

@@ -1,45 +1,39 @@
-import type { ImportList } from '@mizan/domain/api/imports';
+import type { ColumnMatching, ImportList } from '@mizan/domain/api/imports';
 import { listTitles } from '@mizan/domain/importWords';
 import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import { csvSheets } from './csvSheets';
 import { headerKey, matchColumns } from './headers';
 import { tidyText, type Sheet, type SheetRow } from './sheet';
+import { isTotals } from './totals';
 import { xlsxSheets } from './xlsxSheets';
 
 export interface Table {
   sheet: Sheet;
   header: SheetRow;
+  columns: ColumnMatching;
   rows: SheetRow[];
 }
 
 const ROWS_TO_SEARCH = 30;
-const TOTAL_LABELS = [
-  'الإجمالي',
-  'الإجمالي العام',
-  'المجموع',
-  'المجموع الكلي',
-  'total',
-  'totals',
-  'grand total',
-  'sum',
-].map(headerKey);
 
 /** Finds the list in a file: its sheet or separator, its header, and the rows under that. */
-export function findTable(list: ImportList, bytes: Uint8Array): Table {
+export function findTable(list: ImportList, bytes: Uint8Array, chosen?: ColumnMatching): Table {
   const { sheet, header } = findHeader(list, sheetsOf(bytes));
+  const columns = chosen ?? matchColumns(list, header.cells);
   // Enough to tell a full file, with its title and its totals, from one that is too long.
   const rows = sheet
     .readRows(ROWS_TO_SEARCH + limits.importRows + 2)
     .filter((row) => row.number > header.number);
-  if (isTotals(rows.at(-1))) rows.pop();
+  const last = rows.at(-1);
+  if (last && isTotals(last, columns)) rows.pop();
   if (rows.length > limits.importRows) throw new Refusal('fileHasTooManyRows');
   if (rows.length === 0) throw new Refusal('fileHasNoRows');
 
   // A printed report repeats its header on every page.
   const isHeader = (row: SheetRow): boolean =>
     header.cells.every((title, column) => row.cells[column] === title);
-  return { sheet, header, rows: rows.filter((row) => !isHeader(row)) };
+  return { sheet, header, columns, rows: rows.filter((row) => !isHeader(row)) };
 }
 
 // By content, since phones report a CSV under half a dozen media types, one of them Excel's.
@@ -70,10 +64,4 @@ function findHeader(list: ImportList, sheets: Sheet[]): Pick<Table, 'sheet' | 'h
 function isNamedFor(list: ImportList, { name }: Sheet): boolean {
   // «الموردين» is as common as «الموردون».
   return [list, listTitles[list]].map(headerKey).includes(headerKey(name).replace(/ين$/, 'ون'));
-}
-
-function isTotals(row: SheetRow | undefined): boolean {
-  const words = (row?.cells ?? []).map(headerKey).filter((key) => /^\D+$/.test(key));
-  const [first] = row?.cells.filter(tidyText) ?? [];
-  return words.length === 1 && TOTAL_LABELS.includes(headerKey(first));
 }

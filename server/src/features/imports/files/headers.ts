@@ -13,9 +13,10 @@ const otherHeaders: Partial<Record<ImportField, string>> = {
   sku: 'كود الصنف، رقم الصنف، رمز المنتج، كود المنتج، رقم المنتج، الرمز، الكود، item code، product code، stock code، item no، item number، code',
   barcode: 'رقم الباركود، رمز الباركود، الرمز الشريطي، ean، upc، gtin',
   unit: 'وحدة القياس، unit of measure، uom',
-  cost: 'سعر التكلفة، تكلفة الوحدة، سعر الشراء، الكلفة، cost price، unit cost، purchase price، buying price',
-  price: 'selling price، sale price، sales price، retail price، السعر، سعر الوحدة، unit price',
-  qty: 'الكمية الافتتاحية، المخزون الافتتاحي، الرصيد الافتتاحي، رصيد أول المدة، opening stock، opening quantity، opening qty، quantity، stock، on hand، quantity on hand، stock on hand، in stock، الكمية المتوفرة، الكمية الحالية، المخزون، الرصيد، العدد',
+  cost: 'سعر التكلفة، تكلفة الوحدة، سعر الشراء، الكلفة، متوسط التكلفة، تكلفة الشراء، تكلفة الصنف، cost price، unit cost، purchase price، buying price، buy price، purchase cost، average cost، avg cost، cost per item، cost per unit',
+  price:
+    'selling price، sale price، sales price، sell price، retail price، سعر المبيع، السعر، سعر الوحدة، unit price، السعر قبل الضريبة، السعر شامل الضريبة',
+  qty: 'الكمية الافتتاحية، المخزون الافتتاحي، الرصيد الافتتاحي، رصيد أول المدة، opening stock، opening quantity، opening qty، opening balance، initial stock، initial quantity، quantity، stock، on hand، quantity on hand، stock on hand، in stock، qty on hand، stock qty، stock quantity، qty in stock، quantity in stock، current stock، available qty، available quantity، available stock، inventory، الكمية المتوفرة، الكمية المتاحة، الكمية الموجودة، الكمية الحالية، الكمية في المخزون، كمية المخزون، رصيد المخزون، المخزون الحالي، الرصيد الحالي، المخزون، الرصيد، العدد',
   reorderLevel:
     'حد الطلب، نقطة إعادة الطلب، الحد الأدنى، reorder point، reorder، min stock، minimum stock',
   taxCategory: 'فئة الضريبة، vat category',
@@ -24,7 +25,8 @@ const otherHeaders: Partial<Record<ImportField, string>> = {
     'رقم الجوال، الموبايل، رقم الموبايل، mobile، mobile number، phone number، الهاتف، رقم الهاتف، التليفون، telephone، tel',
   email: 'البريد، الإيميل، email address',
   taxNo: 'رقم التسجيل الضريبي، tax number، vat number، vat no، tax id، trn',
-  openingBalance: 'رصيد أول المدة، الرصيد، balance',
+  openingBalance:
+    'رصيد أول المدة، الرصيد، الرصيد الحالي، الرصيد المستحق، balance، current balance، balance due',
   street: 'العنوان، address',
   postcode: 'postal code، zip، zip code',
 };

@@ -3,7 +3,7 @@ import type { ImportField } from '@mizan/domain/api/imports';
 import { toLatinDigits } from '@mizan/domain/arabicText';
 import { currencies, type CurrencyCode } from '@mizan/domain/currencies';
 import { QUANTITY_DECIMALS } from '@mizan/domain/money';
-import { amountFields, choiceWords, quantityFields, type Value } from '../fields';
+import { amountFields, choiceWords, codeFields, quantityFields, type Value } from '../fields';
 import { headerKey } from './headers';
 import { readNumber, signsOf, type Marks } from './numbers';
 import { tidyText, type Cell } from './sheet';
@@ -35,7 +35,7 @@ export function readCell(
   if (amountFields.includes(field))
     return readNumber(cell, currencies[currency].decimals, marks, signsOf(currency));
   if (quantityFields.includes(field)) return readNumber(cell, QUANTITY_DECIMALS, marks, [unit]);
-  if (['sku', 'barcode', 'phone', 'taxNo'].includes(field)) return readCode(field, cell);
+  if (codeFields.includes(field)) return readCode(field, cell);
 
   const choices = choiceWords[field];
   if (!choices) return { value: text };

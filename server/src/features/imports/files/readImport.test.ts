@@ -4,7 +4,13 @@ import { unpack } from '../packedRows';
 import { readImport } from './readImport';
 
 function read(bytes, options = {}) {
-  return readImport({ list: 'products', currency: 'SAR', bytes, ...options });
+  return readImport({
+    list: 'products',
+    currency: 'SAR',
+    pricesIncludeVat: false,
+    bytes,
+    ...options,
+  });
 }
 
 const rowsOf = (bytes, options?) => [...unpack(read(bytes, options).rows)];
@@ -20,6 +26,9 @@ test.each([
   ['nothing unusual', [HEADER, ROW]],
   ['a byte-order mark and Windows line ends', [`\uFEFF${HEADER}\r`, `${ROW}\r`]],
   ['semicolons and decimal commas', ['sku;name;price;qty', '00417;شاي, أخضر;1.250,50;1.500']],
+  ['Arabic commas', ['الرمز،الاسم،السعر،الكمية', '00417،شاي, أخضر،1250.5،1500']],
+  ["another program's headers", ['Item Code,Item Name,Sell Price,Stock Qty', ROW]],
+  ['a separator after each row', [HEADER, `${ROW},`]],
   ['tabs', ['sku\tname\tprice\tqty', '00417\tشاي, أخضر\t1250.5\t1500']],
   ['a title', ['الأصناف, مارس, 2027', '', 'sku;name;price;qty', '00417;شاي, أخضر;1250.5;1500']],
   ['empty rows', [HEADER, '', ',,,', ROW, '  ', '']],

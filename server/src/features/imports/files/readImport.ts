@@ -2,22 +2,19 @@ import {
   importFields,
   type ColumnMatching,
   type FileLayout,
-  type ImportField,
   type ImportList,
   type RowProblem,
 } from '@mizan/domain/api/imports';
-import type { CurrencyCode } from '@mizan/domain/currencies';
 import { Refusal } from '@mizan/domain/refusals';
 import { pack, type Packed } from '../packedRows';
+import { findOtherPricing, findTwinHeaders, type Pricing } from './checkHeaders';
 import { findTable, type Table } from './findTable';
-import { headerKey, matchColumns } from './headers';
 import { readRows } from './readRows';
 import { excerptOf, tidyText } from './sheet';
 
-export interface FileToRead {
+export interface FileToRead extends Pricing {
   list: ImportList;
   bytes: Uint8Array;
-  currency: CurrencyCode;
   /** The user's own matching, as in `sku:0,name:2`. */
   columns?: string;
 }
@@ -29,13 +26,15 @@ export interface ReadFile {
 }
 
 /** Finds all that can be known of a file without the company's records. */
-export function readImport({ list, bytes, currency, columns: chosen }: FileToRead): ReadFile {
-  const table = findTable(list, bytes);
-  const columns = chosen ? readMatching(list, chosen) : matchColumns(list, table.header.cells);
+export function readImport(file: FileToRead): ReadFile {
+  const { list, bytes, currency } = file;
+  const chosen = file.columns ? readMatching(list, file.columns) : undefined;
+  const table = findTable(list, bytes, chosen);
+  const twins = chosen ? [] : findTwinHeaders(list, table);
   return {
-    layout: layoutOf(table, columns),
-    headerProblems: chosen ? [] : findTwinHeaders(list, table, columns),
-    rows: pack(readRows(list, table, columns, currency)),
+    layout: layoutOf(table),
+    headerProblems: [...twins, ...findOtherPricing(table, file)],
+    rows: pack(readRows(list, table, currency)),
   };
 }
 
@@ -49,25 +48,11 @@ function readMatching(list: ImportList, chosen: string): ColumnMatching {
   return columns;
 }
 
-function layoutOf({ sheet, header, rows }: Table, columns: ColumnMatching): FileLayout {
+function layoutOf({ sheet, header, columns, rows }: Table): FileLayout {
   const firstRows = rows.slice(0, 100);
   const headers = Array.from(header.cells, (title, column) => ({
     title: excerptOf(title),
     example: excerptOf(firstRows.map(({ cells }) => cells[column]).find(tidyText)),
   }));
   return { sheetName: sheet.name, headerRow: header.number, headers, columns };
-}
-
-/** Of two columns called «السعر», only the user knows which is meant. */
-function findTwinHeaders(
-  list: ImportList,
-  { header }: Table,
-  columns: ColumnMatching,
-): RowProblem[] {
-  const keys = Array.from(header.cells, headerKey);
-  const hasTwin = (field: ImportField): boolean =>
-    keys.filter((key) => key === keys[columns[field] ?? -1]).length > 1;
-  return importFields[list]
-    .filter(hasTwin)
-    .map((field) => ({ row: header.number, field, code: 'twinHeaders' }));
 }

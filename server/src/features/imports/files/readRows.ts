@@ -1,6 +1,5 @@
 import {
   importFields,
-  type ColumnMatching,
   type ImportField,
   type ImportList,
   type RowProblem,
@@ -20,6 +19,7 @@ import type { Table } from './findTable';
 import { findMarks } from './numbers';
 import { readCell, type Conventions } from './readCell';
 import { excerptOf, holdsAnything, tidyText, type Cell, type SheetRow } from './sheet';
+import { isTotals } from './totals';
 
 type Values = Partial<Record<ImportField, Value>>;
 type Fault = Pick<RowProblem, 'field' | 'code' | 'repeats'>;
@@ -28,14 +28,15 @@ type Fault = Pick<RowProblem, 'field' | 'code' | 'repeats'>;
 export function* readRows(
   list: ImportList,
   table: Table,
-  columns: ColumnMatching,
   currency: CurrencyCode,
 ): Generator<{ number: number; values: Values; problems: RowProblem[] }> {
-  const cellOf = (row: SheetRow, field: ImportField): Cell => row.cells[columns[field] ?? -1] ?? '';
+  const cellOf = (row: SheetRow, field: ImportField): Cell =>
+    row.cells[table.columns[field] ?? -1] ?? '';
   const numbers = [...amountFields, ...quantityFields].flatMap((field) =>
     table.rows.map((row) => cellOf(row, field)),
   );
   const marks = findMarks(numbers, table.sheet.separator);
+  const narrowest = Math.min(...new Set(table.rows.map((row) => row.cells.length)));
   const firstRows = new Map<string, number>();
 
   for (const row of table.rows) {
@@ -48,8 +49,8 @@ export function* readRows(
       else firstRows.set(`${field} ${identity}`, row.number);
     }
 
-    const splitFault = checkSplit(table, row);
-    const problems = (splitFault ? [splitFault] : faults).map((fault) => ({
+    const rowFault = checkWholeRow(table, row, narrowest);
+    const problems = (rowFault ? [rowFault] : faults).map((fault) => ({
       row: row.number,
       ...fault,
       value: fault.field && excerptOf(cellOf(row, fault.field)),
@@ -58,11 +59,21 @@ export function* readRows(
   }
 }
 
-/** A CSV row that split in the wrong places, so that none of its cells can be trusted. */
-function checkSplit({ sheet, header }: Table, row: SheetRow): Fault | undefined {
+/** A fault after which none of the row's cells can be trusted. */
+function checkWholeRow(table: Table, row: SheetRow, narrowest: number): Fault | undefined {
   if (row.hasBrokenQuotes) return { code: 'brokenQuotes' };
-  const overflows = sheet.separator && holdsAnything(row.cells.slice(header.cells.length));
-  return overflows ? { code: 'moreCellsThanHeaders' } : undefined;
+  if (isSplitWrongly(table, row, narrowest)) return { code: 'moreCellsThanHeaders' };
+  // Read as a customer, a subtotal would double the balances above it.
+  return isTotals(row, table.columns) ? { code: 'totalsAmongRows' } : undefined;
+}
+
+function isSplitWrongly({ sheet, header }: Table, { cells }: SheetRow, narrowest: number): boolean {
+  if (!sheet.separator || cells.length <= header.cells.length) return false;
+  if (holdsAnything(cells.slice(header.cells.length))) return true;
+  // Where the last column is empty, an unquoted 1,250 pushes only an empty cell past the headers.
+  return (
+    sheet.separator === ',' && cells.length > narrowest && /,\d{1,3},\d{3}\b/.test(cells.join())
+  );
 }
 
 function readValues(

@@ -5,7 +5,13 @@ import { QUANTITY_DECIMALS, toShortDecimalText } from '@mizan/domain/money';
 import { Zip, ZipDeflate } from 'fflate';
 import { amountFields, choiceWords, quantityFields, type ExportRow } from '../fields';
 import { unpack, type Packed } from '../packedRows';
-import { cellStyles, fixedParts, SHEET_PATH, SPREADSHEET_NAMESPACE } from './xlsxParts';
+import {
+  cellStyles,
+  COLUMN_LETTERS,
+  fixedParts,
+  SHEET_PATH,
+  SPREADSHEET_NAMESPACE,
+} from './xlsxParts';
 
 export interface ListToWrite {
   list: ImportList;
@@ -57,7 +63,7 @@ function* sheetXml({ list, currency, rows }: ListToWrite): Generator<string> {
 }
 
 function addressOf(column: number, row: number): string {
-  return `${'ABCDEFGHIJKLMNOPQRSTUVWXYZ'[column]}${row}`;
+  return `${COLUMN_LETTERS[column]}${row}`;
 }
 
 // In a column formatted as text, Excel keeps typed zeros, and takes =A1 for no formula.

@@ -3,6 +3,7 @@ const LINK = `${SCHEMAS}/officeDocument/2006/relationships`;
 const MEDIA = 'application/vnd.openxmlformats';
 
 export const SPREADSHEET_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
+export const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 export const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 /** Positions in `cellXfs` below. */

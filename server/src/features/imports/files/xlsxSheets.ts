@@ -4,6 +4,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { holdsAnything, type Cell, type Sheet, type SheetRow } from './sheet';
 import { openArchive, type Attributes, type WalkPart } from './xlsxArchive';
 import { createCellReader, type StoredCell } from './xlsxCells';
+import { COLUMN_LETTERS } from './xlsxParts';
 
 /**
  * A workbook's visible sheets. They are read from the XML, since read-excel-file drops the zeros
@@ -83,6 +84,8 @@ function readRows(
 
 /** A7 is in column 0, and AA7 in column 26. */
 function columnOf(address: string): number {
-  const letters = [...address.replace(/\d+$/, '')];
-  return letters.reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0) - 1;
+  let column = 0;
+  for (const letter of address.replace(/\d+$/, '').toUpperCase())
+    column = column * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
+  return column - 1;
 }
