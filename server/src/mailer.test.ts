@@ -25,6 +25,8 @@ test('a mail server that never answers is given up on', async () => {
 });
 
 test('a relay on loopback gets its mail under a certificate of its own making', async () => {
+  // smtp-server warns that its built-in certificate is not to be trusted, which is the point.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   const smtp = await startSmtp({ disabledCommands: [] });
 
   await createSmtpMailer(smtp.url, FROM).send({ to: email, subject: '', text: 'رمز دخولك 123456' });
