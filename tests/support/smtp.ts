@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { cleanUpAfterTest } from './cleanUp';
 
 /** A mail server on loopback that keeps each sign-in code. `mood` makes it misbehave. */
-export async function startSmtp() {
+export async function startSmtp(options = {}) {
   const password = 'a-password-for-mail';
   const inbox = { codes: [], password, url: '', mood: 'working' };
 
@@ -13,6 +13,7 @@ export async function startSmtp() {
     allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     onConnect(_session, done) {
       if (inbox.mood !== 'silent') done(inbox.mood === 'down' ? new Error('Down') : null);
     },
