@@ -27,3 +27,10 @@ test('a backup of a running server is restored once that server has stopped', as
     { id: kept.id },
   ]);
 });
+
+test('a restore that names no file lists the backups', async () => {
+  const server = await startProduction();
+  const backup = (await server.npmRun('backup')).stdout.trim();
+
+  expect((await server.npmRun('restore')).stdout).toContain(backup);
+});

@@ -103,6 +103,8 @@ export interface DocumentSummary {
   party: Trader | null;
   date: Day;
   dueDate: Day | null;
+  subtotal: number;
+  vat: number;
   total: number;
   paid: number;
 }

@@ -110,6 +110,8 @@ const summaryColumns = {
   party: documents.party,
   date: documents.date,
   dueDate: documents.dueDate,
+  subtotal: documents.subtotal,
+  vat: documents.vat,
   total: documents.total,
   paid: documents.paid,
 };
@@ -126,6 +128,8 @@ export function toSummary(row: DocumentSummary): DocumentSummary {
     party: row.party,
     date: row.date,
     dueDate: row.dueDate,
+    subtotal: row.subtotal,
+    vat: row.vat,
     total: row.total,
     paid: row.paid,
   };

@@ -180,3 +180,12 @@ test('staff cannot sell in another branch', async () => {
     status: 403,
   });
 });
+
+test('the list of invoices gives each subtotal, VAT and total', async () => {
+  const shop = await openShop();
+  await shop.sell();
+
+  const { items } = await shop.get('/invoices');
+
+  expect(items).toMatchObject([{ subtotal: 2000, vat: 300, total: 2300 }]);
+});
