@@ -17,7 +17,7 @@ export function takeReturnsAndVoid(demo: Demo): void {
     const id = recentSale(context, ({ partyId }) => partyId === null);
     commands.returnFromInvoice(context, { lines, reason: 'عبوة تالفة' }, id);
   });
-  demo.act(demo.manager, 1, (context) => {
+  demo.act(demo.manager, 6, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId === null);
     commands.voidInvoice(context, { reason: 'سُجّلت مرتين' }, id);
   });

@@ -15,7 +15,7 @@ export function RunningTotal(): ReactNode {
         <Text variant="strong">{strings.total}</Text>
         {vat > 0 && (
           <Text variant="caption" color="muted">
-            {strings.vatWithin(format.money(vat))}
+            {strings.vatWithin(format.amount(vat))}
           </Text>
         )}
       </Column>

@@ -38,8 +38,8 @@ function ClosingDetail({ closing }: { closing: DrawerClosing }): ReactNode {
       <DrawerCard drawer={closing} />
       <Card title={day.includesYesterday ? strings.sinceYesterday : strings.dayUntilClosing}>
         <Fact label={strings.sales} value={format.money(day.sales)} />
-        <Fact label={strings.vat} value={unlessZero(day.vat)} />
         <Fact label={strings.returns} value={unlessZero(day.returns)} />
+        <Fact label={strings.vat} value={unlessZero(day.vat)} />
         <Fact label={strings.byCard} value={unlessZero(day.byCard)} />
         <Fact label={strings.byTransfer} value={unlessZero(day.byTransfer)} />
         <Fact label={strings.expenses} value={unlessZero(day.expenses)} />

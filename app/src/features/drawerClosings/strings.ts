@@ -17,8 +17,8 @@ export const strings = {
 
   dayUntilClosing: 'ملخص اليوم حتى الإقفال',
   sinceYesterday: 'الملخص من بداية أمس حتى الإقفال',
-  sales: 'صافي المبيعات',
-  returns: 'المرتجعات',
+  sales: 'المبيعات قبل الضريبة',
+  returns: 'بعد خصم مرتجعات بقيمة',
   vat: 'ضريبة المبيعات',
   byCard: 'المحصّل بالبطاقات',
   byTransfer: 'المحصّل بالحوالات',
