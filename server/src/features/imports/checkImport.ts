@@ -8,7 +8,7 @@ import {
 import { limits } from '@mizan/domain/limits';
 import type { Context } from '../../context';
 import type { ImportRow } from './fields';
-import { readApart } from './fileProcess';
+import { readInFileProcess } from './fileProcess';
 import type { ReadFile } from './files/readImport';
 import { inBatches } from './inBatches';
 import { matchParties } from './matchParties';
@@ -31,7 +31,7 @@ export interface CheckedImport {
 /** Reads a file and tries every row against the company's records. It writes nothing. */
 export async function checkImport(context: Context, upload: Upload): Promise<CheckedImport> {
   const { currency, pricesIncludeVat } = context.company;
-  const file = await readApart({ ...upload, currency, pricesIncludeVat });
+  const file = await readInFileProcess({ ...upload, currency, pricesIncludeVat });
   const plan = await createPlanner(context, upload, file);
   const counts = { rows: 0, created: 0, updated: 0, unchanged: 0, stockKept: 0, badRows: 0 };
   const preview: ImportPreview = { ...file.layout, ...counts, problems: [] };

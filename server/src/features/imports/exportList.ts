@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { listParties } from '../parties/queries';
 import { listProducts } from '../products/queries';
 import type { ExportRow } from './fields';
-import { writeApart } from './fileProcess';
+import { writeInFileProcess } from './fileProcess';
 import { inBatches } from './inBatches';
 import { pack, type Packed } from './packedRows';
 
@@ -19,7 +19,7 @@ export async function exportList(
   const records = list === 'products' ? productRows(context, branchId) : partyRows(context, list);
   const rows: Packed = [];
   await inBatches(records, (batch) => rows.push(...pack(batch)));
-  return writeApart({ list, currency: context.company.currency, rows });
+  return writeInFileProcess({ list, currency: context.company.currency, rows });
 }
 
 function* productRows(context: Context, branchId: string): Generator<ExportRow> {

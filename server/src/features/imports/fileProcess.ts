@@ -17,8 +17,8 @@ let idleTimer: NodeJS.Timeout | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();
 let jobCount = 0;
 
-export const readApart = (read: FileToRead): Promise<ReadFile> => runInTurn({ read });
-export const writeApart = (write: ListToWrite): Promise<Uint8Array> => runInTurn({ write });
+export const readInFileProcess = (read: FileToRead): Promise<ReadFile> => runInTurn({ read });
+export const writeInFileProcess = (write: ListToWrite): Promise<Uint8Array> => runInTurn({ write });
 
 async function runInTurn<Result>(job: Job): Promise<Result> {
   if (jobCount === MAX_JOBS) throw new Refusal('tooManyRequests');

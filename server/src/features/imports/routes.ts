@@ -21,7 +21,7 @@ import { validate } from '../../http/input';
 import type { Services } from '../../services';
 import { checkImport, type Upload } from './checkImport';
 import { exportList } from './exportList';
-import { writeApart } from './fileProcess';
+import { writeInFileProcess } from './fileProcess';
 import { runImport } from './runImport';
 
 const IDLE: ImportProgress = { stage: 'idle', written: 0, rows: 0 };
@@ -73,7 +73,7 @@ export function importRouter(services: Services): Router {
 
     router.get(`/imports/${list}/template`, async (request, response) => {
       const { company } = await requireImporter(request);
-      sendWorkbook(response, list, await writeApart({ list, currency: company.currency }));
+      sendWorkbook(response, list, await writeInFileProcess({ list, currency: company.currency }));
     });
 
     router.get(`/exports/${list}`, async (request, response) => {

@@ -34,6 +34,18 @@ test('a thousands comma does not shift a row into an empty last column unseen', 
   expect(rows.flatMap((row) => row.problems)).toEqual([{ row: 3, code: 'moreCellsThanHeaders' }]);
 });
 
+test('a thousands comma does not shift a row into untitled columns unseen', () => {
+  const [row] = rowsOf('products', 'sku,name,price,qty,,', 'B,بن,1,250,7,,');
+
+  expect(row.problems).toEqual([{ row: 2, code: 'moreCellsThanHeaders' }]);
+});
+
+test('a separator after every row is no shift', () => {
+  const [row] = rowsOf('products', 'sku,name,price,qty', 'A,شاي,5,100,');
+
+  expect(row.values).toMatchObject({ price: 500, qty: 100_000 });
+});
+
 test.each([
   ['Price (USD)', false, ['otherCurrency']],
   ['Price (SAR)', false, []],

@@ -70,10 +70,10 @@ function checkWholeRow(table: Table, row: SheetRow, narrowest: number): Fault | 
 function isSplitWrongly({ sheet, header }: Table, { cells }: SheetRow, narrowest: number): boolean {
   if (!sheet.separator || cells.length <= header.cells.length) return false;
   if (holdsAnything(cells.slice(header.cells.length))) return true;
+  // Some programs end every row, but not the header, with a separator.
+  if (cells.length === narrowest && header.cells.at(-1) !== '') return false;
   // Where the last column is empty, an unquoted 1,250 pushes only an empty cell past the headers.
-  return (
-    sheet.separator === ',' && cells.length > narrowest && /,\d{1,3},\d{3}\b/.test(cells.join())
-  );
+  return sheet.separator === ',' && /,\d{1,3},\d{3}\b/.test(cells.join());
 }
 
 function readValues(
