@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { FileStore } from '../../fileStore';
+import { writeZip } from '../../http/zip';
 import { listFiles } from './listFiles';
 import { openSnapshot } from './snapshot';
-import { writeZip } from './zip';
 
 /** All the company's data as a zip, made only as fast as it is read. */
 export async function* exportCompany(context: Context, store: FileStore): AsyncGenerator<Buffer> {

@@ -3,10 +3,10 @@ import { gunzipSync } from 'node:zlib';
 import type { Context } from '../../context';
 import type { FileStore } from '../../fileStore';
 import { BYTE_ORDER_MARK, csvLines } from '../../http/csvLines';
+import type { ZipFile } from '../../http/zip';
 import { readmeOf } from './readme';
 import type { Snapshot } from './snapshot';
 import { exportedTables, stampsTable, withCompanyId, type ExportedTable } from './tables';
-import type { ZipFile } from './zip';
 
 const ROWS_A_STEP = 100;
 // Excel opens about a million.

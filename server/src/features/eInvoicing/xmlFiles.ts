@@ -7,7 +7,6 @@ import { limits } from '@mizan/domain/limits';
 import { canManageEInvoicing } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { and, count, eq, isNotNull } from 'drizzle-orm';
-import { Zip, ZipDeflate } from 'fflate';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
 import { documents } from '../../db/schema/documents';
@@ -15,6 +14,7 @@ import { eInvoices, eInvoiceStamps } from '../../db/schema/eInvoicing';
 import { inScope, requirePermission } from '../../db/scope';
 import { within, type Condition } from '../../db/sql';
 import { FileAnswer } from '../../http/fileAnswer';
+import { writeZip, type ZipFile } from '../../http/zip';
 import { eInvoiceOf, findEInvoice } from './queries';
 
 const FILES_A_STEP = '20';
@@ -37,27 +37,15 @@ export function exportXml(context: Context, period: Period): AsyncIterable<Uint8
   const files = context.db.select({ rows: count() }).from(eInvoices).where(chosen).get()?.rows;
   if (!files) throw new Refusal('noEInvoices');
   if (files > limits.eInvoiceExport) throw new Refusal('tooManyEInvoices');
-  return zipInSteps(context, chosen);
+  return writeZip(listInSteps(context, chosen), context.now);
 }
 
-async function* zipInSteps(context: Context, chosen: Condition): AsyncGenerator<Uint8Array> {
-  const written: Uint8Array[] = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    written.push(bytes);
-  });
-
+async function* listInSteps(context: Context, chosen: Condition): AsyncGenerator<ZipFile> {
   let cursor: string | undefined;
   do {
     const page = readFiles(context, chosen, cursor);
-    for (const { name, bytes } of page.items) {
-      const file = new ZipDeflate(name);
-      zip.add(file);
-      file.push(bytes, true);
-    }
+    for (const { name, bytes } of page.items) yield { name, parts: [bytes] };
     cursor = page.nextCursor ?? undefined;
-    if (!cursor) zip.end();
-    yield Buffer.concat(written.splice(0));
     // Sales are served between the steps.
     await setImmediate();
   } while (cursor);

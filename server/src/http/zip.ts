@@ -1,6 +1,7 @@
 import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 // fflate writes no ZIP64, so it stops at 65,535 files or 4 GB, and a company can have more.
+// archiver does, but writes the whole directory in one go while sales wait, and is slower.
 // The records and their fields are those of PKWARE's APPNOTE.TXT, section 4.3.
 
 export interface ZipFile {
