@@ -9,7 +9,7 @@ export const LOCAL = 'local';
 export const PAGES = 'pages';
 
 /** Of lists, and as many again of single records and searches. */
-export const KEPT_ANSWERS = 100;
+const KEPT_ANSWERS = 100;
 const RECORD_OR_SEARCH = /\/[0-9a-f-]{36}|"search":"[^"]/;
 
 interface SavedAnswer {

@@ -8,7 +8,7 @@ import { pathOfKind } from './queuedRecords';
 import { applyChanges, readCursor } from './replica/applyChanges';
 
 /** A screen that is waiting for the server's answer. */
-export interface Watcher {
+interface Watcher {
   /** False for an edit of a sale that was made earlier, whose customer has left. */
   isAtCounter: boolean;
   tell(refusal?: Refusal): void;

@@ -18,6 +18,10 @@ interface Paging<Key extends string> {
   ): Page<Item>;
 }
 
+export function pageSizeOf(query: ListQuery): number {
+  return Number(query.limit ?? DEFAULT_PAGE_SIZE);
+}
+
 /** Pages by the last row seen, never by offset, so the last page is as quick as the first. */
 export function pageBy<Key extends string>(
   table: Record<NoInfer<Key> | 'seq', SQLiteColumn>,
@@ -25,7 +29,7 @@ export function pageBy<Key extends string>(
   direction: 'asc' | 'desc',
   query: ListQuery,
 ): Paging<Key> {
-  const size = Number(query.limit ?? DEFAULT_PAGE_SIZE);
+  const size = pageSizeOf(query);
   const sort = direction === 'asc' ? asc : desc;
   const comesAfter = direction === 'asc' ? sql`>` : sql`<`;
   const last = query.cursor ? readCursor(query.cursor) : undefined;

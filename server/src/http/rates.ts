@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@mizan/domain/days';
 import { Refusal } from '@mizan/domain/refusals';
 
 export interface Rates {
   /** Counts one request by that user or website, and refuses it if the minute's are used up. */
   count(callerId: string, perMinute: number): void;
 }
-
-const MINUTE_MS = 60_000;
 
 export function createRates(clock: () => Date): Rates {
   const counts = new Map<string, number>();

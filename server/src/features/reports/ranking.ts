@@ -1,7 +1,6 @@
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import { Refusal } from '@mizan/domain/refusals';
-
-const DEFAULT_PAGE_SIZE = 50;
+import { pageSizeOf } from '../../db/paging';
 
 /** Asks a ranked report for all of its rows, as its file does. */
 export const EVERY_ROW: ListQuery = { cursor: undefined, limit: String(Number.MAX_SAFE_INTEGER) };
@@ -23,7 +22,7 @@ export function pageRanked<Row extends { id: string }, Item>(
   query: ListQuery,
   toItem: (row: Row) => Item,
 ): Page<Item> {
-  const size = Number(query.limit ?? DEFAULT_PAGE_SIZE);
+  const size = pageSizeOf(query);
   const last = query.cursor ? readCursor(query.cursor) : undefined;
   const ranked = rows
     .map((row) => ({ row, id: row.id, amount: amountOf(row) }))
