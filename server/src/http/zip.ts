@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 // fflate writes no ZIP64, so it stops at 65,535 files or 4 GB, and a company can have more.
@@ -29,8 +30,16 @@ const MAX_32 = 0xffffffff;
 const PACKING = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
 const LAST_BLOCK = deflateRawSync('');
 
-/** Yields as often as the files do, and keeps nothing of them but the directory. */
+/** Sales are served between the pieces. */
 export async function* writeZip(files: AsyncIterable<ZipFile>, at: Date): AsyncGenerator<Buffer> {
+  for await (const bytes of piecesOf(files, at)) {
+    if (bytes.length > 0) yield bytes;
+    await setImmediate();
+  }
+}
+
+/** Yields as often as the files do, and keeps nothing of them but the directory. */
+async function* piecesOf(files: AsyncIterable<ZipFile>, at: Date): AsyncGenerator<Buffer> {
   const entries: Entry[] = [];
   let written = 0;
   function counted(bytes: Buffer): Buffer {

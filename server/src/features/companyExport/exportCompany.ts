@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { FileStore } from '../../fileStore';
 import { writeZip } from '../../http/zip';
@@ -9,11 +8,7 @@ import { openSnapshot } from './snapshot';
 export async function* exportCompany(context: Context, store: FileStore): AsyncGenerator<Buffer> {
   const snapshot = openSnapshot(context);
   try {
-    for await (const bytes of writeZip(listFiles(context, snapshot, store), context.now)) {
-      if (bytes.length > 0) yield bytes;
-      // Sales are served between the steps.
-      await setImmediate();
-    }
+    yield* writeZip(listFiles(context, snapshot, store), context.now);
   } finally {
     snapshot.close();
   }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import type { Page } from '@mizan/domain/api/paging';
 import type { Period } from '@mizan/domain/days';
@@ -46,8 +45,6 @@ async function* listInSteps(context: Context, chosen: Condition): AsyncGenerator
     const page = readFiles(context, chosen, cursor);
     for (const { name, bytes } of page.items) yield { name, parts: [bytes] };
     cursor = page.nextCursor ?? undefined;
-    // Sales are served between the steps.
-    await setImmediate();
   } while (cursor);
 }
 
