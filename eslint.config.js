@@ -20,6 +20,7 @@ module.exports = defineConfig(
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {
