@@ -8,8 +8,9 @@ import { runInBackground } from './src/device/runInBackground';
 import { syncInBackground } from './src/syncInBackground';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!serverUrl)
+if (!serverUrl) {
   throw new Error("Build the app with EXPO_PUBLIC_SERVER_URL set to the server's address");
+}
 
 const device = createRealDevice(serverUrl);
 void runInBackground(() => syncInBackground(device));

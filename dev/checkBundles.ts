@@ -11,8 +11,9 @@ for (const platform of ['ios', 'android']) {
     .filter((file) => file.endsWith('.map'))
     .flatMap((file): string[] => JSON.parse(readFileSync(path.join(dir, file), 'utf8')).sources);
 
-  if (!sources.includes('/app/src/App.tsx'))
+  if (!sources.includes('/app/src/App.tsx')) {
     throw new Error(`The ${platform} source map does not list the app`);
+  }
   const strays = sources.filter((source) => /^\/(dev|tests|bench|server)\//.test(source));
   if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
 

@@ -8,8 +8,9 @@ import { openShop } from '@mizan/tests/shop';
 let logged;
 beforeEach(() => {
   logged = [];
-  for (const level of ['debug', 'log', 'info', 'warn', 'error'])
+  for (const level of ['debug', 'log', 'info', 'warn', 'error']) {
     jest.spyOn(console, level).mockImplementation((...parts) => logged.push(parts));
+  }
 });
 afterEach(() => jest.restoreAllMocks());
 

@@ -42,8 +42,9 @@ export async function withPreview(visit: (visitor: Visitor) => Promise<void>): P
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
       // The browser itself logs every refusal and lost connection, which the app handles.
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
         errors.push(message.text());
+      }
     });
     page.on('dialog', (dialog) => dialog.accept());
 

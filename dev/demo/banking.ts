@@ -21,8 +21,9 @@ export function bankTheTakings(demo: Demo): void {
         amount: 4_000_000,
       });
     });
-    for (let daysAgo = DAYS_OF_TRADING - 4; daysAgo > 0; daysAgo -= 7)
+    for (let daysAgo = DAYS_OF_TRADING - 4; daysAgo > 0; daysAgo -= 7) {
       demo.act(demo.owner, daysAgo, (context) => bankOneWeek(context, branchId));
+    }
   }
 
   demo.act(demo.owner, 10, (context) => {
@@ -38,15 +39,17 @@ function bankOneWeek(context: Context, branchId: string): void {
     netDebit(context, [account], { branchId, to: context.today });
 
   const cards = balanceOf('card');
-  if (cards > 0)
+  if (cards > 0) {
     commands.moveMoney(context, {
       kind: 'cardSettlement',
       branchId,
       amount: cards,
       fee: prorate(cards, 8, 1000),
     });
+  }
 
   const spareNotes = Math.floor((balanceOf('cash') - FLOAT) / NOTE_OF_100);
-  if (spareNotes > 0)
+  if (spareNotes > 0) {
     commands.moveMoney(context, { kind: 'deposit', branchId, amount: spareNotes * NOTE_OF_100 });
+  }
 }

@@ -19,8 +19,9 @@ export function payExpenses(demo: Demo): void {
   for (let daysAgo = 64; daysAgo > 0; daysAgo -= 30) {
     demo.act(demo.owner, daysAgo, (context) => {
       for (const branchId of [mainBranchId, demo.secondBranchId]) {
-        for (const cost of monthlyCosts)
+        for (const cost of monthlyCosts) {
           commands.recordExpense(context, { ...cost, branchId, method: 'transfer' });
+        }
       }
     });
   }

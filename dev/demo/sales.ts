@@ -24,12 +24,13 @@ export function sellAndCollect(demo: Demo, catalogue: Catalogue): void {
             catalogue,
             atMain ? demo.mainBranchId : demo.secondBranchId,
           );
-          if (random.chance(0.8))
+          if (random.chance(0.8)) {
             collect(
               context,
               invoice,
               random.chance(0.85) ? invoice.total : prorate(invoice.total, 1, 2),
             );
+          }
         },
       );
     }

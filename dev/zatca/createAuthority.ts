@@ -76,8 +76,9 @@ export function createAuthority(clock: () => Date): Authority {
 
     goLive({ text: certificate }, requestId) {
       if (requestId !== String(REQUEST_ID)) return refusal('Invalid-ComplianceRequestId');
-      if (passedTrials.get(certificate)?.size !== TRIAL_TYPES)
+      if (passedTrials.get(certificate)?.size !== TRIAL_TYPES) {
         return refusal('Missing-ComplianceSteps');
+      }
       return credentialsFor(
         'production',
         issueCertificate(holderOfCertificate(certificate), clock()),

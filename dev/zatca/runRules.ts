@@ -63,8 +63,9 @@ function writeBrokenCopy([first]: XmlFile[]): string {
 async function runRules(): Promise<void> {
   const [folder] = positionals;
   const { schemas, rules, saxon } = values;
-  if (!folder || !schemas || !rules || !saxon)
+  if (!folder || !schemas || !rules || !saxon) {
     throw new Error('Usage: npm run zatca:rules -- DIR --schemas DIR --rules DIR --saxon JAR');
+  }
 
   const ruleFiles = readdirSync(rules).filter((name) => name.endsWith('.xsl'));
   if (ruleFiles.length !== 2) throw new Error(`${rules} should hold the two rule sets`);

@@ -68,8 +68,9 @@ async function writeSamples(folder: string, count: number): Promise<void> {
     await shop.sendAll();
     shop.act((context) => {
       const { state, messages } = eInvoiceOf(context, document.id) ?? {};
-      if (state !== 'accepted')
+      if (state !== 'accepted') {
         throw new Error(`A sample is ${state}: ${JSON.stringify(messages)}`);
+      }
       writeFileSync(path.join(folder, xmlFileNameOf(document)), getXml(context, document.id).bytes);
     });
     last = document;

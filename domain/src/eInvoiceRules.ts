@@ -39,8 +39,9 @@ export function findEInvoiceProblem<Line extends TaxedLine>(sale: {
   if (hasAny(buyerProblems)) return { code: 'buyerAddressIncomplete', isAboutBuyer: true };
 
   const untaxed = lines.filter((line) => line.taxCategory !== 'standard');
-  if (untaxed.length < lines.length && !isStandardRate(vatRate))
+  if (untaxed.length < lines.length && !isStandardRate(vatRate)) {
     return { code: 'vatRateNotAllowed' };
+  }
   return findExemptionProblem(untaxed);
 }
 

@@ -14,8 +14,9 @@ interface PaidInEditor {
 export function requireFittingPayments({ kind, partyId, total, payments }: PaidInEditor): void {
   const paid = sumOf(payments, (payment) => payment.amount);
   if (paid > total) throw new Refusal('paymentsExceedTotal');
-  if (paid < total && !partyId)
+  if (paid < total && !partyId) {
     throw new Refusal(kind === 'bill' ? 'cashPurchaseUnpaid' : 'cashSaleUnpaid');
+  }
 }
 
 export function paidWith(method: PaymentMethod, payments: Payment[]): number {

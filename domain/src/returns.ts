@@ -35,10 +35,12 @@ export function calculateReturn<Line extends ReturnableLine>(
   return addUpLines(
     wanted.map(({ position, qty }, index) => {
       const original = lines[position];
-      if (!original || seen.has(position))
+      if (!original || seen.has(position)) {
         throw new Refusal('invalidInput', { [`lines[${index}].position`]: 'invalid' });
-      if (qty > unreturnedQty(original))
+      }
+      if (qty > unreturnedQty(original)) {
         throw new Refusal('exceedsUnreturned', { [`lines[${index}].qty`]: 'exceedsUnreturned' });
+      }
       seen.add(position);
       return { ...partOfLine(original, qty, pricesIncludeVat), original };
     }),

@@ -20,13 +20,17 @@ export function findSaudiNumberProblems({
   address,
 }: Pick<Company, 'vatNumber' | 'registrationNumber' | 'address'>): FieldProblems {
   const problems: FieldProblems = {};
-  if (vatNumber && !saudiNumbers.vatNumber.test(vatNumber))
+  if (vatNumber && !saudiNumbers.vatNumber.test(vatNumber)) {
     problems.vatNumber = 'notSaudiVatNumber';
-  if (registrationNumber && !saudiNumbers.registrationNumber.test(registrationNumber))
+  }
+  if (registrationNumber && !saudiNumbers.registrationNumber.test(registrationNumber)) {
     problems.registrationNumber = 'notSaudiRegistration';
-  if (address?.buildingNumber && !saudiNumbers.buildingNumber.test(address.buildingNumber))
+  }
+  if (address?.buildingNumber && !saudiNumbers.buildingNumber.test(address.buildingNumber)) {
     problems['address.buildingNumber'] = 'notSaudiBuildingNumber';
-  if (address?.postcode && !saudiNumbers.postcode.test(address.postcode))
+  }
+  if (address?.postcode && !saudiNumbers.postcode.test(address.postcode)) {
     problems['address.postcode'] = 'notSaudiPostcode';
+  }
   return problems;
 }

@@ -55,8 +55,9 @@ export function addUpLines<Line extends LineShare>(lines: Line[]): Totals & { li
 }
 
 function vatAsPrinted(taxed: number[], printedVat: number): number[] {
-  if (printedVat > sumOf(taxed, (amount) => amount))
+  if (printedVat > sumOf(taxed, (amount) => amount)) {
     throw new Refusal('printedVatTooLarge', { printedVat: 'printedVatTooLarge' });
+  }
   return shareOut(printedVat, taxed);
 }
 

@@ -78,8 +78,9 @@ test('cost reaches staff only as the prices on bills, and profit and stock value
   const texts = await readEverything(world.ours.staff);
   for (const [route, routeCase] of casesWhere(
     (each) => each.method !== 'GET' && each.role === 'staff',
-  ))
+  )) {
     texts[route] = (await world.attempt(world.ours.staff, ourRequest(routeCase))).text;
+  }
 
   expect(routesShowing(/"\w*(cost|profit|value)\w*":-?\d/i, texts)).toEqual([]);
   expect(routesShowing(new RegExp(`:-?${COST}\\b`), texts)).toEqual([
@@ -110,8 +111,9 @@ test('sign-in answers a member and a stranger alike, until the right code is giv
       for (let round = 0; round < 3; round++) {
         answers.push(await post('/auth/request-code', { email }));
         const code = server.codeFor(email) === '000000' ? '000001' : '000000';
-        for (let guess = 0; guess < 6; guess++)
+        for (let guess = 0; guess < 6; guess++) {
           answers.push(await post('/auth/verify-code', { email, code }));
+        }
       }
       return answers;
     }

@@ -32,8 +32,9 @@ test('a phone brings 1,000 queued sales within one minute', async () => {
     payments: [{ method: 'cash', amount: riyals(23) }],
   };
 
-  for (let sale = 0; sale < 1000; sale++)
+  for (let sale = 0; sale < 1000; sale++) {
     await send(shop.server, shop, { method: 'POST', path: '/invoices', body });
+  }
 
   expect(shop.accountBalance('cash')).toBe(riyals(23_000));
 });

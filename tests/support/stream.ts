@@ -16,8 +16,9 @@ export async function openStream(member, headers = {}) {
     async next(event) {
       for (let line = await lines.next(); !line.done; line = await lines.next()) {
         if (line.value.startsWith('id: ')) stream.lastEventId = line.value.slice('id: '.length);
-        if (line.value === `event: ${event}`)
+        if (line.value === `event: ${event}`) {
           return JSON.parse((await lines.next()).value.slice('data: '.length));
+        }
       }
     },
   };

@@ -67,8 +67,9 @@ function findProblem(record, row, refusedLabels) {
   if (version.body.status === 'issued' && !row.number && !row.isHeld) return 'became a draft';
   if (slippedThrough(record)) return undefined;
   if (refusedLabels.includes(row.label)) return 'is both posted and refused';
-  if (['discarded', 'turnedDown'].includes(version.outcome))
+  if (['discarded', 'turnedDown'].includes(version.outcome)) {
     return `is posted though it was ${version.outcome}`;
+  }
   const wasEdited = versions.some(
     ({ replaces, label, outcome }) =>
       replaces === row.label && label !== row.label && outcome === 'saved',
@@ -86,8 +87,9 @@ export function checkSums({ tally, server }) {
 
   for (const level of server.rows('select * from stock_levels')) {
     const expected = OPENING_STOCK - qtySold(sales, level.product_id, level.branch_id);
-    if (level.qty !== expected || expected < 0)
+    if (level.qty !== expected || expected < 0) {
       problems.push(`stock is ${level.qty}, and ${expected} by the tally`);
+    }
   }
   for (const { id, balance } of server.rows('select * from parties')) {
     const expected = sum(
@@ -95,8 +97,9 @@ export function checkSums({ tally, server }) {
       ({ body, amount }) =>
         body.lines ? amount - sum(body.payments, (paid) => paid.amount) : -amount,
     );
-    if (balance !== expected)
+    if (balance !== expected) {
       problems.push(`a balance is ${balance}, and ${expected} by the tally`);
+    }
   }
   return problems;
 }
@@ -118,8 +121,9 @@ export async function checkReplica(phone, freshPhone) {
     'profile from replica_state',
   ]) {
     const read = (each) => each.rows(`select ${part} order by 1`);
-    if (!isDeepStrictEqual(await read(phone), await read(freshPhone)))
+    if (!isDeepStrictEqual(await read(phone), await read(freshPhone))) {
       problems.push(`${part} differs from a fresh download`);
+    }
   }
   return problems;
 }

@@ -26,13 +26,14 @@ export async function prepareCompany() {
       price: riyals(20),
     });
     productIds.push(id);
-    for (const branchId of branchIds)
+    for (const branchId of branchIds) {
       await add('/stock-adjustments', {
         productId: id,
         branchId,
         qty: OPENING_STOCK,
         reason: 'جرد',
       });
+    }
   }
 
   const company = {

@@ -67,8 +67,9 @@ const acts = {
   },
   async reopenDraft(world, phone) {
     const drafts = world.server.rows('select id from documents where number is null order by seq');
-    if (drafts.length > 0)
+    if (drafts.length > 0) {
       await save(world, phone, await compose.invoice(world, phone, world.random.pick(drafts).id));
+    }
   },
   async adoptQueue(_world, phone) {
     const { outbox, sync } = phone.workspace();
@@ -89,8 +90,9 @@ const happenings = {
 
   async strayArrives(world) {
     const { strays, random } = world;
-    if (strays.length > 0)
+    if (strays.length > 0) {
       await deliverStray(world, strays.splice(random.between(0, strays.length - 1), 1)[0]);
+    }
   },
   changeRole(world) {
     const { random, company } = world;
@@ -133,7 +135,7 @@ export async function playOneEvent(world, phone) {
   story.push(`phone ${phones.indexOf(phone)}: ${name}`);
 
   if (name in happenings) await happenings[name](world, phone);
-  else if (!phone.workspace())
+  else if (!phone.workspace()) {
     await signIn(world, phone, random.pick([company.owner, ...company.employees]));
-  else if (!busy.has(phone.workspace())) await acts[name](world, phone);
+  } else if (!busy.has(phone.workspace())) await acts[name](world, phone);
 }

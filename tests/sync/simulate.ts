@@ -32,8 +32,9 @@ export async function simulate(company, seed, advanceTime) {
     story: [],
   };
   try {
-    for (const user of [company.owner, ...company.employees])
+    for (const user of [company.owner, ...company.employees]) {
       world.phones.push(await setUpPhone(world, user));
+    }
     const problems = await play(world);
     return problems.length > 0 ? { problems, story: world.story } : undefined;
   } finally {

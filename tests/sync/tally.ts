@@ -5,8 +5,9 @@ export const labelOf = ({ body }) => body.note ?? body.name;
 /** Notes a save and, once the app answers, whether it took. A killed app never answers. */
 export function noteSave(tally, record, earlier, saving) {
   const { kind, body, amount } = record;
-  if (!tally.has(body.id))
+  if (!tally.has(body.id)) {
     tally.set(body.id, { id: body.id, kind, versions: [], draftLabels: new Set() });
+  }
   const replaces = earlier && earlier.state !== 'sent' ? labelOf(earlier) : undefined;
   const version = { label: labelOf(record), body, amount, replaces, outcome: 'unknown' };
   tally.get(body.id).versions.push(version);
@@ -17,8 +18,9 @@ export function noteSave(tally, record, earlier, saving) {
 }
 
 export function noteDiscard(tally, entry) {
-  for (const version of tally.get(entry.body.id).versions)
+  for (const version of tally.get(entry.body.id).versions) {
     if (version.label === labelOf(entry)) version.outcome = 'discarded';
+  }
 }
 
 /**

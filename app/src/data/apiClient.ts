@@ -96,8 +96,9 @@ export function createApiClient(
     } catch (error) {
       if (signal?.aborted) throw new Unreachable('The session has ended');
       onReachable?.(error instanceof Refusal);
-      if (!(error instanceof Refusal))
+      if (!(error instanceof Refusal)) {
         throw new Unreachable('The server did not answer', { cause: error });
+      }
       if (error.code === 'signedOut') onTokenRefused?.();
       throw error;
     }

@@ -14,8 +14,9 @@ test("a day's invoices are kept up to a limit, and do not push out the dashboard
   const { client, restart } = await openCache();
   client.setQueryData([SERVER, '/dashboard', {}], { sales: 1 });
 
-  for (let count = 0; count < 300; count++)
+  for (let count = 0; count < 300; count++) {
     client.setQueryData([SERVER, `/invoices/${newId()}`, {}], {});
+  }
 
   const restarted = await restart();
   expect(restarted.getQueryCache().getAll()).toHaveLength(101);

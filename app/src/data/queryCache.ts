@@ -40,8 +40,9 @@ export async function openQueryCache(
   const stopSaving = client.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (query.queryKey[0] !== SERVER) return;
-    if (event.type === 'removed')
+    if (event.type === 'removed') {
       void database.run('delete from cached_queries where key = ?', [query.queryHash]);
+    }
     if (event.type !== 'updated' || event.action.type !== 'success') return;
 
     void database.run('insert or replace into cached_queries values (?, ?, ?)', [

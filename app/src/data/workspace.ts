@@ -64,8 +64,9 @@ export async function openWorkspace(
   function onReachable(isReachable: boolean): void {
     const isBack = isReachable && store.get(isOfflineAtom);
     store.set(isOfflineAtom, !isReachable);
-    if (isBack)
+    if (isBack) {
       void queryClient.invalidateQueries({ queryKey: [SERVER] }, { cancelRefetch: false });
+    }
   }
 
   let areListsStale = false;
@@ -78,8 +79,9 @@ export async function openWorkspace(
       areListsStale = true;
       const queryKey = [SERVER, `${pathOfKind[entry.kind]}/${entry.body.id}`, {}];
       // Most of a long queue is never opened again, and would only crowd the cache.
-      if (parts.watchers.has(entry.key) || isDraft(entry) || queryClient.getQueryData(queryKey))
+      if (parts.watchers.has(entry.key) || isDraft(entry) || queryClient.getQueryData(queryKey)) {
         queryClient.setQueryData(queryKey, answer);
+      }
     },
     async onPulled(changes) {
       if (changes.notifications.length > 0) areListsStale = true;

@@ -14,8 +14,9 @@ export function useSubmit(): (record: QueuedRecord) => Promise<void> {
   const workspace = useWorkspace();
 
   return async (record) => {
-    if ('branchId' in record.body)
+    if ('branchId' in record.body) {
       await changePreferences(phone, { lastBranchId: record.body.branchId });
+    }
     await submit(workspace, record, phone.store.get(isOfflineAtom));
     phone.device.signalSuccess();
   };

@@ -85,8 +85,9 @@ async function scheduleOnly(reminders: Reminder[]): Promise<void> {
 
   await openChannel();
   await Expo.cancelAllScheduledNotificationsAsync();
-  for (const { reminder, date } of soonest)
+  for (const { reminder, date } of soonest) {
     await schedule(reminder, { type: Expo.SchedulableTriggerInputTypes.DATE, date, channelId });
+  }
 }
 
 function schedule(

@@ -28,10 +28,11 @@ export function Loaded<Data>({ from: { data, error }, children }: Props<Data>): 
 export function NotLoaded({ error }: { error: Error | null }): ReactNode {
   const colors = useColors();
   const { refresh } = useWorkspace();
-  if (!error)
+  if (!error) {
     return (
       <ActivityIndicator aria-label={common.loading} color={colors.accent} style={styles.spinner} />
     );
+  }
 
   const retry = { label: common.retry, onPress: refresh };
   return (

@@ -47,8 +47,9 @@ export class UserError extends Error {}
 export function errorText(error: unknown): string {
   if (error instanceof UserError) return error.message;
   if (error instanceof Refusal) return refusals[error.code].arabic;
-  if (error instanceof Unreachable)
+  if (error instanceof Unreachable) {
     return 'تعذّر الوصول إلى الخادم. تحقق من الاتصال ثم أعد المحاولة.';
+  }
   if (error instanceof EntryFrozen) return 'أُرسل هذا السجل وينتظر رد الخادم، فلا يمكن تغييره الآن.';
   return 'حدث خطأ غير متوقع. أعد المحاولة.';
 }

@@ -19,8 +19,9 @@ beforeEach(() => {
 });
 
 test('a backup deletes those that have expired', async () => {
-  for (let age = 1; age <= 30; age++)
+  for (let age = 1; age <= 30; age++) {
     writeFileSync(backupFile(folders.BACKUP_DIR, subMinutes(NOW, age), 'scheduled'), '');
+  }
 
   await backUp(folders, 'scheduled', NOW);
 

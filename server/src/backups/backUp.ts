@@ -44,8 +44,9 @@ export async function backUp(folders: Folders, occasion: Occasion, at: Date): Pr
 async function requireRoom(database: string, folder: string): Promise<void> {
   const needed = 2 * (await stat(database)).size;
   const { bavail, bsize } = await statfs(folder);
-  if (bavail * bsize < needed)
+  if (bavail * bsize < needed) {
     throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB free in ${folder}`);
+  }
 }
 
 function copyDatabase(from: string, to: string): void {

@@ -37,8 +37,9 @@ function listOwners(db: Database): { companyId: string; email: string }[] {
 /** Reads `invoice=1042`, or `owner@example.com:invoice=1042` where there are several companies. */
 export function readToldNumber(db: Database, told: string): Counter {
   const [, email, series, last] = TOLD.exec(told) ?? [];
-  if (!series)
+  if (!series) {
     throw new OperatorError(`${told} is not SERIES=NUMBER. The series are ${SERIES.join(', ')}.`);
+  }
 
   const owners = listOwners(db);
   const [owner, another] = owners.filter((each) => !email || each.email === email.toLowerCase());

@@ -51,10 +51,11 @@ export async function restore(order: RestoreOrder): Promise<Restored> {
     const { problems, ...numbers } = prepareBooks(copy, order);
     const lostPhotos = await copyPhotos(copy, filesIn(path.dirname(backup)), filesIn(dataDir));
     problems.push(...lostPhotos.map((name) => `The photo ${name} is missing or damaged.`));
-    if (problems.length > 0 && !despiteProblems)
+    if (problems.length > 0 && !despiteProblems) {
       throw new OperatorError(
         [...problems, 'To restore it anyway, add --despite-problems.'].join('\n'),
       );
+    }
 
     const replacedIn = await setDatabaseAside(dataDir, now);
     await rename(copy, databaseIn(dataDir));
@@ -113,7 +114,8 @@ async function setDatabaseAside(dataDir: string, now: Date): Promise<string | un
 
   const folder = path.resolve(dataDir, `replaced-${timeInName(now)}`);
   await mkdir(folder, { mode: 0o700 });
-  for (const ending of endings)
+  for (const ending of endings) {
     await rename(databaseIn(dataDir) + ending, databaseIn(folder) + ending);
+  }
   return folder;
 }

@@ -45,6 +45,7 @@ function report({ problems, nextNumbers, knowsLastNumbers, replacedIn }: Restore
 
   console.log('The next numbers are:');
   for (const { owner, series, next } of nextNumbers) console.log(`  ${owner} ${series} ${next}`);
-  if (!knowsLastNumbers)
+  if (!knowsLastNumbers) {
     console.log('If later ones were handed out, restore again with --last before starting.');
+  }
 }

@@ -22,8 +22,9 @@ export function allocate(
   const target = findOpenItem(context, documentId);
   const areOpposite = Math.sign(source.amount) !== Math.sign(target.amount);
   if (source.partyId !== target.partyId || !areOpposite) throw new Refusal('cannotSettle');
-  if (amount > Math.abs(target.remaining))
+  if (amount > Math.abs(target.remaining)) {
     throw new Refusal('exceedsOutstanding', { amount: 'exceedsOutstanding' });
+  }
   if (amount > Math.abs(source.remaining)) throw new Refusal('allocationsExceedAmount');
 
   recordAllocation(context, source, target, amount, day);

@@ -29,6 +29,7 @@ export function openDayFrom({ company: { lockedThrough } }: Context, day: Day): 
 }
 
 export function requireOpenDay(context: Context, day: Day): void {
-  if (openDayFrom(context, day) !== day)
+  if (openDayFrom(context, day) !== day) {
     throw new Refusal('periodLocked', { date: 'periodLocked' });
+  }
 }

@@ -46,6 +46,7 @@ export function addToProductSales(context: Context, record: PostedRecord, lines:
     branchId: record.branchId,
     month: monthOf(record.date),
   };
-  for (const { productId, qty, net, cost } of lines)
+  for (const { productId, qty, net, cost } of lines) {
     addToMonth(context.db).run({ productId, qty, net, cost, ...place });
+  }
 }

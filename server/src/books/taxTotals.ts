@@ -43,6 +43,7 @@ export function addToTaxTotals({ db, company }: Context, document: TaxedDocument
     const category = isUntaxed && taxCategory === 'standard' ? 'zeroRated' : taxCategory;
     nets.set(category, (nets.get(category) ?? 0) + net);
   }
-  for (const [category, net] of nets)
+  for (const [category, net] of nets) {
     addToDay(db).run({ companyId: company.id, date, branchId, kind, category, net });
+  }
 }

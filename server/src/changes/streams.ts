@@ -40,14 +40,16 @@ export function createStreams(): Streams {
       companiesToTell.add(companyId);
       setTimeout(() => {
         companiesToTell.delete(companyId);
-        for (const stream of where((each) => each.companyId === companyId))
+        for (const stream of where((each) => each.companyId === companyId)) {
           stream.send('changed', {});
+        }
       }, ANNOUNCE_DELAY_MS).unref();
     },
 
     deliver(userId, notification, seq) {
-      for (const stream of where((each) => each.userId === userId))
+      for (const stream of where((each) => each.userId === userId)) {
         stream.send('notification', notification, seq);
+      }
     },
 
     signOutWhere(matches) {

@@ -52,8 +52,9 @@ export function branchesInScope(context: Context, chosenBranchId?: string): stri
 
 export function requireInScope<Row extends ScopedRow>(context: Context, row: Row | undefined): Row {
   if (row?.companyId !== context.company.id) throw new Refusal('notFound');
-  if (row.branchId && !canUseBranch(context.actor, row.branchId))
+  if (row.branchId && !canUseBranch(context.actor, row.branchId)) {
     throw new Refusal('notYourBranch');
+  }
   return row;
 }
 

@@ -14,8 +14,9 @@ export function answerError(log: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
 
     const { code, message, fields } = toRefusal(error);
-    if (code === 'serverError' || code === 'storageFailed')
+    if (code === 'serverError' || code === 'storageFailed') {
       log.error({ err: error, method: request.method, path: request.path }, 'request failed');
+    }
     const body: RefusalBody = { error: { code, message, fields } };
     response.status(refusals[code].status).json(body);
   };

@@ -44,8 +44,9 @@ export function earlierAnswer(
 ): object | undefined {
   const key = request.get('Idempotency-Key');
   if (!key) return undefined;
-  if (key.length > MAX_KEY_LENGTH)
+  if (key.length > MAX_KEY_LENGTH) {
     throw new Refusal('invalidInput', { 'Idempotency-Key': 'tooLong' });
+  }
 
   const stored = answerByKey(db).get({ companyId: company.id, key });
   if (!stored) return undefined;

@@ -18,9 +18,9 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
         route.method === 'get'
           ? await read(services, context, route, request)
           : commit(services, context, () => write(context, route, request));
-      if (answer instanceof FileAnswer)
+      if (answer instanceof FileAnswer) {
         response.attachment().type(answer.mediaType).send(answer.bytes);
-      else response.status(route.status).json(answer);
+      } else response.status(route.status).json(answer);
     });
   }
 }

@@ -13,8 +13,9 @@ export function tidyJson(value: unknown, field = 'request', depth = 0): unknown 
   if (depth >= limits.bodyDepth) throw new Refusal('invalidInput', { request: 'invalid' });
   // Such an object throws when a schema compares it with a neighbouring field.
   if (Object.hasOwn(value, 'toString')) throw new Refusal('invalidInput', { [field]: 'invalid' });
-  if (Array.isArray(value) && value.length > limits.lines)
+  if (Array.isArray(value) && value.length > limits.lines) {
     throw new Refusal('invalidInput', { [field]: 'tooMany' });
+  }
 
   for (const key of Object.keys(value)) value[key] = tidyJson(value[key], key, depth + 1);
   return value;

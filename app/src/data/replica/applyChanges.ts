@@ -83,8 +83,9 @@ async function putRows(driver: SqlDriver, table: string, rows: unknown[][]): Pro
 }
 
 async function forgetRecords(driver: SqlDriver): Promise<void> {
-  for (const table of [...RECORD_TABLES, 'cached_queries'])
+  for (const table of [...RECORD_TABLES, 'cached_queries']) {
     await driver.execAsync(`delete from ${table}`);
+  }
   // A restored server may have lost these, and one that has them ignores the repeat.
   await driver.execAsync(`update outbox set state = 'sent' where state = 'posted'`);
 }

@@ -21,8 +21,9 @@ export function ArchiveOrRestore({ branch }: { branch: Branch }): ReactNode {
     navigation.goBack();
   }
 
-  if (branch.archived)
+  if (branch.archived) {
     return <ActionButton look="secondary" label={strings.restore} action={toggle} />;
+  }
   return (
     <ActionButton
       look="danger"

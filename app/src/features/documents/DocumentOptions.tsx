@@ -22,7 +22,7 @@ export function DocumentOptions(): ReactNode {
   const title = hasVat ? strings.moreOptions : common.note;
 
   if (!isOpen && (errors.vatRate ?? errors.note)) setIsOpen(true);
-  if (!isOpen)
+  if (!isOpen) {
     return (
       <Button
         look="plain"
@@ -31,6 +31,7 @@ export function DocumentOptions(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
     );
+  }
 
   return (
     <Card>

@@ -7,7 +7,8 @@ export function isPurchase({ kind }: Pick<DocumentSummary, 'kind'>): boolean {
 }
 
 export function statusChip({ kind, status, heldForOwner }: DocumentSummary): ChipLook {
-  if (kind === 'creditNote' || kind === 'supplierReturn')
+  if (kind === 'creditNote' || kind === 'supplierReturn') {
     return returnChips[status === 'paid' ? 'settled' : 'open'];
+  }
   return statusChips[heldForOwner ? 'held' : status];
 }

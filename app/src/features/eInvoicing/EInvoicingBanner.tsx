@@ -19,7 +19,7 @@ function OwnerBanner(): ReactNode {
   if (!status) return null;
 
   const { standing, counts } = status;
-  if (needsOwner(standing))
+  if (needsOwner(standing)) {
     return (
       <Banner
         tone={standingChips[standing].tone}
@@ -27,6 +27,7 @@ function OwnerBanner(): ReactNode {
         onPress={() => navigate('EInvoicing', {})}
       />
     );
+  }
   if (counts.rejected === 0) return null;
   return (
     <Banner

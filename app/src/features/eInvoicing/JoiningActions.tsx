@@ -18,7 +18,7 @@ export function JoiningActions({ status }: { status: EInvoicingStatus }): ReactN
   const renew = (): void => navigate('PortalCode', { purpose: 'renew' });
 
   if (!isServerSetUp) return <Banner tone="warning" text={refusals.eInvoicingNotSetUp.arabic} />;
-  if (missing.length > 0)
+  if (missing.length > 0) {
     return (
       <Card title={strings.missing}>
         <Row gap="sm" wraps>
@@ -29,6 +29,7 @@ export function JoiningActions({ status }: { status: EInvoicingStatus }): ReactN
         <Button label={strings.completeDetails} onPress={() => navigate('CompanySettings')} />
       </Card>
     );
+  }
 
   if (standing === 'notJoined') return <Button label={strings.startJoining} onPress={join} />;
   if (standing === 'mustRejoin') return <Button label={strings.joinAgain} onPress={join} />;

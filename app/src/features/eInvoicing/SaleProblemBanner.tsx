@@ -18,7 +18,7 @@ export function SaleProblemBanner(): ReactNode {
   if (!data) return null;
 
   const { text, customer, product } = data;
-  if (customer)
+  if (customer) {
     return (
       <Banner
         tone="warning"
@@ -26,9 +26,11 @@ export function SaleProblemBanner(): ReactNode {
         onPress={() => navigate('PartyEditor', { kind: 'customer', party: customer })}
       />
     );
-  if (product && canEditProducts(user))
+  }
+  if (product && canEditProducts(user)) {
     return (
       <Banner tone="warning" text={text} onPress={() => navigate('ProductEditor', { product })} />
     );
+  }
   return <Banner tone="warning" text={text} />;
 }

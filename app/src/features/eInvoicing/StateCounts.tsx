@@ -43,12 +43,13 @@ export function StateCounts({ counts }: Pick<EInvoicingStatus, 'counts'>): React
 
 function Count({ count }: { count: number }): ReactNode {
   const numeral = useFormat().digits(count);
-  if (count === 0)
+  if (count === 0) {
     return (
       <Text variant="caption" color="muted">
         {strings.none}
       </Text>
     );
+  }
   return (
     <Text variant="strong">{count < limits.eInvoiceCount ? numeral : strings.orMore(numeral)}</Text>
   );

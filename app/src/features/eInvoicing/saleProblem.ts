@@ -44,8 +44,9 @@ export async function findSaleProblem(
   if (!problem) return null;
 
   const text = refusals[problem.code].arabic;
-  if (problem.line)
+  if (problem.line) {
     return { text: strings.ofProduct(problem.line.name, text), product: problem.line };
+  }
   return { text, customer: problem.isAboutBuyer ? party : null };
 }
 

@@ -7,8 +7,9 @@ export function stateChip({
   needsClearance,
 }: Pick<EInvoice, 'state' | 'needsClearance'>): ChipLook {
   const chip = stateChips[state];
-  if (state === 'accepted')
+  if (state === 'accepted') {
     return { ...chip, label: needsClearance ? strings.cleared : strings.reported };
+  }
   if (state === 'waiting' && needsClearance) return { ...chip, label: strings.awaitingClearance };
   return chip;
 }

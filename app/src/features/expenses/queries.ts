@@ -32,8 +32,9 @@ export function useSaveExpense(): SaveExpense {
   const submit = useSubmit();
 
   return async ({ date, at = device.now().toISOString(), ...input }, photo) => {
-    if (date && date > dayOf(device.now(), timeZone))
+    if (date && date > dayOf(device.now(), timeZone)) {
       throw new Refusal('dateAfterToday', { date: 'dateAfterToday' });
+    }
 
     // With no date the server goes by `at`, which it corrects when the phone's clock runs ahead.
     const body = { ...input, at, date: date === dayOf(new Date(at), timeZone) ? undefined : date };

@@ -25,9 +25,10 @@ export function ImportScreen(): ReactNode {
     setReview(undefined);
   }
 
-  if (result)
+  if (result) {
     return <ImportDone list={list} result={result} onRestart={() => setResult(undefined)} />;
-  if (review)
+  }
+  if (review) {
     return (
       <ReviewFile
         review={review}
@@ -37,6 +38,7 @@ export function ImportScreen(): ReactNode {
         onCancel={() => setReview(undefined)}
       />
     );
+  }
   return (
     <ChooseFile
       list={list}

@@ -12,7 +12,8 @@ export function markup(template: TemplateStringsArray, ...values: Content[]): Ma
 
 function sourceOf(content: Content): string {
   if (!content) return '';
-  if (typeof content === 'string')
+  if (typeof content === 'string') {
     return content.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  }
   return 'source' in content ? content.source : content.map(sourceOf).join('');
 }

@@ -88,8 +88,9 @@ function linesTable(statement: PrintedStatement, format: Format): Markup {
       standing(line.balance),
     ];
   });
-  if (from)
+  if (from) {
     rows.unshift([format.day(from), strings.broughtForward, '', '', standing(totals.opening)]);
+  }
 
   return table(
     [common.date, strings.entry, strings.debit, strings.credit, strings.balance],

@@ -14,16 +14,19 @@ interface TaxHeading {
 
 /** All that tax law decides about a sale's paper, for both paper sizes. */
 export function taxHeading(sale: PrintedSale, company: Issuer['company']): TaxHeading {
-  if (sale.number === null)
+  if (sale.number === null) {
     return { title: titles.invoice.provisional, warning: strings.provisional };
+  }
 
   const ofKind = sale.kind === 'creditNote' ? titles.creditNote : titles.invoice;
   const warning = sale.status === 'void' ? strings.voided : undefined;
   if (!sale.company.taxNo) return { title: ofKind.plain, warning };
-  if (sale.eInvoice?.state === 'rejected')
+  if (sale.eInvoice?.state === 'rejected') {
     return { title: ofKind.plain, warning: warning ?? strings.rejected };
-  if (sale.eInvoice?.needsClearance && !sale.eInvoice.qr)
+  }
+  if (sale.eInvoice?.needsClearance && !sale.eInvoice.qr) {
     return { title: ofKind.plain, warning: warning ?? strings.notCleared };
+  }
 
   const basicQr = isSaudi(company) ? encodeTaxQr(basicTaxQrFields(sale, company)) : undefined;
   return {

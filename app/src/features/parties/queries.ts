@@ -41,13 +41,14 @@ export function useSaveParty(): (id: string, input: PartyInput) => Promise<void>
   return async (id, { kind, ...details }) => {
     const known = await findParty(workspace, id);
     if (known && !known.isQueued) await send('PATCH', `/parties/${id}`, details);
-    else
+    else {
       await submit({
         kind: 'party',
         body: { ...details, kind, id },
         title: details.name,
         amount: null,
       });
+    }
   };
 }
 

@@ -23,8 +23,9 @@ export function DeleteOrRestore({ product }: { product: Product }): ReactNode {
     if (!archived) navigation.goBack();
   }
 
-  if (product.archived)
+  if (product.archived) {
     return <ActionButton look="secondary" label={strings.restore} action={restoreProduct} />;
+  }
   return (
     <ActionButton
       look="danger"

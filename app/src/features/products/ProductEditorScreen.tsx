@@ -26,7 +26,7 @@ import { useSaveProduct } from './queries';
 import { strings, taxCategoryNames } from './strings';
 
 function startingValues(product: Product | undefined): Partial<ProductInput> {
-  if (!product)
+  if (!product) {
     return {
       name: '',
       sku: '',
@@ -38,6 +38,7 @@ function startingValues(product: Product | undefined): Partial<ProductInput> {
       taxCategory: 'standard',
       isService: false,
     };
+  }
   return productChangesSchema.cast(product, { stripUnknown: true });
 }
 

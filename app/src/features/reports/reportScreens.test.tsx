@@ -21,8 +21,9 @@ test("a tile of one branch leads to that branch's records, under the same total"
   const shop = await openShop();
   const olaya = await shop.addBranch();
   await shop.sell();
-  for (const qty of [units(2), units(3)])
+  for (const qty of [units(2), units(3)]) {
     await shop.sell({ branchId: olaya.id, qty, overrideStock: true });
+  }
   await openApp(shop);
   await tap('كل الفروع', 'فرع العليا');
   await showsOnTile('مبيعات اليوم', /100\.00/);

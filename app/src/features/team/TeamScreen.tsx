@@ -36,7 +36,7 @@ function Waiting({ overview }: { overview: TeamOverview }): ReactNode {
   const { navigate } = useAppNavigation();
   const { leaveToDecide, myOpenTasks, nextEvents } = overview;
 
-  if (leaveToDecide.length + myOpenTasks.length + nextEvents.length === 0)
+  if (leaveToDecide.length + myOpenTasks.length + nextEvents.length === 0) {
     return (
       <EmptyState
         glyph={Coffee}
@@ -45,6 +45,7 @@ function Waiting({ overview }: { overview: TeamOverview }): ReactNode {
         nextStep={{ label: taskStrings.newTask, onPress: () => navigate('TaskEditor', {}) }}
       />
     );
+  }
 
   return (
     <>

@@ -66,10 +66,11 @@ function UserActions({ user }: { user: User }): ReactNode {
     navigation.popToTop();
   }
 
-  if (!user.active)
+  if (!user.active) {
     return (
       <ActionButton label={strings.reactivate} action={() => change(user.id, { active: true })} />
     );
+  }
   return (
     <Column gap="sm">
       <Button

@@ -101,8 +101,9 @@ export function DiscardGuard<Values extends FieldValues>({
 
   usePreventRemove(isDirty, async ({ data }) => {
     // Leaving as part of saving discards nothing.
-    if (editor.saving.isRunning() || (await device.confirm(question)))
+    if (editor.saving.isRunning() || (await device.confirm(question))) {
       navigation.dispatch(data.action);
+    }
   });
   return null;
 }

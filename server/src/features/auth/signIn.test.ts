@@ -92,8 +92,9 @@ test('a sixth code for one email is refused, in any letter case', async () => {
 
 test('one address gets no more than 300 codes', async () => {
   const server = await startServer();
-  for (let person = 0; person < 300; person++)
+  for (let person = 0; person < 300; person++) {
     await requestCode(server, `person${person}@example.com`);
+  }
 
   await expect(requestCode(server)).rejects.toMatchObject({ status: 429 });
 });

@@ -22,8 +22,9 @@ export function receiveBill(context: Context, draft: NewDocument): void {
   const delivery: MoveCause = { ...bill, reason: 'purchase', source: 'bill' };
   let stocked = 0;
   for (const line of lines) {
-    if (!line.isService)
+    if (!line.isService) {
       stocked += putInStock(context, delivery, line.productId, line.qty, line.cost);
+    }
   }
 
   postEntry(context, 'bill', bill, [

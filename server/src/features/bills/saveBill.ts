@@ -35,6 +35,7 @@ export function saveBill(context: Context, input: BillInput): Bill {
 function warnOfRepeatedNumber(context: Context, input: BillInput): void {
   const { partyId, supplierNumber, allowRepeatedNumber } = input;
   if (!partyId || !supplierNumber || allowRepeatedNumber) return;
-  if (hasBillNumbered(context, partyId, supplierNumber))
+  if (hasBillNumbered(context, partyId, supplierNumber)) {
     throw new Refusal('supplierNumberRepeated', { supplierNumber: 'supplierNumberRepeated' });
+  }
 }

@@ -54,8 +54,9 @@ export function matchesColleague(
 
 /** `field` is where the request named them. */
 export function requireActiveColleague(context: Context, id: string, field: string): void {
-  if (!findUser(context, id).active)
+  if (!findUser(context, id).active) {
     throw new Refusal('colleagueInactive', { [field]: 'colleagueInactive' });
+  }
 }
 
 export function requireSupervised(context: Context, id: string): Colleague {

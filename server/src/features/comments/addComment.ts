@@ -24,8 +24,9 @@ export function addComment(context: Context, thread: Thread, input: CommentInput
   db.insert(comments)
     .values({ ...comment, companyId: company.id })
     .run();
-  for (const userId of comment.mentions)
+  for (const userId of comment.mentions) {
     db.insert(mentions).values({ userId, parentType, parentId }).onConflictDoNothing().run();
+  }
 
   notify(context, userMentioned(context, thread, comment));
   notify(context, commentAdded(context, thread, comment));

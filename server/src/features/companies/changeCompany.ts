@@ -54,8 +54,9 @@ function requireFitForInvoices(company: CompanyRow): void {
   if (!isSaudi(company)) return;
   const problems = findSaudiNumberProblems(company);
   // With no legal name, the QR carries the company's own name.
-  if (company.vatNumber && !fitsTaxQr(company.legalName ?? company.name))
+  if (company.vatNumber && !fitsTaxQr(company.legalName ?? company.name)) {
     problems.legalName = 'legalNameNeeded';
+  }
   if (Object.keys(problems).length > 0) throw new Refusal('invalidInput', problems);
 }
 

@@ -42,8 +42,9 @@ export function* tableFiles(
   }
 
   yield { name: `tables/${table.name}.csv`, parts: nextFile() };
-  for (let number = 2; !step.done; number++)
+  for (let number = 2; !step.done; number++) {
     yield { name: `tables/${table.name}-${number}.csv`, parts: nextFile() };
+  }
 }
 
 async function* photoFiles(snapshot: Snapshot, store: FileStore): AsyncGenerator<ZipFile> {
@@ -61,8 +62,9 @@ async function* photoFiles(snapshot: Snapshot, store: FileStore): AsyncGenerator
 async function* eInvoiceFiles(snapshot: Snapshot): AsyncGenerator<ZipFile> {
   const columns = ['uuid', 'xml', 'cleared_xml'];
   const stamps = readRows<[string, Buffer, Buffer | null]>(snapshot, stampsTable, columns);
-  for await (const [uuid, xml, clearedXml] of stamps)
+  for await (const [uuid, xml, clearedXml] of stamps) {
     yield { name: `e-invoices/${uuid}.xml`, parts: [gunzipSync(clearedXml ?? xml)] };
+  }
 }
 
 async function* readRows<Row>(

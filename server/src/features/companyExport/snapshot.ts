@@ -30,8 +30,9 @@ export function openSnapshot({ db, company }: Context): Snapshot {
         `select ${columns.map((column) => `"${column}"`).join()} from ${name} not indexed
          where rowid > ? and rowid <= ? and ${isOurs}`,
       );
-      for (let after = 0; after < last; after += rowsAStep)
+      for (let after = 0; after < last; after += rowsAStep) {
         yield step.raw().all(after, after + rowsAStep, company.id);
+      }
     },
 
     close: () => client.close(),

@@ -20,8 +20,9 @@ test("the day's tiles show its sales, receipts, payments and expenses", async ()
 
 test('the month is set against only the same days of last month', async () => {
   const shop = await openShop();
-  for (const day of ['02-10', '02-11', '03-01', '03-10'])
+  for (const day of ['02-10', '02-11', '03-01', '03-10']) {
     await shop.sell({ soldAt: `2027-${day}T09:00:00Z` });
+  }
 
   expect(await shop.get('/dashboard')).toMatchObject({
     month: { sales: riyals(40) },

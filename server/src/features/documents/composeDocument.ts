@@ -37,8 +37,9 @@ export function composeDocument(
   } = input;
   requireOpenBranch(context, input.branchId);
   // Its suppliers still charge VAT, so a bill may have a rate.
-  if (kind === 'invoice' && vatRate > 0 && !company.vatRegistered)
+  if (kind === 'invoice' && vatRate > 0 && !company.vatRegistered) {
     throw new Refusal('notRegisteredForVat', { vatRate: 'notRegisteredForVat' });
+  }
 
   const lines = input.lines.map((line, position) => describeLine(context, line, position));
   const totals = calculateTotals(lines, vatRate, pricesIncludeVat, input.printedVat);

@@ -174,8 +174,9 @@ const isNotPaid = sql`${documents.status} <> 'paid'`;
 
 export function hasStatus(status: DocumentQuery['status']): Condition {
   if (status === undefined || status === 'paid') return equalsIfGiven(documents.status, status);
-  if (status === 'unpaid')
+  if (status === 'unpaid') {
     return and(isNotPaid, inArray(documents.status, ['issued', 'received', 'partPaid']));
+  }
   if (status === 'held') return and(hasStatus('draft'), eq(documents.heldForOwner, true));
   return and(isNotPaid, eq(documents.status, status));
 }

@@ -14,8 +14,9 @@ export function getClosing(context: Context, id: string): DrawerClosing {
   const { db, actor, today } = context;
   const row = db.select().from(drawerClosings).where(eq(drawerClosings.id, id)).get();
   const closing = toClosing(requireInScope(context, row));
-  if (closing.date !== today && closing.createdBy !== actor.id)
+  if (closing.date !== today && closing.createdBy !== actor.id) {
     requirePermission(context, canSeeReports);
+  }
   return closing;
 }
 

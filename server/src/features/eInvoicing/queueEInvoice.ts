@@ -33,8 +33,9 @@ export function queueEInvoice(context: Context, invoice: TradeDocument): void {
 export function queueECreditNote(context: Context, note: TradeDocument): void {
   if (!context.company.eInvoicing || amendsSaleBeforeVat(context, note)) return;
   const { party, partyId, company } = note;
-  if (!party || !partyId || Object.keys(findBuyerProblems(party, company)).length === 0)
+  if (!party || !partyId || Object.keys(findBuyerProblems(party, company)).length === 0) {
     return stampAndQueue(context, note);
+  }
 
   const buyer = { ...party, address: getParty(context, partyId).address };
   stampAndQueue(context, changeTraders(context, note, { company, party: buyer }));

@@ -42,8 +42,9 @@ export function changeEvent(context: Context, changes: EventChanges, id: string)
   const details = detailsOf(validate(eventInputSchema, { ...detailsOf(before), ...changes }));
   const event = { ...before, ...details };
   const invitedIds = event.attendeeIds.filter((each) => !before.attendeeIds.includes(each));
-  if (event.branchId && event.branchId !== before.branchId)
+  if (event.branchId && event.branchId !== before.branchId) {
     requireOpenBranch(context, event.branchId);
+  }
   for (const each of invitedIds) requireActiveColleague(context, each, 'attendeeIds');
 
   context.db
@@ -52,8 +53,9 @@ export function changeEvent(context: Context, changes: EventChanges, id: string)
     .where(eq(events.id, id))
     .run();
   notify(context, invitedToEvent(context, event, invitedIds));
-  if (event.start !== before.start || event.end !== before.end)
+  if (event.start !== before.start || event.end !== before.end) {
     notify(context, eventMoved(context, before, event));
+  }
   return event;
 }
 

@@ -62,11 +62,12 @@ async function createPlanner(
 }
 
 function countPlan(preview: ImportPreview, row: ImportRow, plan: Plan): void {
-  if ('faults' in plan)
+  if ('faults' in plan) {
     return countBadRow(
       preview,
       plan.faults.map((fault) => ({ row: row.number, ...fault })),
     );
+  }
   preview[plan.outcome] += 1;
   if (plan.isStockKept) preview.stockKept += 1;
 }

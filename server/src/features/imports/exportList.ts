@@ -25,8 +25,9 @@ export async function exportList(
 function* productRows(context: Context, branchId: string): Generator<ExportRow> {
   for (const { id, archived, stock, ...product } of everyItem((cursor) =>
     listProducts(context, { cursor }),
-  ))
+  )) {
     yield { ...product, qty: stock.find((level) => level.branchId === branchId)?.qty };
+  }
 }
 
 function* partyRows(context: Context, list: keyof typeof kindOfList): Generator<ExportRow> {

@@ -81,8 +81,9 @@ function planChange(
   const held = stockLevelOf(context, product.id, branchId) ?? 0;
   const { qty = held, sku, ...fields } = values;
   const changes = changesTo(product, fields);
-  if (changes?.isService && hasEverHadStock(context, product.id))
+  if (changes?.isService && hasEverHadStock(context, product.id)) {
     return fault('isService', 'productHasMoves');
+  }
 
   const isStockKept =
     qty !== held &&
@@ -112,6 +113,7 @@ function checkOpeningStock(
 }
 
 function addOpeningStock(context: Context, productId: string, branchId: string, qty: number): void {
-  if (qty !== 0)
+  if (qty !== 0) {
     adjustStock(context, { productId, branchId, qty, reason: OPENING_REASON, isOpening: true });
+  }
 }

@@ -37,8 +37,9 @@ test('eight clients issuing at once get every number once', async () => {
 
   await Promise.all(
     cashiers.map(async (cashier) => {
-      for (let sale = 0; sale < 10; sale++)
+      for (let sale = 0; sale < 10; sale++) {
         numbers.push((await cashier.sell({ product, customer })).number);
+      }
     }),
   );
 

@@ -31,8 +31,9 @@ test('invoices are filtered by status', async () => {
 
 test('a period includes both of its days', async () => {
   const shop = await openShop();
-  for (const day of ['01', '02', '03', '04'])
+  for (const day of ['01', '02', '03', '04']) {
     await shop.sell({ soldAt: `2027-03-${day}T09:00:00Z` });
+  }
 
   expect(await numbersFound(shop, { from: '2027-03-02', to: '2027-03-03' })).toEqual([3, 2]);
 });

@@ -68,6 +68,7 @@ export function receiveOrder(
 function requireBillable({ items, shipping, discount }: IncomingOrder): void {
   const value = sumOf(items, itemAmount) + shipping;
   if (value > limits.amount) throw new Refusal('totalTooLarge');
-  if (discount > value || items.some((item) => itemAmount(item) < 0))
+  if (discount > value || items.some((item) => itemAmount(item) < 0)) {
     throw new Refusal('invalidInput', { discount: 'discountTooLarge' });
+  }
 }

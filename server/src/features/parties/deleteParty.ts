@@ -8,8 +8,9 @@ import { getParty } from './queries';
 
 export function deleteParty(context: Context, id: string): DeletedParty {
   const party = getParty(context, id);
-  if (hasTraded(context, id) || !deleteIfUnused(context.db, parties, id))
+  if (hasTraded(context, id) || !deleteIfUnused(context.db, parties, id)) {
     return { ...setArchived(context, party, true), removed: false };
+  }
 
   recordChange(context, 'party', id);
   return { ...party, removed: true };

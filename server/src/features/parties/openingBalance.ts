@@ -33,8 +33,9 @@ export function setOpeningBalance(
   const old = standingItem(context, party);
   const { amount, branchId, date = old?.date ?? context.today } = input;
   const isSameDay = old?.date === date || old?.date === openDayFrom(context, date);
-  if (old?.amount === amount && old.branchId === branchId && isSameDay)
+  if (old?.amount === amount && old.branchId === branchId && isSameDay) {
     return getOpeningBalance(context, partyId);
+  }
 
   const freed = old ? cancel(context, party, old) : [];
   const openingItemId = amount === 0 ? null : post(context, party, { amount, branchId, date });

@@ -57,8 +57,13 @@ async function tradeInEveryWay(shop) {
 }
 
 async function undoInEveryWay(shop, { customer, invoice, bill, voucher, expense, move }) {
-  for (const path of [`vouchers/${voucher.id}`, `expenses/${expense.id}`, `money-moves/${move.id}`])
+  for (const path of [
+    `vouchers/${voucher.id}`,
+    `expenses/${expense.id}`,
+    `money-moves/${move.id}`,
+  ]) {
     await shop.post(`/${path}/reversal`, { reason: 'خطأ' });
+  }
   for (const document of [invoice, bill]) {
     await returnFrom(shop, document);
     await voidDocument(shop, document);

@@ -10,8 +10,9 @@ export function lockPeriod(context: Context, { lockedThrough }: PeriodLock): Per
   const { db, company, today } = context;
   requirePermission(context, canLockPeriods);
   // With today locked, the next sale would be dated tomorrow.
-  if (lockedThrough && lockedThrough >= today)
+  if (lockedThrough && lockedThrough >= today) {
     throw new Refusal('dayNotOver', { lockedThrough: 'dayNotOver' });
+  }
 
   db.update(companies).set({ lockedThrough }).where(eq(companies.id, company.id)).run();
   return { lockedThrough };

@@ -13,8 +13,9 @@ import { findProduct, hasEverHadStock, toProduct } from './queries';
 export function deleteProduct(context: Context, id: string): Product {
   requirePermission(context, canEditProducts);
   const product = findProduct(context, id);
-  if (hasEverHadStock(context, id) || !deleteIfUnused(context.db, products, id))
+  if (hasEverHadStock(context, id) || !deleteIfUnused(context.db, products, id)) {
     return setArchived(context, product, true);
+  }
 
   recordChange(context, 'product', id);
   return toProduct(context, { ...product, archived: false });

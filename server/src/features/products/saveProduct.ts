@@ -64,6 +64,7 @@ function lookupColumns(product: Pick<ProductInput, 'sku' | 'name' | 'barcode'>):
 function requireFreeCodes(context: Context, { sku, barcode }: LookupColumns, ownId: string): void {
   const isOther = (product: ProductRow | undefined): boolean => !!product && product.id !== ownId;
   if (isOther(findProductBySku(context, sku))) throw new Refusal('skuTaken', { sku: 'skuTaken' });
-  if (barcode && isOther(findProductByBarcode(context, barcode)))
+  if (barcode && isOther(findProductByBarcode(context, barcode))) {
     throw new Refusal('barcodeTaken', { barcode: 'barcodeTaken' });
+  }
 }

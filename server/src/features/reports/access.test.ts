@@ -61,8 +61,9 @@ test.each([
   const olaya = await shop.addBranch();
   const product = await shop.addProduct({ stock: units(2) });
   await shop.adjustStock(product, units(50), { branchId: olaya.id });
-  for (const branchId of [shop.branchId, olaya.id])
+  for (const branchId of [shop.branchId, olaya.id]) {
     await shop.sell({ product, branchId, payments: [{ method: 'cash', amount: riyals(3) }] });
+  }
   const manager = await shop.hire('manager');
 
   expect(await manager.get(`/reports/${name}`)).toMatchObject(expected);

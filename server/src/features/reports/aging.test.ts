@@ -86,8 +86,9 @@ test("a party's row opens its documents, each with what remained on that day", a
 test("a party's documents come a page at a time, oldest first, under the whole balance", async () => {
   const shop = await openShop();
   const customer = await shop.addCustomer();
-  for (const day of ['03', '01', '02'])
+  for (const day of ['03', '01', '02']) {
     await shop.sell({ customer, soldAt: `2027-03-${day}T09:00:00Z` });
+  }
   const path = `/reports/aging/${customer.id}`;
 
   const first = await shop.get(path, { limit: 2 });

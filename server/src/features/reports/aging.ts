@@ -77,8 +77,9 @@ function itemsOpenOn(
   );
 
   const items = new Map<string, OpenItem>(openNow.map((item) => [item.id, item]));
-  for (const { allocated, ...item } of settledLater)
+  for (const { allocated, ...item } of settledLater) {
     items.set(item.id, { ...item, remaining: item.remaining + Math.sign(item.amount) * allocated });
+  }
   return [...items.values()].filter((item) => item.remaining !== 0);
 }
 

@@ -75,8 +75,9 @@ test("a ledger's running balance carries from page to page", async () => {
     ['03-01', 10],
     ['03-02', 100],
     ['03-02', 1000],
-  ])
+  ]) {
     await moveMoney(shop, 'capital', riyals(amount), { date: `2027-${date}` });
+  }
   const query = { account: 'bank', from: '2027-03-01' };
 
   const first = await shop.get('/reports/ledger', { ...query, limit: 1 });

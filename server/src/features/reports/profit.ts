@@ -25,8 +25,9 @@ export function getProfit(context: Context, query: ReportQuery): Profit {
 
 function groupsByCategory(context: Context, query: ReportQuery): ExpenseGroup[] {
   const amounts = new Map<string, number>();
-  for (const { category, net } of readExpenseTotals(context, query))
+  for (const { category, net } of readExpenseTotals(context, query)) {
     amounts.set(category, (amounts.get(category) ?? 0) + net);
+  }
   return [...amounts].map(([name, amount]) => ({ source: 'expense', name, amount }));
 }
 

@@ -117,8 +117,9 @@ export function listProductLines(context: Context, query: ProductLinesQuery): Pa
 /** Stock moves have an index by product, which document lines do not. A service has no moves. */
 function documentsToRead(context: Context, query: ProductLinesQuery): SQLWrapper {
   const { db } = context;
-  if (findProduct(context, query.productId).isService)
+  if (findProduct(context, query.productId).isService) {
     return db.select({ id: documents.id }).from(documents).where(isSaleOrReturn(context, query));
+  }
   return db
     .select({ id: stockMoves.refId })
     .from(stockMoves)

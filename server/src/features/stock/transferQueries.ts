@@ -18,8 +18,9 @@ export function getTransfer(context: Context, id: string): StockTransfer {
   const { db, actor } = context;
   const row = db.select().from(stockTransfers).where(eq(stockTransfers.id, id)).get();
   const transfer = toSummary(requireInScope(context, row));
-  if (!canUseBranch(actor, transfer.fromBranchId) && !canUseBranch(actor, transfer.toBranchId))
+  if (!canUseBranch(actor, transfer.fromBranchId) && !canUseBranch(actor, transfer.toBranchId)) {
     throw new Refusal('notYourBranch');
+  }
 
   const { sku, name, unit } = products;
   const lines = db

@@ -67,8 +67,9 @@ export function compareWithBooks(
   const { productId, counted, countedAt } = line;
   const moment = { productId, branchId, at: countedAt };
   const product = findProduct(context, productId);
-  if (product.isService || findCountAfter(context, moment))
+  if (product.isService || findCountAfter(context, moment)) {
     return { ...line, difference: 0, value: 0, isOutdated: true };
+  }
 
   const level = stockLevelOf(context, productId, branchId);
   const expected = (level ?? 0) - (movedSince(context.db).get(moment)?.qty ?? 0);

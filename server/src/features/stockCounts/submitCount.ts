@@ -21,8 +21,9 @@ export function submitCount(context: Context, input: StockCountInput): StockCoun
   const { db, company, actor, now } = context;
   const { id = newId(), branchId, lines } = input;
   requireOpenBranch(context, branchId);
-  if (new Set(lines.map((line) => line.productId)).size < lines.length)
+  if (new Set(lines.map((line) => line.productId)).size < lines.length) {
     throw new Refusal('countedTwice');
+  }
 
   insertCount(db, {
     id,

@@ -11,8 +11,9 @@ export function openStream(
   listener: Omit<Stream, 'send' | 'close'>,
   response: Response,
 ): Stream {
-  if (streams.countOf(listener.userId) >= limits.streamsPerUser)
+  if (streams.countOf(listener.userId) >= limits.streamsPerUser) {
     throw new Refusal('tooManyRequests');
+  }
 
   const heartbeat = setInterval(() => stream.send('heartbeat', {}), HEARTBEAT_MS);
   const stream: Stream = {

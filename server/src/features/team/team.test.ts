@@ -79,12 +79,13 @@ test("the owner's overview counts the tickets and the leave that wait", async ()
 
 test('the next events are the first three that have not ended', async () => {
   const owner = await openShop();
-  for (const day of ['14', '09', '12', '11', '13'])
+  for (const day of ['14', '09', '12', '11', '13']) {
     await addEvent(owner, {
       title: day,
       start: `2027-03-${day}T07:00Z`,
       end: `2027-03-${day}T08:00Z`,
     });
+  }
 
   const { nextEvents } = await owner.get('/team');
 

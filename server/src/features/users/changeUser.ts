@@ -12,8 +12,9 @@ export function changeUser(context: Context, changes: UserChanges, id: string): 
   requirePermission(context, canManageUsers);
   const before = findUser(context, id);
   const user: User = { ...before, ...changes };
-  if (before.role === 'owner' && (user.role !== 'owner' || !user.active))
+  if (before.role === 'owner' && (user.role !== 'owner' || !user.active)) {
     throw new Refusal('ownerIsFixed');
+  }
   if (user.active && !before.active) requireFreeEmail(context.db, user.email);
   for (const branchId of user.branchIds) requireBranch(context, branchId);
 

@@ -15,8 +15,9 @@ export function drawOnCredit(context: Context, refund: VoucherSummary): void {
   if (unlinked === 0) return;
 
   const allocations = allocateOldestFirst(unlinked, creditsOf(context, refund.partyId));
-  if (sumOf(allocations, ({ amount }) => amount) < unlinked)
+  if (sumOf(allocations, ({ amount }) => amount) < unlinked) {
     throw new Refusal('exceedsCredit', { amount: 'exceedsCredit' });
+  }
   for (const allocation of allocations) allocate(context, refund.id, allocation, refund.date);
 }
 

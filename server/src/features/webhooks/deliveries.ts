@@ -22,8 +22,9 @@ export function noteRefused(context: Context, connection: ConnectionRow, refusal
 
   // A developer reads the answers to their own site. Nobody reads those to a store.
   const isLostOrder = connection.kind !== 'custom' && !couldBeAnyone(refusal);
-  if (isLostOrder && connection.lastDelivery?.refusal?.code !== code)
+  if (isLostOrder && connection.lastDelivery?.refusal?.code !== code) {
     notify(context, orderRefused(context, connection, code));
+  }
 }
 
 /** A flood, or what anyone who knows the address can send, costs one write a minute at most. */

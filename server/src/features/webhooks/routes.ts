@@ -84,8 +84,9 @@ function recordRefusal(services: Services): ErrorRequestHandler {
     if (!(refusal instanceof Refusal)) return next(error);
 
     const { context, connection } = addresseeOf(services, request);
-    if (!isRepeatedNoise(context, connection, refusal))
+    if (!isRepeatedNoise(context, connection, refusal)) {
       commit(services, context, () => noteRefused(context, connection, refusal));
+    }
 
     // WooCommerce never retries and turns a failing webhook off, which would lose later orders too.
     if (connection.kind !== 'woocommerce' || refusal.code === 'badSignature') return next(refusal);

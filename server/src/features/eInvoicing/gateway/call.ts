@@ -43,8 +43,9 @@ export async function call(connection: Connection, request: Call): Promise<Reply
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (response.status >= 400)
+    if (response.status >= 400) {
       log.warn({ path, status: response.status }, 'the tax gateway refused');
+    }
     return { status: response.status, text: await response.text() };
   } catch (error) {
     log.warn({ path, err: error }, 'the tax gateway did not answer');

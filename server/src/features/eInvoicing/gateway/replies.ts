@@ -39,8 +39,9 @@ export function readVerdict(reply: Reply, repeated: number[] = []): Verdict {
   const body = readBody(verdictBody, reply);
   const { warningMessages = [], errorMessages = [] } = body?.validationResults ?? {};
   if (status === 401) return { outcome: 'unauthorized' };
-  if (status === 400 || status === 413)
+  if (status === 400 || status === 413) {
     return { outcome: 'rejected', messages: [...errorMessages, ...warningMessages] };
+  }
 
   // A 200 that is not JSON is some proxy's page, and no acceptance.
   const isNew = (status === 200 || status === 202) && body !== undefined;

@@ -107,11 +107,12 @@ function netDiscountOf({ pricesIncludeVat, vatRate }: TaxDocument, line: TaxLine
 /** A net price that, times the quantity, gives `value`: the line before its discount and VAT. */
 function priceFields({ qty, unitPrice }: TaxLine, value: number): string {
   if (valueOf(qty, unitPrice) === value) return money('cbc:PriceAmount', unitPrice);
-  if (qty > LARGEST_FINE_PRICED_QTY)
+  if (qty > LARGEST_FINE_PRICED_QTY) {
     return (
       money('cbc:PriceAmount', value) +
       field('cbc:BaseQuantity', toDecimalText(qty, QUANTITY_DECIMALS))
     );
+  }
   return money(
     'cbc:PriceAmount',
     prorate(value, FINE_PER_HALALA * ONE_UNIT, qty),

@@ -36,8 +36,9 @@ export function findOtherPricing({ header, columns }: Table, pricing: Pricing): 
     const title = excerptOf(header.cells[columns[field] ?? -1]);
     const problem = { row: header.number, field, value: title };
     if (namesOtherCurrency(title, pricing.currency)) return { ...problem, code: 'otherCurrency' };
-    if (field === 'price' && includesVat(title) === !pricing.pricesIncludeVat)
+    if (field === 'price' && includesVat(title) === !pricing.pricesIncludeVat) {
       return { ...problem, code: 'otherVatBasis' };
+    }
     return [];
   });
 }

@@ -28,8 +28,9 @@ export function signsOf(currency: CurrencyCode): string[] {
 /** 1,500 alone can be read two ways, but not in a file that also holds 12.50. */
 export function findMarks(cells: Cell[], separator: string | undefined): Marks {
   const seen = new Set<string | undefined>();
-  for (const cell of cells)
+  for (const cell of cells) {
     if (typeof cell === 'string') seen.add(/\d([.,])\d{1,2}\D*$/.exec(toLatinDigits(cell))?.[1]);
+  }
 
   if (seen.has('.') && seen.has(',')) return {};
   if (seen.has('.')) return { decimal: '.', thousands: ',' };

@@ -32,8 +32,9 @@ export function readCell(
   if (text === DATE_CELL) return { problem: 'cellIsDate' };
   if (SPREADSHEET_ERROR.test(text)) return { problem: 'cellHasError' };
 
-  if (amountFields.includes(field))
+  if (amountFields.includes(field)) {
     return readNumber(cell, currencies[currency].decimals, marks, signsOf(currency));
+  }
   if (quantityFields.includes(field)) return readNumber(cell, QUANTITY_DECIMALS, marks, [unit]);
   if (codeFields.includes(field)) return readCode(field, cell);
 

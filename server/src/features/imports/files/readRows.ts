@@ -116,7 +116,8 @@ function identitiesOf(
   if (sku) identities.push(['sku', toSkuKey(String(sku))]);
   if (barcode) identities.push(['barcode', barcode]);
   if (mizanId) identities.push(['mizanId', mizanId]);
-  else if (name && list !== 'products')
+  else if (name && list !== 'products') {
     identities.push(['name', `${name} ${toInternational(String(phone), currency) ?? phone}`]);
+  }
   return identities;
 }

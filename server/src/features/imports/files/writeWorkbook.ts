@@ -36,8 +36,9 @@ export function writeWorkbook(content: ListToWrite): Uint8Array {
     part.push(new Uint8Array(), true);
   }
 
-  for (const [path, xml] of Object.entries(fixedParts(listTitles[content.list])))
+  for (const [path, xml] of Object.entries(fixedParts(listTitles[content.list]))) {
     addPart(path, [xml]);
+  }
   addPart(SHEET_PATH, sheetXml(content));
   archive.end();
   return Buffer.concat(chunks);

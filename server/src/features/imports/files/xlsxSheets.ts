@@ -85,7 +85,8 @@ function readRows(
 /** A7 is in column 0, and AA7 in column 26. */
 function columnOf(address: string): number {
   let column = 0;
-  for (const letter of address.replace(/\d+$/, '').toUpperCase())
+  for (const letter of address.replace(/\d+$/, '').toUpperCase()) {
     column = column * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
+  }
   return column - 1;
 }
