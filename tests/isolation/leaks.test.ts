@@ -85,6 +85,8 @@ test('cost reaches staff only as the prices on bills, and profit and stock value
   expect(routesShowing(/"\w*(cost|profit|value)\w*":-?\d/i, texts)).toEqual([]);
   expect(routesShowing(new RegExp(`:-?${COST}\\b`), texts)).toEqual([
     'GET /bills/:id',
+    // The subtotal of a return of one unit is that unit's price on the bill.
+    'GET /supplier-returns',
     'GET /supplier-returns/:id',
   ]);
 });

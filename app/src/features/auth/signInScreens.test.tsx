@@ -26,7 +26,7 @@ test('someone whom the owner invited to a new branch lands in the company', asyn
   await tap('المستخدمون', 'دعوة مستخدم');
   await type('الاسم', 'أمين الصندوق');
   await type('البريد الإلكتروني', 'cashier@example.com ');
-  await tap('فرع العليا', 'حفظ');
+  await tap('فرع العليا', 'إرسال الدعوة');
   await see('أمين الصندوق');
   goBack();
 

@@ -111,7 +111,9 @@ test("another branch invoices an archived branch's order", async () => {
   const shop = await openShop();
   await shop.addProduct({ sku: 'TEA-250', stock: units(10) });
   const closed = await shop.addBranch();
-  const order = await (await connectSite(shop, { branchId: closed.id })).order();
+  const site = await connectSite(shop, { branchId: closed.id });
+  const order = await site.order();
+  await shop.delete(`/website-connections/${site.id}`);
   await shop.post(`/branches/${closed.id}/archive`);
 
   expect((await convert(shop, order, { branchId: shop.branchId })).number).toBe(1);
