@@ -14,6 +14,8 @@ const needTransform = [
 ];
 
 const shared = {
+  // Drizzle and React read these constantly, and a global is slow to reach inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Symbol', 'Map', 'Set', 'String', 'Math'],
   transformIgnorePatterns: [
     `/node_modules/(?!${needTransform.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -39,8 +41,6 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
-      // Drizzle reads these constantly, and a global is slow to reach inside Jest's sandbox.
-      sandboxInjectedGlobals: ['Object', 'Array'],
       transform,
       testMatch: ['<rootDir>/**/*.test.ts'],
     },

@@ -10,12 +10,15 @@ import { cleanUpAfterTest } from './cleanUp';
 /** Noon in Riyadh. The clock stands still until a test moves it. */
 const START = '2027-03-10T09:00:00.000Z';
 
+// Copying a migrated database is much quicker than migrating one for each test.
+const emptyBooks = openDatabase(':memory:').$client.serialize();
+
 /** The real server on a fresh database. Its books are checked when the test ends. */
 export async function startServer({ checksBooks = true, ...parts } = {}) {
   let now = new Date(START);
   const mails = [];
   const { app, services } = createServer({
-    db: openDatabase(':memory:'),
+    db: openDatabase(emptyBooks),
     files: createMemoryFileStore(),
     mailer: { send: async (mail) => void mails.push(mail) },
     clock: () => now,

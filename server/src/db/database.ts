@@ -8,7 +8,11 @@ export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 // The write-ahead log grows while a backup or an export reads, and SQLite would leave it that size.
 const LOG_BYTES_KEPT = 64 * 1024 * 1024;
 
-export function openDatabase(file: string, migrationsFolder = MIGRATIONS_FOLDER): Database {
+/** Opens a file, or a copy in memory of a serialised database. */
+export function openDatabase(
+  file: string | Buffer,
+  migrationsFolder = MIGRATIONS_FOLDER,
+): Database {
   const client = new Sqlite(file);
   requireKnownSchema(client, migrationsFolder);
   client.pragma('journal_mode = WAL');
