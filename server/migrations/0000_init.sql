@@ -132,6 +132,7 @@ CREATE UNIQUE INDEX `users_active_email` ON `users` (`email`) WHERE active = 1;-
 CREATE TABLE `document_lines` (
 	`document_id` text NOT NULL,
 	`position` integer NOT NULL,
+	`document_date` text NOT NULL,
 	`product_id` text NOT NULL,
 	`sku` text NOT NULL,
 	`name` text NOT NULL,
@@ -150,6 +151,7 @@ CREATE TABLE `document_lines` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `document_lines_product` ON `document_lines` (`product_id`,`document_date`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -383,7 +385,7 @@ CREATE TABLE `account_months` (
 	PRIMARY KEY(`company_id`, `account`, `month`, `branch_id`, `source`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `account_totals` (
 	`company_id` text NOT NULL,
@@ -396,7 +398,7 @@ CREATE TABLE `account_totals` (
 	PRIMARY KEY(`company_id`, `account`, `date`, `branch_id`, `source`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `counters` (
 	`company_id` text NOT NULL,
@@ -416,7 +418,7 @@ CREATE TABLE `expense_months` (
 	PRIMARY KEY(`company_id`, `month`, `branch_id`, `category`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `journal_entries` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -430,7 +432,7 @@ CREATE TABLE `journal_entries` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `journal_entries_date` ON `journal_entries` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `journal_entries_date` ON `journal_entries` (`company_id`,`date`,`seq`,`branch_id`,`source`);--> statement-breakpoint
 CREATE TABLE `journal_lines` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`entry_seq` integer NOT NULL,
@@ -448,23 +450,8 @@ CREATE TABLE `open_totals` (
 	PRIMARY KEY(`company_id`, `branch_id`, `party_kind`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE TABLE `product_sales` (
-	`company_id` text NOT NULL,
-	`month` text NOT NULL,
-	`product_id` text NOT NULL,
-	`branch_id` text NOT NULL,
-	`qty` integer NOT NULL,
-	`net` integer NOT NULL,
-	`cost` integer NOT NULL,
-	PRIMARY KEY(`company_id`, `month`, `product_id`, `branch_id`),
-	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
---> statement-breakpoint
-CREATE INDEX `product_sales_best` ON `product_sales` (`branch_id`,`month`,`qty`);--> statement-breakpoint
 CREATE TABLE `tax_totals` (
 	`company_id` text NOT NULL,
 	`date` text NOT NULL,
@@ -475,7 +462,7 @@ CREATE TABLE `tax_totals` (
 	PRIMARY KEY(`company_id`, `date`, `branch_id`, `kind`, `category`),
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `message_threads` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -599,12 +586,13 @@ CREATE TABLE `allocations` (
 	`credit_id` text NOT NULL,
 	`amount` integer NOT NULL,
 	`date` text NOT NULL,
+	`open_since` text NOT NULL,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`debt_id`) REFERENCES `open_items`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`credit_id`) REFERENCES `open_items`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `allocations_date` ON `allocations` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `allocations_date` ON `allocations` (`company_id`,`date`,`open_since`);--> statement-breakpoint
 CREATE INDEX `allocations_debt` ON `allocations` (`debt_id`);--> statement-breakpoint
 CREATE INDEX `allocations_credit` ON `allocations` (`credit_id`);--> statement-breakpoint
 CREATE TABLE `open_items` (
@@ -627,7 +615,7 @@ CREATE TABLE `open_items` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `open_items_id_unique` ON `open_items` (`id`);--> statement-breakpoint
 CREATE INDEX `open_items_party` ON `open_items` (`party_id`,`date`);--> statement-breakpoint
-CREATE INDEX `open_items_unsettled` ON `open_items` (`company_id`,`party_id`) WHERE remaining <> 0;--> statement-breakpoint
+CREATE INDEX `open_items_unsettled` ON `open_items` (`company_id`,`party_id`,`date`,`due_date`,`branch_id`,`remaining`) WHERE remaining <> 0;--> statement-breakpoint
 CREATE TABLE `parties` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -661,9 +649,26 @@ CREATE TABLE `party_totals` (
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`party_id`) REFERENCES `parties`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX `party_totals_sums` ON `party_totals` (`party_id`,`company_id`,`date`,`branch_id`,`added`,`deducted`);--> statement-breakpoint
+CREATE TABLE `product_totals` (
+	`product_id` text NOT NULL,
+	`step` text NOT NULL,
+	`period` text NOT NULL,
+	`branch_id` text NOT NULL,
+	`invoiced` integer DEFAULT 0 NOT NULL,
+	`sales` integer DEFAULT 0 NOT NULL,
+	`sold_qty` integer DEFAULT 0 NOT NULL,
+	`sold_cost` integer DEFAULT 0 NOT NULL,
+	`moved_qty` integer DEFAULT 0 NOT NULL,
+	`moved_value` integer DEFAULT 0 NOT NULL,
+	PRIMARY KEY(`product_id`, `step`, `period`, `branch_id`),
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE INDEX `product_totals_qty` ON `product_totals` (`branch_id`,`period`,`sold_qty`) WHERE step = 'month' and invoiced > 0;--> statement-breakpoint
+CREATE INDEX `product_totals_invoiced` ON `product_totals` (`branch_id`,`period`,`invoiced`) WHERE step = 'month' and invoiced > 0;--> statement-breakpoint
 CREATE TABLE `products` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -736,7 +741,6 @@ CREATE TABLE `stock_moves` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `stock_moves_date` ON `stock_moves` (`company_id`,`date`);--> statement-breakpoint
 CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`,`at`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,

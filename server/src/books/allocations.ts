@@ -50,6 +50,7 @@ export function recordAllocation(
     creditId: credit.id,
     amount,
     date,
+    openSince: debt.date < credit.date ? debt.date : credit.date,
   });
   setRemaining(context, debt, debt.remaining - amount);
   setRemaining(context, credit, credit.remaining + amount);

@@ -6,6 +6,7 @@ import { journalChecks } from './checks/journal';
 import { moneyMoveChecks } from './checks/moneyMoves';
 import { numberingChecks } from './checks/numbering';
 import { partyChecks } from './checks/parties';
+import { productTotalChecks } from './checks/productTotals';
 import { purchaseChecks } from './checks/purchases';
 import { returnChecks } from './checks/returns';
 import { stockChecks } from './checks/stock';
@@ -20,6 +21,7 @@ const checks: Record<string, string> = {
   ...returnChecks,
   ...moneyMoveChecks,
   ...stockChecks,
+  ...productTotalChecks,
   ...countingChecks,
   ...numberingChecks,
   ...eInvoicingChecks,

@@ -17,6 +17,7 @@ import { products, stockLevels, stockMoves } from '../db/schema/products';
 import { requireInScope, requirePermission } from '../db/scope';
 import type { PostedRecord } from './journal';
 import { watchLevel } from './lowStock';
+import { addToProductMoves } from './productTotals';
 import { requirePostable } from './requirePostable';
 
 /** The record that moves stock, and why it does. */
@@ -177,6 +178,7 @@ function moveStock(
     date,
     at,
   });
+  addToProductMoves(context, cause, move);
   const level = addToLevel(db).get({ productId, branchId, qty });
   const product = addToHolding(db).get(move);
   watchLevel(context, product, level, qty);

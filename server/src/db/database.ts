@@ -1,3 +1,4 @@
+import { valueAtAverage } from '@mizan/domain/stock';
 import Sqlite from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
@@ -20,7 +21,7 @@ export function openDatabase(
   // An answered write has reached the disk, so it survives a power cut.
   client.pragma('synchronous = FULL');
 
-  const db = drizzle({ client, casing: 'snake_case' });
+  const db = connect(client);
   // A migration that rebuilds a table needs them off, and cannot say so inside its transaction.
   client.pragma('foreign_keys = OFF');
   migrate(db, { migrationsFolder });
@@ -32,6 +33,17 @@ export function openDatabase(
 export function openForReading(file: string): Database {
   const client = new Sqlite(file, { readonly: true });
   client.pragma('cache_size = -2000');
+  return connect(client);
+}
+
+function connect(client: Sqlite.Database): Database {
+  // So that a query can rank by the value of a branch's stock, and round it as the books do.
+  client.function(
+    'value_at_average',
+    { deterministic: true },
+    (stockQty: number, stockValue: number, cost: number, qty: number) =>
+      valueAtAverage({ stockQty, stockValue, cost }, qty),
+  );
   return drizzle({ client, casing: 'snake_case' });
 }
 

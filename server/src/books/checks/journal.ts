@@ -3,14 +3,6 @@ import { agree, journal } from './agree';
 const sales = `documents where kind in ('invoice', 'creditNote') and number is not null`;
 const saleSign = `iif(kind = 'invoice', 1, -1)`;
 
-function productSalesAgree(column: string): string {
-  return agree(
-    `select json_array(product_id, branch_id, month), ${column} from product_sales`,
-    `select json_array(product_id, branch_id, substr(date, 1, 7)), ${saleSign} * ${column}
-     from document_lines, ${sales} and id = document_id`,
-  );
-}
-
 export const journalChecks = {
   'every entry balances': `
     select entry_seq from journal_lines group by entry_seq having sum(amount) <> 0`,
@@ -31,6 +23,9 @@ export const journalChecks = {
     having subtotal is not sum(net) or documents.vat <> sum(document_lines.vat)
       or total <> subtotal + documents.vat`,
 
+  "a line bears its document's date": `
+    select id from documents join document_lines on id = document_id where date <> document_date`,
+
   'each sale is in the sales account': agree(
     `select id, ${saleSign} * subtotal from ${sales}`,
     `select ref_id, -amount from ${journal} where account = 'sales'`,
@@ -41,10 +36,6 @@ export const journalChecks = {
     `select ref_id, -amount from ${journal}
      where account = 'vatCollected' and source in ('invoice', 'creditNote')`,
   ),
-
-  'kept product quantities equal the lines sold': productSalesAgree('qty'),
-  'kept product sales equal the lines sold': productSalesAgree('net'),
-  'kept product costs equal the lines sold': productSalesAgree('cost'),
 
   'kept tax totals equal the lines traded': agree(
     `select json_array(branch_id, date, kind, category), net from tax_totals`,

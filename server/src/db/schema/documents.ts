@@ -77,6 +77,8 @@ export const documentLines = sqliteTable(
       .references(() => documents.id, { onDelete: 'cascade' }),
     /** On a return, the position of the line that it returns from. */
     position: integer().notNull(),
+    /** Repeated here, so that an index has a product's lines in order. */
+    documentDate: text().notNull(),
     productId: productId(),
     sku: text().notNull(),
     name: text().notNull(),
@@ -92,5 +94,8 @@ export const documentLines = sqliteTable(
     /** What the line cost the company. It is never sent with the document. */
     cost: total(),
   },
-  (table) => [primaryKey({ columns: [table.documentId, table.position] })],
+  (table) => [
+    primaryKey({ columns: [table.documentId, table.position] }),
+    index('document_lines_product').on(table.productId, table.documentDate),
+  ],
 );

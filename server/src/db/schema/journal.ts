@@ -5,7 +5,6 @@ import type { TaxCategory } from '@mizan/domain/totals';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { sequence } from './columns';
 import { branchId, companyId } from './companies';
-import { productId } from './products';
 
 export const journalEntries = sqliteTable(
   'journal_entries',
@@ -18,7 +17,16 @@ export const journalEntries = sqliteTable(
     refId: text().notNull(),
     number: integer(),
   },
-  (table) => [index('journal_entries_date').on(table.companyId, table.date)],
+  (table) => [
+    // With the branch and source here, a ledger passes over other entries without reading them.
+    index('journal_entries_date').on(
+      table.companyId,
+      table.date,
+      table.seq,
+      table.branchId,
+      table.source,
+    ),
+  ],
 );
 
 export const journalLines = sqliteTable(
@@ -87,24 +95,6 @@ export const expenseMonths = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.month, table.branchId, table.category] }),
-  ],
-);
-
-/** Invoice lines less credit note lines, summed as they are posted. */
-export const productSales = sqliteTable(
-  'product_sales',
-  {
-    companyId: companyId(),
-    month: text().notNull(),
-    productId: productId(),
-    branchId: branchId(),
-    qty: integer().notNull(),
-    net: integer().notNull(),
-    cost: integer().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.companyId, table.month, table.productId, table.branchId] }),
-    index('product_sales_best').on(table.branchId, table.month, table.qty),
   ],
 );
 

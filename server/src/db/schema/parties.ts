@@ -57,8 +57,16 @@ export const openItems = sqliteTable(
   },
   (table) => [
     index('open_items_party').on(table.partyId, table.date),
+    // Holds all that aging reads, since the unsettled rows lie far apart in the table.
     index('open_items_unsettled')
-      .on(table.companyId, table.partyId)
+      .on(
+        table.companyId,
+        table.partyId,
+        table.date,
+        table.dueDate,
+        table.branchId,
+        table.remaining,
+      )
       .where(sql`remaining <> 0`),
   ],
 );
@@ -78,9 +86,11 @@ export const allocations = sqliteTable(
     creditId: openItemId(),
     amount: integer().notNull(),
     date: text().notNull(),
+    /** The date of the older side. Aging as of an earlier day has no need of this row. */
+    openSince: text().notNull(),
   },
   (table) => [
-    index('allocations_date').on(table.companyId, table.date),
+    index('allocations_date').on(table.companyId, table.date, table.openSince),
     index('allocations_debt').on(table.debtId),
     index('allocations_credit').on(table.creditId),
   ],
@@ -97,16 +107,5 @@ export const partyTotals = sqliteTable(
     added: integer().notNull(),
     deducted: integer().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.partyId, table.date, table.branchId] }),
-    // A party's rows lie far apart in the table, and side by side here.
-    index('party_totals_sums').on(
-      table.partyId,
-      table.companyId,
-      table.date,
-      table.branchId,
-      table.added,
-      table.deducted,
-    ),
-  ],
+  (table) => [primaryKey({ columns: [table.partyId, table.date, table.branchId] })],
 );

@@ -83,10 +83,7 @@ export const stockMoves = sqliteTable(
     date: text().notNull(),
     at: text().notNull(),
   },
-  (table) => [
-    index('stock_moves_date').on(table.companyId, table.date),
-    index('stock_moves_product').on(table.productId, table.at),
-  ],
+  (table) => [index('stock_moves_product').on(table.productId, table.at)],
 );
 
 export const stockAdjustments = sqliteTable('stock_adjustments', {

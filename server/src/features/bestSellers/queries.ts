@@ -4,26 +4,27 @@ import { endOfLastMonth } from '@mizan/domain/periods';
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { param, prepared } from '../../db/prepared';
-import { productSales } from '../../db/schema/journal';
 import { products } from '../../db/schema/products';
+import { isMonthWithSales, productTotals } from '../../db/schema/productTotals';
 import { requireBranch } from '../../db/scope';
 
 const SHOWN = 12;
 
 const leadersOfMonth = prepared((db) =>
   db
-    .select({ productId: productSales.productId, qty: productSales.qty })
-    .from(productSales)
-    .innerJoin(products, eq(products.id, productSales.productId))
+    .select({ productId: productTotals.productId, qty: productTotals.soldQty })
+    .from(productTotals)
+    .innerJoin(products, eq(products.id, productTotals.productId))
     .where(
       and(
-        eq(productSales.branchId, param('branchId')),
-        eq(productSales.month, param('month')),
-        gt(productSales.qty, 0),
+        isMonthWithSales,
+        eq(productTotals.branchId, param('branchId')),
+        eq(productTotals.period, param('month')),
+        gt(productTotals.soldQty, 0),
         eq(products.archived, false),
       ),
     )
-    .orderBy(desc(productSales.qty))
+    .orderBy(desc(productTotals.soldQty))
     .limit(SHOWN),
 );
 

@@ -75,7 +75,7 @@ export const tablesLeftOut = {
     'mentions',
     'open_totals',
     'party_totals',
-    'product_sales',
+    'product_totals',
     'tax_totals',
   ],
   belongToOneUser: ['notifications'],

@@ -2,7 +2,7 @@ import type { DocumentQuery, DocumentSummary, TradeDocument } from '@mizan/domai
 import type { Page } from '@mizan/domain/api/paging';
 import type { ReturnableDocument } from '@mizan/domain/api/returns';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, getTableColumns } from 'drizzle-orm';
 import { settlementsOf } from '../../books/allocations';
 import type { Context } from '../../context';
 import { pageBy, pageThrough } from '../../db/paging';
@@ -19,9 +19,10 @@ const documentById = prepared((db) =>
     .where(eq(documents.id, param('id'))),
 );
 
+const { documentDate, ...lineFields } = getTableColumns(documentLines);
 const linesOfDocument = prepared((db) =>
   db
-    .select()
+    .select(lineFields)
     .from(documentLines)
     .where(eq(documentLines.documentId, param('id')))
     .orderBy(documentLines.position),
@@ -35,7 +36,7 @@ const returnsOfDocument = prepared((db) =>
     .orderBy(documents.seq),
 );
 
-type LineRow = typeof documentLines.$inferSelect;
+type LineRow = Omit<typeof documentLines.$inferSelect, 'documentDate'>;
 export type CostedLine = LineRow & { returnedQty: number };
 
 export function documentExists(context: Context, id: string): boolean {

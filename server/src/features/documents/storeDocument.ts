@@ -28,7 +28,8 @@ export function numberDocument<Draft extends NewDocument>(context: Context, draf
 export function insertDocument(context: Context, document: NewDocument): void {
   const { db } = context;
   insertRow(db, document);
-  for (const line of document.lines) insertLine(db, { ...line, documentId: document.id });
+  const { id: documentId, date: documentDate } = document;
+  for (const line of document.lines) insertLine(db, { ...line, documentId, documentDate });
   if (document.number !== null) addToTaxTotals(context, document);
 }
 

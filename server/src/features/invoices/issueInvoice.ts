@@ -2,7 +2,7 @@ import { sumOf } from '@mizan/domain/money';
 import { requireFittingPayments } from '@mizan/domain/payments';
 import { amendClosingAfter } from '../../books/amendClosing';
 import { credit, debit, postEntry } from '../../books/journal';
-import { addToProductSales } from '../../books/productSales';
+import { addToProductSales } from '../../books/productTotals';
 import { requireStock, takeFromStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';

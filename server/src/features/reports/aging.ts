@@ -2,52 +2,63 @@ import { ageItems } from '@mizan/domain/aging';
 import type { OpenItem } from '@mizan/domain/api/openItems';
 import type { Aging, AgingQuery, PartyAging, PartyAgingQuery } from '@mizan/domain/api/reports';
 import type { Day } from '@mizan/domain/days';
+import { sumOf } from '@mizan/domain/money';
 import { daysBetween } from '@mizan/domain/periods';
-import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { toOpenItem } from '../../books/openItems';
 import type { Context } from '../../context';
+import { param, prepared } from '../../db/prepared';
 import { allocations, openItems, parties } from '../../db/schema/parties';
-import { inScope } from '../../db/scope';
+import { inScope, requireInScope } from '../../db/scope';
 import { sum, type Condition } from '../../db/sql';
-import { getParty } from '../parties/queries';
+import { findParty } from '../parties/queries';
 import { pageRanked } from './ranking';
 
-const { seq, companyId, ...itemFields } = getTableColumns(openItems);
+type Unsettled = Pick<OpenItem, 'partyId' | 'date' | 'dueDate' | 'remaining'> & { seq: number };
+const { seq, partyId, date, dueDate, remaining } = openItems;
+
+const itemBySeq = prepared((db) =>
+  db
+    .select()
+    .from(openItems)
+    .where(eq(seq, param('seq'))),
+);
 
 export function getAging(context: Context, query: AgingQuery): Aging {
   const { asOf = context.today, kind = 'customer', branchId } = query;
-  const items = itemsOpenOn(context, asOf, branchId, eq(parties.kind, kind));
+  const ofKind = context.db
+    .select({ id: parties.id })
+    .from(parties)
+    .where(and(inScope(context, parties), eq(parties.kind, kind)));
+  const items = itemsOpenOn(context, asOf, branchId, inArray(partyId, ofKind));
 
-  const byParty = new Map<string, OpenItem[]>();
+  const byParty = new Map<string, Unsettled[]>();
   for (const item of items) {
     const own = byParty.get(item.partyId) ?? [];
     own.push(item);
     byParty.set(item.partyId, own);
   }
 
-  const rows = [...byParty].map(([id, own]) => ({ id, ...ageItems(own, asOf) }));
-  const page = pageRanked(
-    rows,
-    (row) => row.balance,
-    query,
-    (row) => {
-      const { name, phone } = getParty(context, row.id);
-      return { ...row, name, phone };
-    },
-  );
-  return { ...page, totals: ageItems(items, asOf) };
+  const rows = [...byParty].map(([id, own]) => ({ id, own }));
+  const page = pageRanked(rows, ({ own }) => sumOf(own, (item) => item.remaining), query);
+  return {
+    ...page,
+    items: page.items.map(({ id, own }) => {
+      const { name, phone } = findParty(context, id);
+      return { id, name, phone, ...ageItems(own, asOf) };
+    }),
+    totals: ageItems(items, asOf),
+  };
 }
 
 export function getPartyAging(context: Context, query: PartyAgingQuery, id: string): PartyAging {
   const { asOf = context.today, branchId } = query;
-  const { name, phone } = getParty(context, id);
-  const items = itemsOpenOn(context, asOf, branchId, eq(openItems.partyId, id));
-  const page = pageRanked(
-    items,
-    (item) => daysBetween(item.date, asOf),
-    query,
-    (item) => item,
-  );
+  const { name, phone } = findParty(context, id);
+  const items = itemsOpenOn(context, asOf, branchId, eq(partyId, id)).map((item) => ({
+    ...toOpenItem(requireInScope(context, itemBySeq(context.db).get(item))),
+    remaining: item.remaining,
+  }));
+  const page = pageRanked(items, (item) => daysBetween(item.date, asOf), query);
   return { id, name, phone, asOf, ...page, ...ageItems(items, asOf) };
 }
 
@@ -57,45 +68,36 @@ function itemsOpenOn(
   asOf: Day,
   branchId: string | undefined,
   ofParties: Condition,
-): OpenItem[] {
-  const wanted = and(
-    eq(parties.id, openItems.partyId),
-    inScope(context, openItems, branchId),
-    // The plus keeps SQLite off the index by date, which holds the settled items too.
-    lte(sql`+${openItems.date}`, asOf),
-    ofParties,
-  );
-  // A cross join makes SQLite read the tables in the order given.
+): Unsettled[] {
+  const wanted = and(inScope(context, openItems, branchId), lte(date, asOf), ofParties);
   const openNow = context.db
-    .select(itemFields)
+    .select({ seq, partyId, date, dueDate, remaining })
     .from(openItems)
-    .crossJoin(parties)
-    .where(and(wanted, sql`${openItems.remaining} <> 0`))
+    .where(and(wanted, sql`${remaining} <> 0`))
     .all();
-  const settledLater = [allocations.debtId, allocations.creditId].flatMap((side) =>
-    itemsAllocatedAfter(context, asOf, side, wanted),
-  );
 
-  const items = new Map<string, OpenItem>(openNow.map((item) => [item.id, item]));
-  for (const { allocated, ...item } of settledLater) {
-    items.set(item.id, { ...item, remaining: item.remaining + Math.sign(item.amount) * allocated });
-  }
+  const items = new Map(openNow.map((item) => [item.seq, item]));
+  for (const item of itemsAllocatedAfter(context, asOf, wanted)) items.set(item.seq, item);
   return [...items.values()].filter((item) => item.remaining !== 0);
 }
 
-function itemsAllocatedAfter(
-  context: Context,
-  day: Day,
-  side: SQLiteColumn,
-  wanted: Condition,
-): (OpenItem & { allocated: number })[] {
-  const isLater = and(inScope(context, allocations), gt(allocations.date, day));
-  return context.db
-    .select({ ...itemFields, allocated: sum(allocations.amount) })
-    .from(allocations)
-    .crossJoin(openItems)
-    .crossJoin(parties)
-    .where(and(isLater, eq(openItems.id, side), wanted))
-    .groupBy(openItems.seq)
-    .all();
+/** Each with what remained of it at the end of that day. */
+function itemsAllocatedAfter(context: Context, day: Day, wanted: Condition): Unsettled[] {
+  const { debtId, creditId, amount, openSince } = allocations;
+  const isLater = and(
+    inScope(context, allocations),
+    gt(allocations.date, day),
+    lte(openSince, day),
+  );
+  const remained = sql<number>`${remaining} + sign(${openItems.amount}) * ${sum(amount)}`;
+  return (
+    context.db
+      .select({ seq, partyId, date, dueDate, remaining: remained })
+      .from(allocations)
+      // A cross join makes SQLite read the tables in the order given.
+      .crossJoin(openItems)
+      .where(and(isLater, sql`${openItems.id} in (${debtId}, ${creditId})`, wanted))
+      .groupBy(seq)
+      .all()
+  );
 }

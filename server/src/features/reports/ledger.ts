@@ -52,11 +52,12 @@ export function listPostings(
   const { seq, date, branchId, source, refId, number } = journalEntries;
   const paging = pageBy(journalEntries, 'date', direction, query);
   const unread = direction === 'asc' ? { from: paging.lastKey } : { to: paging.lastKey };
-  // The kept totals say which days to read, so the journal needs no index by account.
+  // The kept totals say which days and sources to read, so the journal needs no index by account.
   const activeDays = context.db
     .select({ date: accountTotals.date })
     .from(accountTotals)
     .where(and(matchingTotals(context, accounts, query), within(accountTotals.date, unread)));
+  const sources = totalsBySource(context, accounts, query).map((total) => total.source);
 
   const rows = context.db
     .select({
@@ -83,7 +84,12 @@ export function listPostings(
     .leftJoin(stockAdjustments, eq(stockAdjustments.id, refId))
     .leftJoin(products, eq(products.id, stockAdjustments.productId))
     .where(
-      and(matchingLines(context, accounts, query), inArray(date, activeDays), paging.afterCursor),
+      and(
+        matchingLines(context, accounts, query),
+        inArray(date, activeDays),
+        inArray(source, sources),
+        paging.afterCursor,
+      ),
     )
     .groupBy(date, seq)
     .orderBy(...paging.order)

@@ -23,10 +23,11 @@ import { exportJournal } from './files/hledgerJournal';
 import { ledgerTable } from './files/ledgerTable';
 import * as tables from './files/tables';
 import { getLedger } from './ledger';
+import { listProductLines } from './productLines';
 import { getProfit } from './profit';
 import { EVERY_ROW } from './ranking';
 import { getSalesByBranch, getSalesByPeriod } from './sales';
-import { getSalesByProduct, listProductLines } from './salesByProduct';
+import { getSalesByProduct } from './salesByProduct';
 import { getStockValue } from './stockValue';
 import { getVatReturn } from './vatReturn';
 

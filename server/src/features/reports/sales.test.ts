@@ -86,6 +86,17 @@ test('sales by product are paged from the best seller down, under the whole tota
   expect(second).toMatchObject({ sales: riyals(80), nextCursor: null });
 });
 
+test('a product that sold a little each month ranks above those that sold more once', async () => {
+  const shop = await openShop();
+  const steady = await shop.addProduct({ stock: units(10) });
+  await sellOn(shop, steady, ['2027-01-20', '2027-02-10', '2027-03-01']);
+  for (const price of [55, 50]) await shop.sell({ unitPrice: riyals(price) });
+
+  const { items } = await shop.get('/reports/sales-by-product', { from: '2027-01-15', limit: 1 });
+
+  expect(items).toMatchObject([{ id: steady.id, sales: riyals(60) }]);
+});
+
 test.each([
   ['product', { stock: units(3) }],
   ['service', { isService: true }],

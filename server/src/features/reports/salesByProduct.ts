@@ -1,140 +1,82 @@
-import type { Page } from '@mizan/domain/api/paging';
-import type {
-  PagedReportQuery,
-  ProductLine,
-  ProductLinesQuery,
-  ReportQuery,
-  SalesByProduct,
-} from '@mizan/domain/api/reports';
-import { sumOf } from '@mizan/domain/money';
-import { wholeMonthsOf } from '@mizan/domain/periods';
-import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { PagedReportQuery, ProductSales, SalesByProduct } from '@mizan/domain/api/reports';
+import { monthOf } from '@mizan/domain/days';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { creditOf, debitOf, totalsBySource } from '../../books/accountTotals';
+import { productTotal } from '../../books/productTotals';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
-import { documentLines, documents } from '../../db/schema/documents';
-import { productSales } from '../../db/schema/journal';
-import { stockMoves } from '../../db/schema/products';
-import { inScope } from '../../db/scope';
-import { sum, within, type Condition } from '../../db/sql';
-import { findProduct } from '../products/queries';
-import { pageRanked } from './ranking';
-
-interface Sold {
-  id: string;
-  qty: number;
-  sales: number;
-  cost: number;
-}
+import { pageSizeOf } from '../../db/paging';
+import { accountMonths } from '../../db/schema/journal';
+import { products } from '../../db/schema/products';
+import { isMonthWithSales, productTotals } from '../../db/schema/productTotals';
+import { branchesInScope, inScope } from '../../db/scope';
+import { within, type Condition } from '../../db/sql';
+import { lastRankOf, pageRanked, rankProducts } from './ranking';
 
 export function getSalesByProduct(context: Context, query: PagedReportQuery): SalesByProduct {
-  const byProduct = new Map<string, Sold>();
-  for (const { id, qty, sales, cost } of readSold(context, query)) {
-    const soFar = byProduct.get(id) ?? { qty: 0, sales: 0, cost: 0 };
-    byProduct.set(id, {
-      id,
-      qty: soFar.qty + qty,
-      sales: soFar.sales + sales,
-      cost: soFar.cost + cost,
-    });
+  const totals = totalsBySource(context, ['sales', 'costOfGoods'], query);
+  const sales = creditOf(totals, 'sales');
+  return {
+    ...pageRanked(readLeaders(context, query, sales), (row) => row.sales, query),
+    sales,
+    cost: debitOf(totals, 'costOfGoods', 'invoice') + debitOf(totals, 'costOfGoods', 'creditNote'),
+  };
+}
+
+/** Sums only the products that may reach a bar, and lowers it until a whole page does reach it. */
+function readLeaders(context: Context, query: PagedReportQuery, allSales: number): ProductSales[] {
+  const size = pageSizeOf(query);
+  let bar = (lastRankOf(query)?.amount ?? allSales / size) / 4;
+  while (bar >= 1) {
+    const rows = readPage(context, query, mayReach(context, query, bar));
+    const firstOfNextPage = rows[size];
+    if (firstOfNextPage && firstOfNextPage.sales >= bar) return rows;
+    bar = Math.max(bar / 4, firstOfNextPage?.sales ?? 0);
   }
-
-  const rows = [...byProduct.values()];
-  const page = pageRanked(
-    rows,
-    (row) => row.sales,
-    query,
-    (row) => {
-      const { sku, name, unit } = findProduct(context, row.id);
-      return { ...row, sku, name, unit };
-    },
-  );
-  return { ...page, sales: sumOf(rows, (row) => row.sales), cost: sumOf(rows, (row) => row.cost) };
+  return readPage(context, query, inScope(context, products));
 }
 
-/** Whole months come from the kept totals, and only the days around them from documents. */
-function readSold(context: Context, query: ReportQuery): Sold[] {
-  const { branchId } = query;
-  const { months, days } = wholeMonthsOf(query, context.today);
-  return [
-    ...(months ? soldInMonths(context, { ...months, branchId }) : []),
-    ...days.flatMap((period) => soldOnDays(context, { ...period, branchId })),
-  ];
-}
-
-function soldInMonths(context: Context, { branchId, ...months }: ReportQuery): Sold[] {
-  const { productId, month, qty, net, cost } = productSales;
-  return context.db
-    .select({ id: productId, qty: sum(qty), sales: sum(net), cost: sum(cost) })
-    .from(productSales)
-    .where(and(inScope(context, productSales, branchId), within(month, months)))
-    .groupBy(productId)
-    .all();
-}
-
-function soldOnDays(context: Context, query: ReportQuery): Sold[] {
-  const { productId, qty, net, cost } = documentLines;
-  return context.db
-    .select({
-      id: productId,
-      qty: lessReturns(qty),
-      sales: lessReturns(net),
-      cost: lessReturns(cost),
-    })
-    .from(documents)
-    .innerJoin(documentLines, eq(documentLines.documentId, documents.id))
-    .where(isSaleOrReturn(context, query))
-    .groupBy(productId)
-    .all();
-}
-
-/** The invoices and credit notes behind one product's row. */
-export function listProductLines(context: Context, query: ProductLinesQuery): Page<ProductLine> {
-  const { seq, id, kind, number, date } = documents;
-  const { documentId, productId, qty, net } = documentLines;
-  const paging = pageBy(documents, 'date', 'desc', query);
-  const rows = context.db
-    .select({ seq, id, kind, number, date, qty: lessReturns(qty), sales: lessReturns(net) })
-    .from(documentLines)
-    // A cross join makes SQLite start from the lines.
-    .crossJoin(documents)
-    .where(
-      and(
-        inArray(documentId, documentsToRead(context, query)),
-        eq(id, documentId),
-        isSaleOrReturn(context, query),
-        eq(productId, query.productId),
-        paging.afterCursor,
-      ),
-    )
-    .groupBy(date, seq)
-    .orderBy(...paging.order)
-    .limit(paging.limit)
-    .all();
-  return paging.toPage(rows, ({ seq, ...line }) => line);
-}
-
-/** Stock moves have an index by product, which document lines do not. A service has no moves. */
-function documentsToRead(context: Context, query: ProductLinesQuery): SQLWrapper {
+/** To reach the bar, a product must have an even share of it in some branch in some month. */
+function mayReach(context: Context, query: PagedReportQuery, bar: number): Condition {
   const { db } = context;
-  if (findProduct(context, query.productId).isService) {
-    return db.select({ id: documents.id }).from(documents).where(isSaleOrReturn(context, query));
-  }
-  return db
-    .select({ id: stockMoves.refId })
-    .from(stockMoves)
-    .where(and(eq(stockMoves.productId, query.productId), within(stockMoves.date, query)));
-}
+  const { from, to } = query;
+  const { branchId, month, account, source } = accountMonths;
+  const isTradingMonth = and(
+    inScope(context, accountMonths, query.branchId),
+    eq(account, 'sales'),
+    eq(source, 'invoice'),
+    within(month, { from: from && monthOf(from), to: to && monthOf(to) }),
+  );
+  const shares = db.select({ month }).from(accountMonths).where(isTradingMonth).all().length;
 
-function isSaleOrReturn(context: Context, query: ReportQuery): Condition {
-  return and(
-    inScope(context, documents, query.branchId),
-    inArray(documents.kind, ['invoice', 'creditNote']),
-    ne(documents.status, 'draft'),
-    within(documents.date, query),
+  const hasShare = and(
+    isMonthWithSales,
+    eq(productTotals.branchId, branchId),
+    eq(productTotals.period, month),
+    gte(productTotals.invoiced, Math.floor(bar / shares)),
+  );
+  return inArray(
+    products.id,
+    db
+      .select({ id: productTotals.productId })
+      .from(accountMonths)
+      .crossJoin(productTotals)
+      .where(and(isTradingMonth, hasShare)),
   );
 }
 
-function lessReturns(column: SQLiteColumn): SQL<number> {
-  return sum(sql`iif(${documents.kind} = 'invoice', ${column}, -${column})`);
+function readPage(context: Context, query: PagedReportQuery, among: Condition): ProductSales[] {
+  const { id, sku, name, unit } = products;
+  const filter = { ...query, branchIds: branchesInScope(context, query.branchId) };
+  const qty = productTotal(context, id, 'soldQty', filter);
+  const sales = productTotal(context, id, 'sales', filter);
+  const cost = productTotal(context, id, 'soldCost', filter);
+  const ranking = rankProducts(sales, sql`${qty} <> 0 or ${cost} <> 0`, query);
+  return context.db
+    .select({ id, sku, name, unit, qty, sales, cost })
+    .from(products)
+    .where(and(among, ranking.afterCursor))
+    .orderBy(...ranking.order)
+    .limit(ranking.limit)
+    .all()
+    .filter((row) => row.sales !== 0 || row.qty !== 0 || row.cost !== 0);
 }

@@ -1,89 +1,72 @@
 import type { StockValue, StockValueQuery } from '@mizan/domain/api/reports';
-import { sumOf } from '@mizan/domain/money';
-import { valueAtAverage, type Holding } from '@mizan/domain/stock';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { shiftDay, type Day } from '@mizan/domain/days';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { netDebit } from '../../books/accountTotals';
+import { productTotal } from '../../books/productTotals';
 import type { Context } from '../../context';
-import { products, stockLevels, stockMoves } from '../../db/schema/products';
+import { products, stockLevels } from '../../db/schema/products';
 import { branchesInScope, inScope } from '../../db/scope';
-import { sum, type Condition } from '../../db/sql';
-import { findProduct } from '../products/queries';
-import { pageRanked } from './ranking';
+import { sum } from '../../db/sql';
+import { pageRanked, rankProducts } from './ranking';
 
+const { id, sku, name, unit, cost, stockQty, stockValue } = products;
+
+/** SQL for each product's stock at the end of a day: what it is now, less what has moved since. */
 interface Held {
-  id: string;
-  qty: number;
-  value: number;
+  qty: SQL<number>;
+  value: SQL<number>;
 }
 
 export function getStockValue(context: Context, query: StockValueQuery): StockValue {
-  const isWholeCompany = !branchesInScope(context, query.branchId);
-  const holdings = readHoldings(context, query);
-  const held = isWholeCompany
-    ? holdings.map(({ id, stockQty, stockValue }) => ({ id, qty: stockQty, value: stockValue }))
-    : heldInBranches(context, query, holdings);
+  const { asOf = context.today } = query;
+  const branchIds = branchesInScope(context, query.branchId);
+  const { qty, value } = branchIds
+    ? heldInBranches(context, asOf, branchIds)
+    : heldByCompany(context, asOf);
 
-  const rows = held.filter(({ qty, value }) => qty !== 0 || value !== 0);
-  const page = pageRanked(
-    rows,
-    (row) => row.value,
-    query,
-    (row) => {
-      const { sku, name, unit } = findProduct(context, row.id);
-      return { ...row, sku, name, unit };
-    },
-  );
-  return { ...page, value: sumOf(rows, (row) => row.value) };
+  const ranking = rankProducts(value, sql`${qty} <> 0`, query);
+  const rows = context.db
+    .select({ id, sku, name, unit, qty, value })
+    .from(products)
+    .where(and(inScope(context, products), ranking.afterCursor))
+    .orderBy(...ranking.order)
+    .limit(ranking.limit)
+    .all()
+    .filter((row) => row.value !== 0 || row.qty !== 0);
+  return {
+    ...pageRanked(rows, (row) => row.value, query),
+    // The inventory account has the company's total, and none for a branch.
+    value: branchIds
+      ? sumOverProducts(context, value)
+      : netDebit(context, ['inventory'], { to: asOf }),
+  };
 }
 
-/** What the company holds now, less what has moved since the day asked for. */
-function readHoldings(context: Context, query: StockValueQuery): (Holding & { id: string })[] {
-  const { id, cost, stockQty, stockValue } = products;
-  const later = movedSince(context, query, eq(stockMoves.companyId, context.company.id));
-  return context.db
-    .select({ id, cost, stockQty, stockValue })
-    .from(products)
-    .where(inScope(context, products))
-    .all()
-    .map((now) => ({
-      ...now,
-      stockQty: now.stockQty - (later.get(now.id)?.qty ?? 0),
-      stockValue: now.stockValue - (later.get(now.id)?.value ?? 0),
-    }));
+function heldByCompany(context: Context, asOf: Day): Held {
+  const since = { from: shiftDay(asOf, 1) };
+  return {
+    qty: sql`(${stockQty} - ${productTotal(context, id, 'movedQty', since)})`,
+    value: sql`(${stockValue} - ${productTotal(context, id, 'movedValue', since)})`,
+  };
 }
 
 /** Cost is company-wide, so a branch's stock is worth its quantity at the average. */
-function heldInBranches(
-  context: Context,
-  query: StockValueQuery,
-  holdings: (Holding & { id: string })[],
-): Held[] {
-  const later = movedSince(context, query, inScope(context, stockMoves, query.branchId));
-  const branchIds = query.branchId ? [query.branchId] : context.actor.branchIds;
-  const levels = context.db
-    .select({ id: stockLevels.productId, qty: sum(stockLevels.qty) })
+function heldInBranches(context: Context, asOf: Day, branchIds: string[]): Held {
+  const since = { from: shiftDay(asOf, 1), branchIds };
+  const qtyNow = context.db
+    .select({ qty: sum(stockLevels.qty) })
     .from(stockLevels)
-    .where(inArray(stockLevels.branchId, branchIds))
-    .groupBy(stockLevels.productId)
-    .all();
-  const qtyNow = new Map(levels.map(({ id, qty }) => [id, qty]));
-
-  return holdings.map((holding) => {
-    const qty = (qtyNow.get(holding.id) ?? 0) - (later.get(holding.id)?.qty ?? 0);
-    return { id: holding.id, qty, value: valueAtAverage(holding, qty) };
-  });
+    .where(and(eq(stockLevels.productId, id), inArray(stockLevels.branchId, branchIds)));
+  const qty = sql<number>`(${qtyNow} - ${productTotal(context, id, 'movedQty', since)})`;
+  const company = heldByCompany(context, asOf);
+  return { qty, value: sql`value_at_average(${company.qty}, ${company.value}, ${cost}, ${qty})` };
 }
 
-function movedSince(
-  context: Context,
-  { asOf = context.today }: StockValueQuery,
-  scope: Condition,
-): Map<string, Held> {
-  const { productId, qty, value, date } = stockMoves;
-  const rows = context.db
-    .select({ id: productId, qty: sum(qty), value: sum(value) })
-    .from(stockMoves)
-    .where(and(scope, gt(date, asOf)))
-    .groupBy(productId)
-    .all();
-  return new Map(rows.map((row) => [row.id, row]));
+function sumOverProducts(context: Context, value: SQL<number>): number {
+  const all = context.db
+    .select({ value: sum(value) })
+    .from(products)
+    .where(inScope(context, products))
+    .get();
+  return all?.value ?? 0;
 }

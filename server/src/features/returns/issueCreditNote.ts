@@ -1,8 +1,8 @@
 import type { ReturnableDocument, ReturnInput } from '@mizan/domain/api/returns';
-import { negate } from '@mizan/domain/money';
+import { negate, sumOf } from '@mizan/domain/money';
 import { returnedShare } from '@mizan/domain/returns';
 import { credit, debit, postEntry } from '../../books/journal';
-import { addToProductSales } from '../../books/productSales';
+import { addToProductSales } from '../../books/productTotals';
 import { putInStock, type MoveCause } from '../../books/stock';
 import type { Context } from '../../context';
 import type { NewDocument } from '../documents/composeDocument';
@@ -26,10 +26,11 @@ export function issueCreditNote(
   insertDocument(context, { ...note, lines });
 
   const comeback: MoveCause = { ...note, reason: 'sale', source: 'creditNote' };
-  let restocked = 0;
-  for (const { productId, qty, cost, isService } of lines) {
-    if (!isService) restocked += putInStock(context, comeback, productId, qty, cost);
-  }
+  const restockedLines = lines.map((line) => ({
+    ...line,
+    cost: line.isService ? 0 : putInStock(context, comeback, line.productId, line.qty, line.cost),
+  }));
+  const restocked = sumOf(restockedLines, (line) => line.cost);
 
   postEntry(context, 'creditNote', note, [
     debit('sales', note.subtotal),
@@ -41,7 +42,7 @@ export function issueCreditNote(
   addToProductSales(
     context,
     note,
-    lines.map(({ productId, qty, net, cost }) => ({
+    restockedLines.map(({ productId, qty, net, cost }) => ({
       productId,
       qty: negate(qty),
       net: negate(net),
