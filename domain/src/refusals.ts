@@ -60,3 +60,10 @@ export class Refusal extends Error {
     this.fields = fields;
   }
 }
+
+/** A refused token, a rate limit or a server fault says nothing about the record itself. */
+export function isFinalRefusal(error: unknown): error is Refusal {
+  if (!(error instanceof Refusal)) return false;
+  const { status } = refusals[error.code];
+  return status < 500 && status !== 401 && status !== 429;
+}

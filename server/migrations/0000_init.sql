@@ -41,6 +41,15 @@ CREATE TABLE `notifications` (
 CREATE UNIQUE INDEX `notifications_id_unique` ON `notifications` (`id`);--> statement-breakpoint
 CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`at`);--> statement-breakpoint
 CREATE INDEX `notifications_unread` ON `notifications` (`user_id`) WHERE read = 0;--> statement-breakpoint
+CREATE TABLE `refused_attempts` (
+	`company_id` text NOT NULL,
+	`key` text NOT NULL,
+	`attempt` integer NOT NULL,
+	`refusal` text NOT NULL,
+	PRIMARY KEY(`company_id`, `key`, `attempt`),
+	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `stored_answers` (
 	`company_id` text NOT NULL,
 	`key` text NOT NULL,

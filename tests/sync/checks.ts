@@ -3,7 +3,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { EntryFrozen } from '../../app/src/data/outbox';
 import { findProducts, stockOf } from '../../app/src/data/replica/products';
 import { OPENING_STOCK } from './company';
-import { labelOf, postedRecords, slippedThrough } from './tally';
+import { labelOf, postedRecords } from './tally';
 
 // Each check answers with what it found wrong.
 
@@ -65,7 +65,6 @@ function findProblem(record, row, refusedLabels) {
   const version = versions.findLast(({ label }) => label === row.label);
   if (version.amount !== row.amount) return `is posted as ${row.amount}, not ${version.amount}`;
   if (version.body.status === 'issued' && !row.number && !row.isHeld) return 'became a draft';
-  if (slippedThrough(record)) return undefined;
   if (refusedLabels.includes(row.label)) return 'is both posted and refused';
   if (['discarded', 'turnedDown'].includes(version.outcome)) {
     return `is posted though it was ${version.outcome}`;
@@ -137,8 +136,8 @@ export async function checkShownStock({ company, salesAtCursor, tally }, phone) 
   );
   if (!pulled || sales.length === 0) return [];
 
-  // The phone cannot know of a stray copy, or that another phone has issued the same draft.
-  const isBeyondKnowing = (record) => slippedThrough(record) || record.draftLabels.size > 0;
+  // The phone cannot know that another phone has issued the same draft.
+  const isBeyondKnowing = (record) => record.draftLabels.size > 0;
   const bodies = (entries) => entries.map(({ body }) => body);
   const unsent = bodies(sales.filter((sale) => sale.state === 'waiting'));
   const unpulled = bodies(sales).filter(

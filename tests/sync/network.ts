@@ -1,14 +1,11 @@
 import { settle } from './phone';
-import { postedRecords } from './tally';
 
 const BAD_GATEWAY = { status: 502, body: {} };
 const TOO_MANY_REQUESTS = { status: 429, body: { error: { code: 'tooManyRequests' } } };
 
 async function reachServer({ server, salesAtCursor, tally }, request) {
   const answer = await server.answer(request);
-  const record = request.body && tally.get(JSON.parse(request.body).id);
-  if (record && answer.status > 401) record.wasRefused = true;
-  if (answer.body.status === 'draft') record.draftLabels.add(answer.body.note);
+  if (answer.body.status === 'draft') tally.get(answer.body.id).draftLabels.add(answer.body.note);
   if (answer.body.cursor) {
     const sales = server.rows('select id from documents where number is not null');
     salesAtCursor.set(answer.body.cursor, new Set(sales.map(({ id }) => id)));
@@ -74,10 +71,5 @@ export async function carry(world, phone, { count, risk }) {
 
 /** A request that no phone waits for reaches the server. */
 export async function deliverStray(world, request) {
-  if (request.method === 'GET') return;
-  const { id } = JSON.parse(request.body);
-  const stored = () => JSON.stringify(postedRecords(world.server).get(id));
-  const before = stored();
-  await reachServer(world, request);
-  if (stored() !== before) world.tally.get(id).wasPostedByStray = true;
+  if (request.method !== 'GET') await reachServer(world, request);
 }

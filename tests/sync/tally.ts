@@ -23,12 +23,6 @@ export function noteDiscard(tally, entry) {
   }
 }
 
-/**
- * A copy of a request can be accepted after the server has refused the request itself. The record
- * is then posted once, though its phone shows a refusal or its user has deleted it.
- */
-export const slippedThrough = (record) => record.wasRefused && record.wasPostedByStray;
-
 export function postedRecords(server) {
   const rows = server.rows(`
     select id, note as label, total as amount, number, held_for_owner as isHeld from documents

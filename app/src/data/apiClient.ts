@@ -10,6 +10,8 @@ export interface Write {
   path: string;
   body?: object;
   idempotencyKey?: string;
+  /** Counts from 1 under the key. Once the server refuses one, it refuses that and earlier ones for good. */
+  attempt?: number;
 }
 
 export interface ApiClient {
@@ -111,7 +113,7 @@ export function createApiClient(
         timeout: TIMEOUT_MS,
         read: (response) => response.json(),
       }),
-    write: ({ method, path, body = {}, idempotencyKey }) =>
+    write: ({ method, path, body = {}, idempotencyKey, attempt }) =>
       request({
         method,
         path,
@@ -119,6 +121,7 @@ export function createApiClient(
         headers: {
           'Content-Type': 'application/json',
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+          ...(attempt && { 'Idempotency-Attempt': String(attempt) }),
         },
         timeout: TIMEOUT_MS,
         read: (response) => response.json(),

@@ -26,6 +26,7 @@ export const migrations = [
   create table outbox (
     seq integer primary key,
     key text not null unique,
+    attempt integer not null default 0,
     company_id text not null,
     user_id text not null,
     user_name text not null,

@@ -15,6 +15,8 @@ export type OutboxState = 'waiting' | 'sent' | 'refused' | 'posted';
 export type OutboxEntry = QueuedRecord & {
   /** The idempotency key. Editing keeps it, so no two versions of an entry are both posted. */
   key: string;
+  /** Goes up each time it leaves `waiting`. Resending after a lost answer is the same attempt. */
+  attempt: number;
   state: OutboxState;
   refusal: RefusalCode | null;
   /** It needs a record that the server has refused, and waits until that is settled. */
@@ -56,8 +58,8 @@ const DEPENDENCIES = `
   select 1 from json_each(outbox.depends_on) cross join outbox as needed on needed.record_id = value
   where needed.user_id = outbox.user_id`;
 
-const ENTRY = `json_object('key', key, 'state', state, 'refusal', refusal, 'kind', kind,
-  'body', json(body), 'title', title, 'amount', amount, 'madeAt', made_at,
+const ENTRY = `json_object('key', key, 'attempt', attempt, 'state', state, 'refusal', refusal,
+  'kind', kind, 'body', json(body), 'title', title, 'amount', amount, 'madeAt', made_at,
   'isHeldBack', json(iif(exists (${DEPENDENCIES} and needed.state = 'refused'), 'true', 'false'))
   ) as json`;
 
@@ -125,7 +127,8 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
 
     async takeNext() {
       const [entry] = await entries(
-        `update outbox set state = 'sent' where seq = (${NEXT_READY}) returning ${ENTRY}`,
+        `update outbox set state = 'sent', attempt = attempt + 1
+         where seq = (${NEXT_READY}) returning ${ENTRY}`,
         [user.id],
       );
       return entry;

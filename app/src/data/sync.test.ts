@@ -105,6 +105,24 @@ test('an offline sale that is saved again and refused for stock goes to the owne
   expect(await shop.get(`/invoices/${sale.body.id}`)).toMatchObject({ heldForOwner: true });
 });
 
+test('a delayed request cannot post a sale that was refused and deleted meanwhile', async () => {
+  const { shop, device, workspace, sale, answerPosts } = await queueSale();
+  const delayed = jest.fn(noSignal);
+  answerPosts(delayed);
+  await workspace.sync();
+  const { profile } = await workspace.api.get('/changes');
+  const moveTo = (branchId) => shop.patch(`/users/${profile.user.id}`, { branchIds: [branchId] });
+  await moveTo((await shop.post('/branches', { name: 'فرع جدة' })).id);
+  device.fetch = fetch;
+  await workspace.sync();
+  await workspace.outbox.discard(sale.body.id);
+  await moveTo(shop.branchId);
+
+  await fetch(...delayed.mock.lastCall);
+
+  expect((await shop.get('/invoices')).items).toEqual([]);
+});
+
 test('a queued draft that is issued goes behind the sales made meanwhile', async () => {
   const { shop, workspace, sale } = await queueSale();
   const saleWith = (fields) => ({ ...sale, body: { ...sale.body, ...fields } });

@@ -1,6 +1,6 @@
 import type { Changes } from '@mizan/domain/api/changes';
 import { requirePhotoType } from '@mizan/domain/photos';
-import { Refusal, refusals } from '@mizan/domain/refusals';
+import { isFinalRefusal, type Refusal } from '@mizan/domain/refusals';
 import type { ApiClient } from './apiClient';
 import type { LocalDatabase } from './localDatabase';
 import type { EntryOf, Outbox, OutboxEntry } from './outbox';
@@ -67,7 +67,7 @@ async function pull({ api, database, outbox, onPulled }: SyncParts): Promise<voi
 
 async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
   const { api, outbox, watchers, onPosted } = parts;
-  const { key, kind, body } = entry;
+  const { key, attempt, kind, body } = entry;
   try {
     if (entry.kind === 'expense') await sendPhoto(parts, entry);
     const answer = await api.write<object>({
@@ -75,6 +75,7 @@ async function send(parts: SyncParts, entry: OutboxEntry): Promise<void> {
       path: pathOfKind[kind],
       body,
       idempotencyKey: key,
+      attempt,
     });
     await outbox.markPosted(entry);
     onPosted(entry, answer);
@@ -107,11 +108,4 @@ async function takeRefusal(
   }
   await outbox.markRefused(entry.key, refusal.code);
   watcher?.tell(refusal);
-}
-
-/** A refused token, a rate limit or a server fault says nothing about the record itself. */
-function isFinalRefusal(error: unknown): error is Refusal {
-  if (!(error instanceof Refusal)) return false;
-  const { status } = refusals[error.code];
-  return status < 500 && status !== 401 && status !== 429;
 }

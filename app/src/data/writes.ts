@@ -1,4 +1,4 @@
-import { Refusal } from '@mizan/domain/refusals';
+import { isFinalRefusal } from '@mizan/domain/refusals';
 import { useRef } from 'react';
 import type { Write } from './apiClient';
 import { isOfflineAtom } from './atoms';
@@ -31,21 +31,21 @@ export type Send = <Answer>(
 /** For writes that need the server. By the time one answers, every list shows its effect. */
 export function useSend(): Send {
   const workspace = useWorkspace();
-  // Kept until an answer comes, so that trying again after a lost one does not write twice.
-  const unansweredKeys = useRef(new Map<string, string>());
+  // Kept until the server says yes or no, so that trying again never writes twice.
+  const undecided = useRef(new Map<string, { idempotencyKey: string; attempt: number }>());
 
   return async <Answer>(method: Write['method'], path: string, body?: object) => {
-    const keys = unansweredKeys.current;
     const target = `${method} ${path}`;
-    const idempotencyKey = keys.get(target) ?? newId();
-    keys.set(target, idempotencyKey);
+    const last = undecided.current.get(target) ?? { idempotencyKey: newId(), attempt: 0 };
+    const sending = { ...last, attempt: last.attempt + 1 };
+    undecided.current.set(target, sending);
     try {
-      const answer = await workspace.api.write<Answer>({ method, path, body, idempotencyKey });
-      keys.delete(target);
+      const answer = await workspace.api.write<Answer>({ method, path, body, ...sending });
+      undecided.current.delete(target);
       await workspace.refresh();
       return answer;
     } catch (error) {
-      if (error instanceof Refusal) keys.delete(target);
+      if (isFinalRefusal(error)) undecided.current.delete(target);
       throw error;
     }
   };

@@ -23,7 +23,7 @@ export function answerError(log: Logger): ErrorRequestHandler {
 }
 
 // Express and its body parser mark what was wrong with a request by a `status`.
-function toRefusal(error: Error & { status?: number; code?: string }): Refusal {
+export function toRefusal(error: Error & { status?: number; code?: string }): Refusal {
   if (error instanceof Refusal) return error;
   if (error.status === 413) return new Refusal('bodyTooLarge');
   if (error.status && error.status < 500) return new Refusal('invalidInput');

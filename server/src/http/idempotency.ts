@@ -25,7 +25,7 @@ const answerByKey = prepared((db) =>
 
 /** Runs inside the write's transaction, so a record and its answer are stored together or not at all. */
 export function answerOnce(context: Context, request: KeyedRequest, write: () => object): object {
-  const key = request.get('Idempotency-Key');
+  const key = keyOf(request);
   if (!key) return write();
   const earlier = earlierAnswer(context, request);
   if (earlier) return earlier;
@@ -42,17 +42,22 @@ export function earlierAnswer(
   { db, actor, company }: Context,
   request: KeyedRequest,
 ): object | undefined {
-  const key = request.get('Idempotency-Key');
+  const key = keyOf(request);
   if (!key) return undefined;
-  if (key.length > MAX_KEY_LENGTH) {
-    throw new Refusal('invalidInput', { 'Idempotency-Key': 'tooLong' });
-  }
 
   const stored = answerByKey(db).get({ companyId: company.id, key });
   if (!stored) return undefined;
   const maySeeAnswer = stored.userId === actor.id || canSendOthersQueue(actor);
   if (stored.requestHash !== hashOf(request) || !maySeeAnswer) throw new Refusal('keyReused');
   return stored.answer;
+}
+
+export function keyOf(request: KeyedRequest): string | undefined {
+  const key = request.get('Idempotency-Key');
+  if (key && key.length > MAX_KEY_LENGTH) {
+    throw new Refusal('invalidInput', { 'Idempotency-Key': 'tooLong' });
+  }
+  return key;
 }
 
 function hashOf({ method, path, body }: KeyedRequest): string {

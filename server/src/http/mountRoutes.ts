@@ -6,6 +6,7 @@ import { contextOf, requireSession } from './authenticate';
 import { FileAnswer } from './fileAnswer';
 import { answerOnce } from './idempotency';
 import { readJson } from './input';
+import { keepRefusal } from './refusedAttempts';
 import type { Route } from './route';
 
 export function mountRoutes(app: Express, services: Services, routes: Route[]): void {
@@ -17,7 +18,7 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
       const answer =
         route.method === 'get'
           ? await read(services, context, route, request)
-          : commit(services, context, () => write(context, route, request));
+          : write(services, context, route, request);
       if (answer instanceof FileAnswer) {
         response.attachment().type(answer.mediaType).send(answer.bytes);
       } else response.status(route.status).json(answer);
@@ -37,7 +38,13 @@ async function read(
   return readOffThread({ path: route.path, userId: context.actor.id, now: context.now, query, id });
 }
 
-function write(context: Context, route: Route, request: Request): object {
+function write(services: Services, context: Context, route: Route, request: Request): object {
+  return keepRefusal(context, request, () =>
+    commit(services, context, () => runOnce(context, route, request)),
+  );
+}
+
+function runOnce(context: Context, route: Route, request: Request): object {
   return answerOnce(context, request, () => {
     const input: object = request.body ?? {};
     const answer = route.run(context, input, idOf(request));

@@ -1,7 +1,15 @@
 import type { AuditSummary } from '@mizan/domain/api/audit';
 import type { RefType } from '@mizan/domain/api/notifications';
+import type { Refusal } from '@mizan/domain/refusals';
 import { sql } from 'drizzle-orm';
-import { index, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import { flag, sequence } from './columns';
 import { companyId, userId } from './companies';
 
@@ -71,4 +79,15 @@ export const storedAnswers = sqliteTable(
     answer: text({ mode: 'json' }).$type<object>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.companyId, table.key] })],
+);
+
+export const refusedAttempts = sqliteTable(
+  'refused_attempts',
+  {
+    companyId: companyId(),
+    key: text().notNull(),
+    attempt: integer().notNull(),
+    refusal: text({ mode: 'json' }).$type<Pick<Refusal, 'code' | 'fields'>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.key, table.attempt] })],
 );

@@ -79,7 +79,7 @@ export const tablesLeftOut = {
     'tax_totals',
   ],
   belongToOneUser: ['notifications'],
-  serveTheServer: ['__drizzle_migrations', 'changes'],
+  serveTheServer: ['__drizzle_migrations', 'changes', 'refused_attempts'],
 };
 
 /** Left out of any table: a connection's secret, and what only the server's look-ups use. */
