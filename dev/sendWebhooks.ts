@@ -1,21 +1,12 @@
-import { createHmac } from 'node:crypto';
 import { ports } from './addresses';
-import { demoSite } from './demo/site';
+import { sendFromDemoSite } from './demo/site';
 
 // Acts as the demo company's website: sends an order and a message, then collects the replies.
 
 const serverUrl = process.argv[2] ?? `http://localhost:${ports.server}`;
 
 async function send(topic: string, content: object): Promise<void> {
-  const body = JSON.stringify(content);
-  const response = await fetch(`${serverUrl}/webhooks/${topic}?connection=${demoSite.id}`, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      'X-Signature': createHmac('sha256', demoSite.secret).update(body).digest('hex'),
-    },
-    body,
-  });
+  const response = await sendFromDemoSite(serverUrl, topic, content);
   console.log(`${topic}: ${response.status} ${await response.text()}`);
   if (!response.ok) process.exitCode = 1;
 }
