@@ -10,7 +10,7 @@ import { startStandInGateway } from '../zatca/startStandInGateway';
 import { createVisitor, type Visitor } from './createVisitor';
 import { launchChromium } from './launchChromium';
 
-/** Runs from a recent evening, so that a visit at any hour finds a day's trade on the dashboard. */
+/** Runs from a recent evening, so that a visit at any hour finds the shop open. */
 function startClockInShopHours(): () => Date {
   const behindBy = Date.now() - tradingDaysBefore(new Date(), 1.2).getTime();
   return () => new Date(Date.now() - behindBy);

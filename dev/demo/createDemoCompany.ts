@@ -3,13 +3,13 @@ import { bankTheTakings } from './banking';
 import { stockTheShelves } from './catalogue';
 import { fillInCompanyDetails } from './companyDetails';
 import { closeTheDrawers, countTheShelves } from './counting';
-import { carryOldDebts, payExpenses } from './money';
+import { payExpenses, planOldDebts } from './money';
 import { readOldNotifications } from './notifications';
-import { buyFromSuppliers } from './purchases';
-import { takeReturnsAndVoid } from './returns';
+import { planPurchases } from './purchases';
+import { planReturnsAndVoid } from './returns';
 import { sellAndCollect } from './sales';
 import { sendDatesToSecondBranch } from './stock';
-import { foundDemoCompany } from './team';
+import { DAYS_OF_TRADING, foundDemoCompany } from './team';
 import { workTogether } from './teamwork';
 import { runTheWebsite } from './website';
 
@@ -19,11 +19,16 @@ export function createDemoCompany(services: Services): void {
     const demo = foundDemoCompany(services);
     fillInCompanyDetails(demo);
     const catalogue = stockTheShelves(demo);
-    sellAndCollect(demo, catalogue);
-    carryOldDebts(demo);
+
+    planOldDebts(demo);
+    planPurchases(demo, catalogue);
+    planReturnsAndVoid(demo);
+    for (let daysAgo = DAYS_OF_TRADING - 1; daysAgo >= 0; daysAgo--) {
+      sellAndCollect(demo, catalogue, daysAgo);
+      demo.runPlansFor(daysAgo);
+    }
+
     payExpenses(demo);
-    buyFromSuppliers(demo, catalogue);
-    takeReturnsAndVoid(demo);
     sendDatesToSecondBranch(demo, catalogue);
     workTogether(demo);
     runTheWebsite(demo);

@@ -45,7 +45,7 @@ export function payExpenses(demo: Demo): void {
 }
 
 /** Two customers who owed from before: one is paying it off, and the other is archived. */
-export function carryOldDebts(demo: Demo): void {
+export function planOldDebts(demo: Demo): void {
   const branchId = demo.mainBranchId;
   const partyId = demo.act(demo.owner, DAYS_OF_TRADING, (context) => {
     const closed = commands.addParty(context, { kind: 'customer', name: 'بقالة الروضة' });
@@ -70,13 +70,13 @@ export function carryOldDebts(demo: Demo): void {
   });
 
   const receipt = { type: 'receipt', method: 'transfer', branchId, partyId } as const;
-  const bounced = demo.act(demo.cashier, 20, (context) =>
-    commands.recordVoucher(context, { ...receipt, amount: 100_000 }),
-  );
-  demo.act(demo.manager, 18, (context) =>
-    commands.reverseVoucher(context, { reason: 'لم تصل الحوالة إلى البنك' }, bounced.id),
-  );
-  demo.act(demo.cashier, 9, (context) =>
+  demo.plan(demo.cashier, 20, (context) => {
+    const { id } = commands.recordVoucher(context, { ...receipt, amount: 100_000 });
+    demo.plan(demo.manager, 18, (later) =>
+      commands.reverseVoucher(later, { reason: 'لم تصل الحوالة إلى البنك' }, id),
+    );
+  });
+  demo.plan(demo.cashier, 9, (context) =>
     commands.recordVoucher(context, { ...receipt, amount: 80_000 }),
   );
 }

@@ -1,6 +1,7 @@
 import type { Product } from '@mizan/domain/api/products';
 import { shiftDay } from '@mizan/domain/days';
 import { ONE_UNIT } from '@mizan/domain/money';
+import { listDocuments } from '../../server/src/features/documents/queries';
 import type { Catalogue } from './catalogue';
 import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
@@ -19,30 +20,26 @@ const suppliers = [
 const CREDIT_DAYS = 30;
 const PAID_AFTER_DAYS = 40;
 
-export function buyFromSuppliers(demo: Demo, { products }: Catalogue): void {
-  const deliveries = suppliers.flatMap(({ skuPrefix, deliveredDaysAgo, ...supplier }) => {
+export function planPurchases(demo: Demo, { products }: Catalogue): void {
+  for (const { skuPrefix, deliveredDaysAgo, ...supplier } of suppliers) {
     const { id } = demo.act(demo.manager, DAYS_OF_TRADING, (context) =>
       commands.addParty(context, { ...supplier, kind: 'supplier' }),
     );
     const goods = products.filter(({ sku }) => sku.startsWith(skuPrefix));
-    return deliveredDaysAgo.map((daysAgo) => ({ partyId: id, goods, daysAgo }));
-  });
-
-  deliveries.sort((first, second) => second.daysAgo - first.daysAgo);
-  const billIds = deliveries.map(({ partyId, goods, daysAgo }) =>
-    receive(demo, partyId, goods, daysAgo),
-  );
+    for (const daysAgo of deliveredDaysAgo) planDelivery(demo, id, goods, daysAgo);
+  }
 
   const damaged = { reason: 'وصلت الأكياس ممزقة', lines: [{ position: 0, qty: 2 * ONE_UNIT }] };
-  demo.act(demo.manager, 5, (context) =>
-    commands.returnFromBill(context, damaged, billIds.at(-1) ?? ''),
-  );
+  demo.plan(demo.manager, 5, (context) => {
+    const [latest] = listDocuments(context, 'bill', {}).items;
+    commands.returnFromBill(context, damaged, latest?.id ?? '');
+  });
 }
 
-function receive(demo: Demo, partyId: string, goods: Product[], daysAgo: number): string {
+function planDelivery(demo: Demo, partyId: string, goods: Product[], daysAgo: number): void {
   const branchId = demo.mainBranchId;
-  const { id, total: amount } = demo.act(demo.manager, daysAgo, (context) =>
-    commands.saveBill(context, {
+  demo.plan(demo.manager, daysAgo, (context) => {
+    const { id, total: amount } = commands.saveBill(context, {
       status: 'received',
       branchId,
       partyId,
@@ -54,21 +51,18 @@ function receive(demo: Demo, partyId: string, goods: Product[], daysAgo: number)
         qty: 12 * ONE_UNIT,
         unitPrice: product.cost ?? 0,
       })),
-    }),
-  );
+    });
+    if (daysAgo < PAID_AFTER_DAYS) return;
 
-  if (daysAgo >= PAID_AFTER_DAYS) {
-    const allocations = [{ documentId: id, amount }];
-    demo.act(demo.manager, daysAgo - PAID_AFTER_DAYS, (context) =>
-      commands.recordVoucher(context, {
+    demo.plan(demo.manager, daysAgo - PAID_AFTER_DAYS, (later) =>
+      commands.recordVoucher(later, {
         type: 'payment',
         method: 'transfer',
         branchId,
         partyId,
         amount,
-        allocations,
+        allocations: [{ documentId: id, amount }],
       }),
     );
-  }
-  return id;
+  });
 }

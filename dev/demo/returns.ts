@@ -8,16 +8,16 @@ import type { Demo } from './team';
 
 const lines = [{ position: 0, qty: ONE_UNIT }];
 
-export function takeReturnsAndVoid(demo: Demo): void {
-  demo.act(demo.manager, 16, (context) => {
+export function planReturnsAndVoid(demo: Demo): void {
+  demo.plan(demo.manager, 16, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId !== null);
     commands.returnFromInvoice(context, { lines, reason: 'زيادة عن الطلب' }, id);
   });
-  demo.act(demo.manager, 9, (context) => {
+  demo.plan(demo.manager, 9, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId === null);
     commands.returnFromInvoice(context, { lines, reason: 'عبوة تالفة' }, id);
   });
-  demo.act(demo.manager, 6, (context) => {
+  demo.plan(demo.manager, 6, (context) => {
     const id = recentSale(context, ({ partyId }) => partyId === null);
     commands.voidInvoice(context, { reason: 'سُجّلت مرتين' }, id);
   });

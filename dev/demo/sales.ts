@@ -5,35 +5,21 @@ import { calculateTotals } from '@mizan/domain/totals';
 import type { Context } from '../../server/src/context';
 import type { Catalogue } from './catalogue';
 import { commands } from './commands';
-import { DAYS_OF_TRADING, type Demo } from './team';
+import type { Demo } from './team';
 
 const DAYS_BETWEEN_SALES = 0.13;
 
-export function sellAndCollect(demo: Demo, catalogue: Catalogue): void {
+export function sellAndCollect(demo: Demo, catalogue: Catalogue, daysAgo: number): void {
   const { random } = demo;
-  for (let daysAgo = DAYS_OF_TRADING - 1; daysAgo >= 0; daysAgo--) {
-    for (let salesLeft = random.between(3, 7); salesLeft > 0; salesLeft--) {
-      const atMain = random.chance(0.6);
-      demo.act(
-        atMain ? demo.cashier : demo.owner,
-        daysAgo + salesLeft * DAYS_BETWEEN_SALES,
-        (context) => {
-          const invoice = sell(
-            context,
-            demo,
-            catalogue,
-            atMain ? demo.mainBranchId : demo.secondBranchId,
-          );
-          if (random.chance(0.8)) {
-            collect(
-              context,
-              invoice,
-              random.chance(0.85) ? invoice.total : prorate(invoice.total, 1, 2),
-            );
-          }
-        },
-      );
-    }
+  for (let salesLeft = random.between(3, 7); salesLeft > 0; salesLeft--) {
+    const atMain = random.chance(0.6);
+    const seller = atMain ? demo.cashier : demo.owner;
+    const branchId = atMain ? demo.mainBranchId : demo.secondBranchId;
+    demo.act(seller, daysAgo + salesLeft * DAYS_BETWEEN_SALES, (context) => {
+      const invoice = sell(context, demo, catalogue, branchId);
+      const half = prorate(invoice.total, 1, 2);
+      if (random.chance(0.8)) collect(context, invoice, random.chance(0.85) ? invoice.total : half);
+    });
   }
 }
 

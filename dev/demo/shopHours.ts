@@ -9,12 +9,11 @@ const timeOn = (day: Day, time: string): number => Date.parse(instantOf(day, tim
 
 /**
  * Goes back in the hours that the shop is open: 1 is yesterday's close, and 1.5 is halfway through
- * yesterday's trading. Before opening time, the latest day of trading is the one before.
+ * yesterday's trading. Before opening time today's hours run from midnight, so that it has sales.
  */
 export function tradingDaysBefore(now: Date, daysAgo: number): Date {
-  const today = dayOf(now, DEMO_TIME_ZONE);
-  const latestDay = now.getTime() > timeOn(today, OPENS) ? today : shiftDay(today, -1);
-  const day = shiftDay(latestDay, -Math.floor(daysAgo));
+  const day = shiftDay(dayOf(now, DEMO_TIME_ZONE), -Math.floor(daysAgo));
   const end = Math.min(timeOn(day, CLOSES), now.getTime());
-  return new Date(end - (daysAgo % 1) * (end - timeOn(day, OPENS)));
+  const start = timeOn(day, end > timeOn(day, OPENS) ? OPENS : '00:00');
+  return new Date(end - (daysAgo % 1) * (end - start));
 }

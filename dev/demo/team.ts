@@ -25,6 +25,9 @@ export interface Demo {
   secondBranchId: string;
   /** Runs one of the product's own commands as that user, at that time in the past. */
   act<Result>(user: User, daysAgo: number, command: (context: Context) => Result): Result;
+  /** Keeps a command for the close of that day, so that its record is numbered in date order. */
+  plan(user: User, daysAgo: number, command: (context: Context) => void): void;
+  runPlansFor(daysAgo: number): void;
 }
 
 export function foundDemoCompany(services: Services): Demo {
@@ -36,6 +39,11 @@ export function foundDemoCompany(services: Services): Demo {
   const act: Demo['act'] = (user, daysAgo, command) => {
     const context = createContext(at(daysAgo), user.id);
     return commit(services, context, () => command(context));
+  };
+
+  const plans = new Map<number, (() => void)[]>();
+  const plan: Demo['plan'] = (user, daysAgo, command) => {
+    plans.set(daysAgo, [...(plans.get(daysAgo) ?? []), () => act(user, daysAgo, command)]);
   };
 
   const owner = createCompany(at(DAYS_OF_TRADING), demoEmails.owner, {
@@ -68,6 +76,8 @@ export function foundDemoCompany(services: Services): Demo {
       mainBranchId,
       secondBranchId,
       act,
+      plan,
+      runPlansFor: (daysAgo) => plans.get(daysAgo)?.forEach((run) => run()),
     };
   });
 }
