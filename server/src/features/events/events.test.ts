@@ -36,6 +36,28 @@ test('a move tells attendees, and someone invited with it is only invited', asyn
   expect(await toldOf(storekeeper, event)).toEqual(['invitedToEvent']);
 });
 
+test('an attendee who is taken off is told, by the title and time that they knew', async () => {
+  const { manager, cashier } = await openTeam();
+  const event = await addEvent(manager, { attendees: [cashier] });
+
+  await manager.patch(`/events/${event.id}`, { ...nextDay, title: 'تقييم', attendeeIds: [] });
+
+  expect(await cashier.notifications()).toMatchObject([
+    { title: 'أُلغيت دعوتك إلى «اجتماع الفرع»', body: 'الخميس 11 مارس، 10:00 ص' },
+    { type: 'invitedToEvent' },
+  ]);
+});
+
+test('taking oneself off an event tells nobody', async () => {
+  const { manager, cashier } = await openTeam();
+  const event = await addEvent(manager, { attendees: [manager, cashier] });
+
+  await manager.patch(`/events/${event.id}`, { attendeeIds: [cashier.user.id] });
+
+  expect(await toldOf(manager, event)).toEqual([]);
+  expect(await toldOf(cashier, event)).toEqual(['invitedToEvent']);
+});
+
 test('a new title tells nobody', async () => {
   const { manager, cashier } = await openTeam();
   const event = await addEvent(manager, { attendees: [cashier] });

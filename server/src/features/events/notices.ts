@@ -18,6 +18,21 @@ export function invitedToEvent(
   };
 }
 
+/** Names the event as they knew it, since they may no longer see what it has become. */
+export function takenOffEvent(
+  context: Context,
+  before: CalendarEvent,
+  event: CalendarEvent,
+): AddressedNotice {
+  const takenOff = before.attendeeIds.filter((id) => !event.attendeeIds.includes(id));
+  return {
+    ...about(context, before),
+    to: exceptActor(context, takenOff),
+    type: 'takenOffEvent',
+    title: `أُلغيت دعوتك إلى «${before.title}»`,
+  };
+}
+
 /** Whoever is invited by the same change hears of the new time from their invitation. */
 export function eventMoved(
   context: Context,

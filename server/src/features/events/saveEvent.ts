@@ -15,7 +15,7 @@ import { events } from '../../db/schema/events';
 import { requireOpenBranch, requirePermission } from '../../db/scope';
 import { validate } from '../../http/input';
 import { requireActiveColleague } from '../colleagues/queries';
-import { eventDeleted, eventMoved, invitedToEvent } from './notices';
+import { eventDeleted, eventMoved, invitedToEvent, takenOffEvent } from './notices';
 import { getEvent } from './queries';
 
 export function addEvent(context: Context, input: EventInput): CalendarEvent {
@@ -53,6 +53,7 @@ export function changeEvent(context: Context, changes: EventChanges, id: string)
     .where(eq(events.id, id))
     .run();
   notify(context, invitedToEvent(context, event, invitedIds));
+  notify(context, takenOffEvent(context, before, event));
   if (event.start !== before.start || event.end !== before.end) {
     notify(context, eventMoved(context, before, event));
   }
