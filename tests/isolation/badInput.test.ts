@@ -22,8 +22,11 @@ function variantsOf(routeCase) {
     .map((changes) => ({ ...applyChanges(request, changes), changes }));
 }
 
-/** The owner gets past every check of role, and so reaches the most code. */
-const senderOf = ({ role }) => world.ours[['staff', 'manager'].includes(role) ? 'owner' : role];
+/** The owner gets past every check of role but one, and so reaches the most code. */
+function senderOf({ role, route }) {
+  if (route === 'POST /leave-requests') return world.ours.staff;
+  return world.ours[['staff', 'manager'].includes(role) ? 'owner' : role];
+}
 
 const isFault = ({ status, text, traces = [] }) =>
   status >= 500 || traces.length > 0 || INEXACT_NUMBER.test(text);

@@ -62,7 +62,24 @@ test("the owner is not told of a manager's decision", async () => {
   expect(await toldOf(owner, request)).toEqual(['leaveRequested']);
 });
 
-test.each(['owner', 'manager', 'cashier'])('the %s cannot decide their own leave', async (who) => {
+test('the owner, whose leave nobody could decide, cannot request any', async () => {
+  await expect(requestLeave(await openShop())).rejects.toMatchObject({ status: 403 });
+});
+
+test('becoming the owner withdraws only their own pending request', async () => {
+  const { owner, manager, cashier } = await openTeam();
+  await decideLeave(owner, await requestLeave(manager, { from: '2027-04-01', to: '2027-04-01' }));
+  await requestLeave(cashier);
+  const pending = await requestLeave(manager);
+
+  await owner.post(`/users/${manager.user.id}/hand-over`);
+
+  expect(await listedIds(manager, '/leave-requests', { status: 'withdrawn' })).toEqual([
+    pending.id,
+  ]);
+});
+
+test.each(['manager', 'cashier'])('the %s cannot decide their own leave', async (who) => {
   const member = (await openTeam())[who];
   const request = await requestLeave(member);
 

@@ -1,5 +1,6 @@
 import type { LeaveInput, LeaveRequest } from '@mizan/domain/api/leaveRequests';
 import type { Period } from '@mizan/domain/days';
+import { hasSupervisor } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import { listTeam } from '../../changes/audience';
@@ -7,11 +8,12 @@ import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { leaveRequests } from '../../db/schema/hr';
-import { inScope } from '../../db/scope';
+import { inScope, requirePermission } from '../../db/scope';
 import { leaveRequested } from './notices';
 import { getLeaveRequest } from './queries';
 
 export function requestLeave(context: Context, input: LeaveInput): LeaveRequest {
+  requirePermission(context, hasSupervisor);
   requireFreeDays(context, input);
 
   const { id = newId(), reason = '' } = input;

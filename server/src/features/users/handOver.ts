@@ -1,9 +1,10 @@
 import type { User } from '@mizan/domain/api/users';
 import { Refusal } from '@mizan/domain/refusals';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
 import { companies, users } from '../../db/schema/companies';
+import { leaveRequests } from '../../db/schema/hr';
 import { listCompanyBranches } from '../branches/queries';
 import { ownershipReceived } from './notices';
 import { listPhones } from './phones';
@@ -21,7 +22,22 @@ export function handOver(context: Context, heirId: string): User {
   db.update(users).set({ role: 'manager', branchIds }).where(eq(users.id, actor.id)).run();
   db.update(users).set({ role: 'owner' }).where(eq(users.id, heir.id)).run();
   db.update(companies).set({ ownerId: heir.id }).where(eq(companies.id, company.id)).run();
+  withdrawPendingLeave(context, heir);
 
   notify(context, ownershipReceived(context, heir));
   return { ...heir, role: 'owner' };
+}
+
+/** Nobody stands above the new owner to decide it. */
+function withdrawPendingLeave({ db, company }: Context, heir: User): void {
+  db.update(leaveRequests)
+    .set({ status: 'withdrawn' })
+    .where(
+      and(
+        eq(leaveRequests.companyId, company.id),
+        eq(leaveRequests.userId, heir.id),
+        eq(leaveRequests.status, 'pending'),
+      ),
+    )
+    .run();
 }
