@@ -588,6 +588,7 @@ CREATE TABLE `product_matches` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `product_matches_product` ON `product_matches` (`product_id`);--> statement-breakpoint
 CREATE TABLE `allocations` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
@@ -623,7 +624,7 @@ CREATE TABLE `open_items` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `open_items_id_unique` ON `open_items` (`id`);--> statement-breakpoint
-CREATE INDEX `open_items_party` ON `open_items` (`party_id`,`date`);--> statement-breakpoint
+CREATE INDEX `open_items_party` ON `open_items` (`party_id`,`date`,`seq`,`branch_id`);--> statement-breakpoint
 CREATE INDEX `open_items_unsettled` ON `open_items` (`company_id`,`party_id`,`date`,`due_date`,`branch_id`,`remaining`) WHERE remaining <> 0;--> statement-breakpoint
 CREATE TABLE `parties` (
 	`seq` integer PRIMARY KEY NOT NULL,
@@ -719,6 +720,7 @@ CREATE TABLE `stock_adjustments` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `stock_adjustments_product` ON `stock_adjustments` (`product_id`);--> statement-breakpoint
 CREATE TABLE `stock_levels` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`product_id` text NOT NULL,
@@ -750,7 +752,7 @@ CREATE TABLE `stock_moves` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`,`at`);--> statement-breakpoint
+CREATE INDEX `stock_moves_product` ON `stock_moves` (`product_id`,`at`,`seq`,`branch_id`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,
@@ -788,6 +790,7 @@ CREATE TABLE `stock_count_lines` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `stock_count_lines_product` ON `stock_count_lines` (`product_id`);--> statement-breakpoint
 CREATE TABLE `stock_counts` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -819,6 +822,7 @@ CREATE TABLE `stock_transfer_lines` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `stock_transfer_lines_product` ON `stock_transfer_lines` (`product_id`);--> statement-breakpoint
 CREATE TABLE `stock_transfers` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

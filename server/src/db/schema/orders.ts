@@ -52,5 +52,8 @@ export const productMatches = sqliteTable(
       .notNull()
       .references(() => products.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.connectionId, table.siteKey] })],
+  (table) => [
+    primaryKey({ columns: [table.connectionId, table.siteKey] }),
+    index('product_matches_product').on(table.productId),
+  ],
 );

@@ -56,7 +56,7 @@ export const openItems = sqliteTable(
     reversesId: text(),
   },
   (table) => [
-    index('open_items_party').on(table.partyId, table.date),
+    index('open_items_party').on(table.partyId, table.date, table.seq, table.branchId),
     // Holds all that aging reads, since the unsettled rows lie far apart in the table.
     index('open_items_unsettled')
       .on(

@@ -83,16 +83,22 @@ export const stockMoves = sqliteTable(
     date: text().notNull(),
     at: text().notNull(),
   },
-  (table) => [index('stock_moves_product').on(table.productId, table.at)],
+  (table) => [
+    index('stock_moves_product').on(table.productId, table.at, table.seq, table.branchId),
+  ],
 );
 
-export const stockAdjustments = sqliteTable('stock_adjustments', {
-  id: text().primaryKey(),
-  companyId: companyId(),
-  branchId: branchId(),
-  productId: productId(),
-  qty: integer().notNull(),
-  reason: text().notNull(),
-  isOpening: flag(),
-  date: text().notNull(),
-});
+export const stockAdjustments = sqliteTable(
+  'stock_adjustments',
+  {
+    id: text().primaryKey(),
+    companyId: companyId(),
+    branchId: branchId(),
+    productId: productId(),
+    qty: integer().notNull(),
+    reason: text().notNull(),
+    isOpening: flag(),
+    date: text().notNull(),
+  },
+  (table) => [index('stock_adjustments_product').on(table.productId)],
+);

@@ -41,5 +41,8 @@ export const stockCountLines = sqliteTable(
     value: total(),
     isOutdated: flag(),
   },
-  (table) => [primaryKey({ columns: [table.countId, table.productId] })],
+  (table) => [
+    primaryKey({ columns: [table.countId, table.productId] }),
+    index('stock_count_lines_product').on(table.productId),
+  ],
 );

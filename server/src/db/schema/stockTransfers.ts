@@ -31,5 +31,8 @@ export const stockTransferLines = sqliteTable(
     productId: productId(),
     qty: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.transferId, table.position] })],
+  (table) => [
+    primaryKey({ columns: [table.transferId, table.position] }),
+    index('stock_transfer_lines_product').on(table.productId),
+  ],
 );
