@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { MIGRATIONS_FOLDER, requireKnownSchema } from './schemaVersion';
+import { buildTextIndexes } from './textIndex';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -26,6 +27,7 @@ export function openDatabase(
   client.pragma('foreign_keys = OFF');
   migrate(db, { migrationsFolder });
   client.pragma('foreign_keys = ON');
+  buildTextIndexes(client);
   return db;
 }
 

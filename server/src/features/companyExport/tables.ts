@@ -1,3 +1,5 @@
+import { textIndexedTables } from '../../db/textIndex';
+
 /** A table in the export. */
 export interface ExportedTable {
   name: string;
@@ -77,6 +79,7 @@ export const tablesLeftOut = {
     'party_totals',
     'product_totals',
     'tax_totals',
+    ...textIndexedTables.map((table) => `${table}_text`),
   ],
   belongToOneUser: ['notifications'],
   serveTheServer: ['__drizzle_migrations', 'changes', 'refused_attempts'],

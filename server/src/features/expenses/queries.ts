@@ -6,7 +6,8 @@ import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { expenses, type ExpenseRow } from '../../db/schema/expenses';
 import { inScope, requireInScope } from '../../db/scope';
-import { matchesSearch, within } from '../../db/sql';
+import { searchAmong } from '../../db/search';
+import { within } from '../../db/sql';
 
 const expenseById = prepared((db) =>
   db
@@ -25,17 +26,15 @@ export function getExpense(context: Context, id: string): Expense {
 
 export function listExpenses(context: Context, query: ExpenseQuery): Page<Expense> {
   const paging = pageBy(expenses, 'date', 'desc', query);
+  const wanted = and(
+    inScope(context, expenses, query.branchId),
+    within(expenses.date, query),
+    paging.afterCursor,
+  );
   const rows = context.db
     .select()
     .from(expenses)
-    .where(
-      and(
-        inScope(context, expenses, query.branchId),
-        within(expenses.date, query),
-        matchesSearch(expenses.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(searchAmong(context.db, expenses, query.search, wanted))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();

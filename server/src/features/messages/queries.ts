@@ -7,7 +7,7 @@ import { prepared } from '../../db/prepared';
 import { users } from '../../db/schema/companies';
 import { messages, messageThreads, type ThreadRow } from '../../db/schema/messages';
 import { inScope, inScopeOfParams, requireInScope, scopeParams } from '../../db/scope';
-import { matchesSearch } from '../../db/sql';
+import { searchAmong } from '../../db/search';
 import { findCustomerByPhone } from '../parties/findCustomerByPhone';
 
 export function findThread(context: Context, id: string): ThreadRow {
@@ -21,17 +21,15 @@ export function getThread(context: Context, id: string): MessageThread {
 
 export function listThreads(context: Context, query: ThreadQuery): Page<MessageThread> {
   const paging = pageBy(messageThreads, 'lastAt', 'desc', query);
+  const wanted = and(
+    inScope(context, messageThreads, query.branchId),
+    query.handled && eq(messageThreads.handled, query.handled === 'true'),
+    paging.afterCursor,
+  );
   const rows = context.db
     .select()
     .from(messageThreads)
-    .where(
-      and(
-        inScope(context, messageThreads, query.branchId),
-        query.handled && eq(messageThreads.handled, query.handled === 'true'),
-        matchesSearch(messageThreads.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(searchAmong(context.db, messageThreads, query.search, wanted))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();

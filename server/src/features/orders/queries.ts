@@ -9,7 +9,7 @@ import { prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
 import { orders, type OrderRow } from '../../db/schema/orders';
 import { inScope, inScopeOfParams, requireInScope, scopeParams } from '../../db/scope';
-import { matchesSearch } from '../../db/sql';
+import { searchAmong } from '../../db/search';
 import { findCustomerByPhone } from '../parties/findCustomerByPhone';
 import { withProduct } from './products';
 import { hasStatus, orderStatus } from './status';
@@ -47,18 +47,16 @@ export function getOrder(context: Context, id: string): Order {
 
 export function listOrders(context: Context, query: OrderQuery): Page<OrderSummary> {
   const paging = pageBy(orders, 'receivedAt', 'desc', query);
+  const wanted = and(
+    inScope(context, orders, query.branchId),
+    hasStatus(query.status),
+    paging.afterCursor,
+  );
   const rows = context.db
     .select(orderFields)
     .from(orders)
     .leftJoin(documents, billsOrder)
-    .where(
-      and(
-        inScope(context, orders, query.branchId),
-        hasStatus(query.status),
-        matchesSearch(orders.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(searchAmong(context.db, orders, query.search, wanted))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();

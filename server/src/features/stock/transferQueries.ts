@@ -9,7 +9,7 @@ import { pageBy } from '../../db/paging';
 import { products } from '../../db/schema/products';
 import { stockTransferLines, stockTransfers } from '../../db/schema/stockTransfers';
 import { inScope, requireInScope } from '../../db/scope';
-import { matchesSearch } from '../../db/sql';
+import { searchAmong } from '../../db/search';
 import { findUser } from '../users/queries';
 
 // A transfer belongs to both of its branches.
@@ -36,20 +36,18 @@ export function getTransfer(context: Context, id: string): StockTransfer {
 export function listTransfers(context: Context, query: StockQuery): Page<StockTransferSummary> {
   const { companyId, fromBranchId, toBranchId } = stockTransfers;
   const paging = pageBy(stockTransfers, 'date', 'desc', query);
+  const wanted = and(
+    inScope(context, stockTransfers),
+    or(
+      inScope(context, { companyId, branchId: fromBranchId }, query.branchId),
+      inScope(context, { companyId, branchId: toBranchId }, query.branchId),
+    ),
+    paging.afterCursor,
+  );
   const rows = context.db
     .select()
     .from(stockTransfers)
-    .where(
-      and(
-        inScope(context, stockTransfers),
-        or(
-          inScope(context, { companyId, branchId: fromBranchId }, query.branchId),
-          inScope(context, { companyId, branchId: toBranchId }, query.branchId),
-        ),
-        matchesSearch(stockTransfers.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(searchAmong(context.db, stockTransfers, query.search, wanted))
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();

@@ -13,8 +13,9 @@ import { pageBy, pageThrough } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { tasks } from '../../db/schema/tasks';
 import { inScope, requireInScope } from '../../db/scope';
+import { searchIfRare } from '../../db/search';
 import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
-import { holds, requireVisible } from '../../db/visibility';
+import { holds, requireVisible, type Narrowing } from '../../db/visibility';
 import { selfAndSupervised } from '../colleagues/queries';
 import { mentionsActor } from '../comments/queries';
 import type { Thread } from '../comments/thread';
@@ -48,6 +49,7 @@ export function listTasks(context: Context, query: TaskQuery): Page<Task> {
     equalsIfGiven(tasks.assigneeId, query.assigneeId),
     hasStatus(context, query.status),
     matchesSearch(tasks.searchText, query.search),
+    paging.afterCursor,
   );
   // Both indexes have the status before the time, so it is named even when any will do.
   const ofStatus = query.status ? undefined : inArray(tasks.status, taskStatuses);
@@ -57,7 +59,10 @@ export function listTasks(context: Context, query: TaskQuery): Page<Task> {
   const rows = context.db
     .select(columns(context))
     .from(tasks)
-    .where(and(visibleTo(context, onePageOf), wanted, paging.afterCursor))
+    .where(
+      searchIfRare(context.db, tasks, query.search, and(visibleTo(context), wanted)) ??
+        and(visibleTo(context, onePageOf), wanted),
+    )
     .orderBy(...paging.order)
     .limit(paging.limit)
     .all();
@@ -91,9 +96,6 @@ function selectOpenTasks(context: Context, assigneeId: string) {
     .where(and(eq(tasks.assigneeId, assigneeId), isUnfinished))
     .orderBy(sql`${tasks.dueAt} nulls last`, tasks.seq);
 }
-
-/** Lets a list read only some of the tasks that are visible for one reason. */
-type Narrowing = (index: string, reason: Condition) => Condition;
 
 /** A manager sees the tasks of their staff, beside those that concern them. */
 function visibleTo(context: Context, narrow: Narrowing = (_index, reason) => reason): Condition {

@@ -1,13 +1,19 @@
 import type { Page } from '@mizan/domain/api/paging';
-import { unresolvedTicketStatuses, type Ticket, type TicketQuery } from '@mizan/domain/api/tickets';
+import {
+  ticketStatuses,
+  unresolvedTicketStatuses,
+  type Ticket,
+  type TicketQuery,
+} from '@mizan/domain/api/tickets';
 import { canSeeTicketQueue } from '@mizan/domain/permissions';
 import { and, count, eq, inArray, or } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
+import { pageBy, pageThrough } from '../../db/paging';
 import { tickets } from '../../db/schema/tickets';
 import { inScope } from '../../db/scope';
+import { searchIfRare } from '../../db/search';
 import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
-import { holds, requireVisible } from '../../db/visibility';
+import { holds, requireVisible, type Narrowing } from '../../db/visibility';
 import { selfAndSupervised } from '../colleagues/queries';
 import { mentionsActor } from '../comments/queries';
 import type { Thread } from '../comments/thread';
@@ -31,19 +37,25 @@ export function findTicketThread(context: Context, id: string): Thread {
 
 export function listTickets(context: Context, query: TicketQuery): Page<Ticket> {
   const paging = pageBy(tickets, 'at', 'desc', query);
+  const wanted = and(
+    query.status === 'unresolved' ? isUnresolved : equalsIfGiven(tickets.status, query.status),
+    equalsIfGiven(tickets.priority, query.priority),
+    equalsIfGiven(tickets.assigneeId, query.assigneeId),
+    equalsIfGiven(tickets.createdBy, query.createdBy),
+    matchesSearch(tickets.searchText, query.search),
+    paging.afterCursor,
+  );
+  // Both indexes have the status before the time, so it is named even when any will do.
+  const ofStatus = query.status ? undefined : inArray(tickets.status, ticketStatuses);
+  const onePageOf: Narrowing = (index, reason) =>
+    pageThrough(tickets, index, and(reason, ofStatus, wanted), paging);
+
   const rows = context.db
     .select()
     .from(tickets)
     .where(
-      and(
-        visibleTo(context),
-        query.status === 'unresolved' ? isUnresolved : equalsIfGiven(tickets.status, query.status),
-        equalsIfGiven(tickets.priority, query.priority),
-        equalsIfGiven(tickets.assigneeId, query.assigneeId),
-        equalsIfGiven(tickets.createdBy, query.createdBy),
-        matchesSearch(tickets.searchText, query.search),
-        paging.afterCursor,
-      ),
+      searchIfRare(context.db, tickets, query.search, and(visibleTo(context), wanted)) ??
+        and(visibleTo(context, onePageOf), wanted),
     )
     .orderBy(...paging.order)
     .limit(paging.limit)
@@ -63,11 +75,11 @@ export function listOpenTicketsOf({ db }: Context, assigneeId: string): Ticket[]
 }
 
 /** A manager sees the tickets of their staff, beside those that concern them. */
-function visibleTo(context: Context): Condition {
+function visibleTo(context: Context, narrow: Narrowing = (_index, reason) => reason): Condition {
   if (canSeeTicketQueue(context.actor)) return inScope(context, tickets);
   return or(
-    inArray(tickets.createdBy, selfAndSupervised(context)),
-    eq(tickets.assigneeId, context.actor.id),
+    narrow('tickets_creator', inArray(tickets.createdBy, selfAndSupervised(context))),
+    narrow('tickets_assignee', eq(tickets.assigneeId, context.actor.id)),
     mentionsActor(context, 'ticket', tickets.id),
   );
 }
