@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './layout';
+import { SpokenText } from './SpokenText';
 import { common } from './strings';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 import { useColors } from './theme';
 import { radius, space, type Tone } from './tokens';
 
@@ -26,9 +26,9 @@ export function Banner({ tone, text, glyph = CircleAlert, onPress, onClose }: Pr
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
       <Icon glyph={glyph} color={tone} />
       <Column fills>
-        <Text variant="label" color={tone} aria-live="polite">
+        <SpokenText variant="label" color={tone}>
           {text}
-        </Text>
+        </SpokenText>
       </Column>
       {onPress && <Icon glyph={ChevronLeft} color={tone} />}
       {onClose && (

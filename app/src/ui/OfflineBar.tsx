@@ -16,7 +16,7 @@ export function OfflineBar(): ReactNode {
   return (
     <Row gap="sm" style={[styles.bar, { backgroundColor: colors.warningSoft }]}>
       <Icon glyph={WifiOff} color="warning" size={16} />
-      <Text variant="caption" color="warning" aria-live="polite">
+      <Text variant="caption" color="warning">
         {common.offline}
       </Text>
     </Row>

@@ -38,12 +38,13 @@ export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
           behavior="padding"
           style={[
             styles.backdrop,
-            { backgroundColor: colors.scrim, paddingTop: insets.top + space.xxl },
+            { backgroundColor: colors.scrim, paddingTop: insets.top + space.md },
           ]}
         >
           <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             aria-modal
+            onAccessibilityEscape={onClose}
             style={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface }]}
           >
             <Row style={styles.header}>

@@ -7,7 +7,7 @@ import { Card } from '../../ui/Card';
 import { IconBadge } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { SpokenText } from '../../ui/SpokenText';
 import { Counts } from './Counts';
 import { listWords, strings } from './strings';
 
@@ -30,9 +30,7 @@ export function ImportDone({ list, result, onRestart }: Props): ReactNode {
       <Card>
         <Row>
           <IconBadge glyph={CircleCheck} />
-          <Text variant="heading" aria-live="polite">
-            {strings.done}
-          </Text>
+          <SpokenText variant="heading">{strings.done}</SpokenText>
         </Row>
         <Counts result={result} />
       </Card>

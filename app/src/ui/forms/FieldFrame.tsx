@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fieldProblemText } from '../errorText';
 import { Column, Row } from '../layout';
+import { SpokenText } from '../SpokenText';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radius, space } from '../tokens';
@@ -48,22 +49,25 @@ function ProblemMessage({ code }: { code: string }): ReactNode {
   const ref = useShownProblem();
   return (
     <View ref={ref} collapsable={false}>
-      <Text variant="caption" color="danger" aria-live="polite">
+      <SpokenText variant="caption" color="danger">
         {fieldProblemText(code)}
-      </Text>
+      </SpokenText>
     </View>
   );
 }
 
 export function FieldBox({
   hasProblem,
+  hasFocus,
   children,
 }: {
   hasProblem: boolean;
+  hasFocus?: boolean;
   children: ReactNode;
 }): ReactNode {
   const colors = useColors();
-  const borderColor = hasProblem ? colors.danger : colors.outline;
+  const usualColor = hasFocus ? colors.accent : colors.outline;
+  const borderColor = hasProblem ? colors.danger : usualColor;
   return (
     <Row gap="sm" style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
       {children}
