@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useColors } from './theme';
-import { typography, type ColorName, type TextVariant } from './tokens';
+import { LARGEST_TEXT_SCALE, typography, type ColorName, type TextVariant } from './tokens';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,7 +19,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       style={[
         styles.text,

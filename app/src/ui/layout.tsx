@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useColors } from './theme';
 import { space } from './tokens';
 
@@ -28,17 +28,20 @@ export function Row({
   );
 }
 
-/** Two things of equal width, such as a price and a discount. */
+const STACKS_FROM_TEXT_SCALE = 1.3;
+
+/** Two things of equal width, such as a price and a discount. Large text stacks them. */
 export function Pair({
   children: [first, second],
 }: {
   children: [ReactNode, ReactNode];
 }): ReactNode {
+  const isSideBySide = useWindowDimensions().fontScale < STACKS_FROM_TEXT_SCALE;
   return (
-    <Row style={styles.pair}>
-      <Column fills>{first}</Column>
-      <Column fills>{second}</Column>
-    </Row>
+    <Column gap="md" style={isSideBySide && styles.sideBySide}>
+      <Column fills={isSideBySide}>{first}</Column>
+      <Column fills={isSideBySide}>{second}</Column>
+    </Column>
   );
 }
 
@@ -50,6 +53,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fills: { flex: 1 },
   wraps: { flexWrap: 'wrap' },
-  pair: { alignItems: 'stretch' },
+  sideBySide: { flexDirection: 'row' },
   divider: { height: StyleSheet.hairlineWidth },
 });

@@ -8,6 +8,8 @@ export const common = {
   edit: 'تعديل',
   delete: 'حذف',
   close: 'إغلاق',
+  next: 'التالي',
+  done: 'تم',
   clear: 'إزالة',
   choose: 'اختر',
   showMore: 'عرض المزيد',

@@ -7,6 +7,9 @@ export const TAP_SIZE = 44;
 /** What a scrolling screen leaves at its end, to clear a floating button. */
 export const FLOATING_BUTTON_ROOM = 96;
 
+/** Text follows the phone's text size up to this many times its own. */
+export const LARGEST_TEXT_SCALE = 2;
+
 export const fonts = {
   regular: 'IBMPlexSansArabic_400Regular',
   medium: 'IBMPlexSansArabic_500Medium',

@@ -15,6 +15,9 @@ import { space } from '../tokens';
 import { ShownProblems, useScrollToFirstProblem } from './problemsInView';
 import type { Editor } from './useEditor';
 
+/** For what answers a field as it is typed in: its hint, its problem or the change due. */
+const ROOM_UNDER_FIELD = 56;
+
 interface Props<Values extends FieldValues> {
   editor: Editor<Values>;
   onSave(): void;
@@ -49,7 +52,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
       <OfflineBar />
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight - insets.bottom + space.xxl}
+        bottomOffset={footerHeight - insets.bottom + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,11 +1,20 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { common } from '../strings';
 import { useColors } from '../theme';
-import { fonts, space, TAP_SIZE, typography } from '../tokens';
+import { fonts, LARGEST_TEXT_SCALE, space, TAP_SIZE, typography } from '../tokens';
 
 export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
   /** For numbers, emails and codes, which keep their own order. */
   isLeftToRight?: boolean;
+}
+
+const numberPads: InputProps['keyboardType'][] = ['number-pad', 'decimal-pad', 'phone-pad'];
+
+/** iOS puts a number pad's return key on a bar above it, in English unless it is given a word. */
+function returnKeyWord({ keyboardType, returnKeyType }: InputProps): string | undefined {
+  if (!numberPads.includes(keyboardType)) return undefined;
+  return returnKeyType === 'next' ? common.next : common.done;
 }
 
 /** A bare text input in the app's type. */
@@ -15,7 +24,8 @@ export function Input({ isLeftToRight, style, ...props }: InputProps): ReactNode
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      inputAccessoryViewButtonLabel={returnKeyWord(props)}
       {...props}
       style={[
         styles.input,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Text } from '../Text';
@@ -14,10 +14,14 @@ export interface LabelledInputProps extends InputProps {
   end?: ReactNode;
 }
 
+export function focusNextField(): void {
+  KeyboardController.setFocusTo('next');
+}
+
 const movesToNextField: InputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  onSubmitEditing: focusNextField,
 };
 
 export function LabelledInput({
@@ -28,10 +32,23 @@ export function LabelledInput({
   end,
   ...input
 }: LabelledInputProps): ReactNode {
+  const [hasFocus, setHasFocus] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} problem={problem}>
-      <FieldBox hasProblem={problem !== undefined}>
-        <Input aria-label={label} {...(!input.multiline && movesToNextField)} {...input} />
+      <FieldBox hasProblem={problem !== undefined} hasFocus={hasFocus}>
+        <Input
+          aria-label={label}
+          {...(!input.multiline && movesToNextField)}
+          {...input}
+          onFocus={(event) => {
+            setHasFocus(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setHasFocus(false);
+            input.onBlur?.(event);
+          }}
+        />
         {suffix && (
           <Text variant="caption" color="muted">
             {suffix}
