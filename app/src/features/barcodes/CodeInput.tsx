@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { useIsCovered } from '../../ui/BehindLock';
 import { Input } from '../../ui/forms/Input';
+import { useStrayScans } from '../../ui/forms/useStrayScans';
 import { Row } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
@@ -37,6 +38,11 @@ export function CodeInput({ isPaused, onCode, end }: Props): ReactNode {
     });
     return () => subscription.remove();
   }, [listens]);
+
+  useStrayScans(listens, (code) => {
+    input.current?.focus();
+    onCode(code);
+  });
 
   function submit(text: string): void {
     input.current?.clear();

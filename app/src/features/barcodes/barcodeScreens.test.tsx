@@ -1,5 +1,5 @@
 import { units } from '@mizan/tests/amounts';
-import { see, tap } from '@mizan/tests/gestures';
+import { see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { createCamera, scan, showToCamera } from '@mizan/tests/scanning';
 import { openShop } from '@mizan/tests/shop';
@@ -20,6 +20,17 @@ test('offline, each reading of a barcode or SKU adds one to the same line', asyn
   for (const code of [BARCODE, '036000291452', '٠٠٣٦٠٠٠٢٩١٤٥٢', 'tea-250']) await scan(code);
 
   expect(await see('92.00 ر.س')).toBeVisible();
+});
+
+test('a code scanned into a quantity leaves the quantity, and adds its product', async () => {
+  await appWithTea();
+  await tap('جديد', 'فاتورة');
+  await scan(BARCODE);
+
+  await type('كمية شاي', BARCODE);
+  await scan(BARCODE, 'كمية شاي');
+
+  expect(await see('46.00 ر.س')).toBeVisible();
 });
 
 test('the camera adds a product to a bill', async () => {

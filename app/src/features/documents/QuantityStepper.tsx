@@ -3,13 +3,16 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Input } from '../../ui/forms/Input';
 import { useTypedNumber, type NumberBinding } from '../../ui/forms/useTypedNumber';
 import { useColors } from '../../ui/theme';
-import { fonts, radius } from '../../ui/tokens';
+import { fonts, LARGEST_TEXT_SCALE, radius, TAP_SIZE } from '../../ui/tokens';
 import { strings } from './strings';
+
+const DIGIT_WIDTH = 10;
+const MOST_DIGITS_SHOWN = 9;
 
 interface Props extends NumberBinding {
   /** The product's name, which tells a screen reader one line's buttons from another's. */
@@ -28,17 +31,25 @@ export function QuantityStepper({
   onRemove,
 }: Props): ReactNode {
   const colors = useColors();
-  const { input } = useTypedNumber({ value, onChange }, QUANTITY_DECIMALS);
+  const { input } = useTypedNumber({ value, onChange }, QUANTITY_DECIMALS, Keyboard.dismiss);
   const qty = value || 0;
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const digitCount = Math.min(input.value?.length ?? 0, MOST_DIGITS_SHOWN);
+  const width = 2 * TAP_SIZE + Math.max(digitCount * DIGIT_WIDTH * textScale, TAP_SIZE);
 
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.mutedSoft }]}>
+    <View style={[styles.stepper, { width, backgroundColor: colors.mutedSoft }]}>
       <IconButton
         label={strings.moreOf(name)}
         glyph={Plus}
         onPress={() => onChange(Math.min(qty + ONE_UNIT, max))}
       />
-      <Input {...input} aria-label={strings.quantityOf(name)} style={styles.input} />
+      <Input
+        {...input}
+        returnKeyType="done"
+        aria-label={strings.quantityOf(name)}
+        style={styles.input}
+      />
       {qty > ONE_UNIT || !onRemove ? (
         <IconButton
           label={strings.lessOf(name)}
@@ -58,6 +69,6 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { width: 140, flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
   input: { textAlign: 'center', fontFamily: fonts.bold },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useFormat } from '../format';
 import type { FieldProps } from './FieldFrame';
-import { LabelledInput, type LabelledInputProps } from './TextField';
+import { focusNextField, LabelledInput, type LabelledInputProps } from './TextField';
 import { useTypedNumber, type NumberBinding } from './useTypedNumber';
 
 interface Look extends Pick<
@@ -28,7 +28,7 @@ export function NumberInput({
     quantity: { decimals: QUANTITY_DECIMALS, suffix: undefined },
     rate: { decimals: RATE_DECIMALS, suffix: '٪' },
   }[kind];
-  const typed = useTypedNumber({ value, onChange, whenEmpty }, decimals);
+  const typed = useTypedNumber({ value, onChange, whenEmpty }, decimals, focusNextField);
 
   return (
     <LabelledInput {...look} {...typed.input} suffix={suffix} problem={typed.problem ?? problem} />

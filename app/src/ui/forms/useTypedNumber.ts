@@ -3,6 +3,7 @@ import { parseTypedNumber, type NumberProblem } from '@mizan/domain/typedNumbers
 import { useState } from 'react';
 import { useFormat } from '../format';
 import type { InputProps } from './Input';
+import { useScanProofInput } from './useStrayScans';
 
 export interface NumberBinding {
   /** Null while the field is empty, and NaN while its text is not a number. */
@@ -22,6 +23,7 @@ interface Typed {
 export function useTypedNumber(
   binding: NumberBinding,
   decimals: number,
+  onEnter: () => void,
 ): { input: InputProps; problem?: NumberProblem } {
   const { value = null, onChange, whenEmpty = null } = binding;
   const format = useFormat();
@@ -45,14 +47,10 @@ export function useTypedNumber(
       ? ''
       : format.digits(toShortDecimalText(value, decimals));
 
+  const input = useScanProofInput({ value: typed?.text ?? written, onChangeText, onEnter });
+
   return {
     problem: typed?.problem,
-    input: {
-      value: typed?.text ?? written,
-      onChangeText,
-      keyboardType: 'decimal-pad',
-      selectTextOnFocus: true,
-      isLeftToRight: true,
-    },
+    input: { ...input, keyboardType: 'decimal-pad', isLeftToRight: true },
   };
 }
