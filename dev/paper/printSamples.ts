@@ -13,6 +13,7 @@ import {
   awkwardLines,
   cafe,
   issuer,
+  nineFigureLine,
   sampleCreditNote,
   sampleSale,
   sampleStatement,
@@ -40,6 +41,11 @@ const sales: Record<string, PrintedSale> = {
     { pricesIncludeVat: true },
     Array.from({ length: 40 }, () => awkwardLines).flat(),
   ),
+  'nine-figures': sampleSale({ ...onCredit, status: 'issued' }, [
+    nineFigureLine,
+    ...awkwardLines,
+    ...awkwardLines,
+  ]),
   provisional: sampleSale({ number: null }),
   'credit-note': sampleCreditNote,
 };

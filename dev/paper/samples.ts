@@ -76,6 +76,16 @@ export const awkwardLines: Line[] = [
   },
 ];
 
+export const nineFigureLine: Line = {
+  ...tea,
+  sku: 'ROASTING-LINE-2400',
+  name: 'توريد وتركيب خط تحميص وتعبئة آلي متكامل مع الصيانة الدورية وقطع الغيار لخمس سنوات',
+  unit: 'وحدة',
+  qty: ONE_UNIT,
+  unitPrice: 87_654_321_098,
+  discount: 11_111_110_111,
+};
+
 /** By default a cash sale of 69.00. */
 export function sampleSale(changes: Partial<PrintedSale> = {}, lines = [tea]): PrintedSale {
   const { vatRate = 1500, pricesIncludeVat = false } = changes;

@@ -1,6 +1,7 @@
 import {
   cafe,
   issuer,
+  nineFigureLine,
   sampleCreditNote,
   sampleSale,
   sampleStatement,
@@ -24,6 +25,13 @@ test('a sale to someone with no VAT number is a simplified tax invoice, with its
     title: { arabic: 'فاتورة ضريبية مبسطة' },
     qr: 'ARXZhdiq2KzYsSDYp9mE2YbYrtmE2KkCDzMwMDAwMDAwMDAwMDAwMwMTMjAyNy0wMS0wN1QxNDozMDowMAQFNjkuMDAFBDkuMDA=',
   });
+});
+
+test('beside nine-figure amounts a name has a row of its own', () => {
+  const [, nameRow] = htmlOf(saleSheet(sampleSale({}, [nineFigureLine]), issuer)).split('</tr>');
+
+  expect(nameRow).toContain(nineFigureLine.name);
+  expect(nameRow).not.toContain('876,543,210.98');
 });
 
 test('a sale to a buyer with a VAT number is a tax invoice', () => {

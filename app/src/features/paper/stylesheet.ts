@@ -56,6 +56,9 @@ const sheet = `
   th, td { padding: 4pt 5pt; text-align: start; vertical-align: top; }
   th { font-size: 8.5pt; white-space: nowrap; color: ${colors.accent}; background: ${colors.accentSoft}; }
   td { border-bottom: 0.5pt solid ${colors.divider}; }
+  .two-rows .figure { font-size: 8.5pt; }
+  .two-rows tbody tr:nth-child(odd) { break-after: avoid; }
+  .two-rows tr:nth-child(odd) td { padding-bottom: 0; border: none; }
 
   .sum { display: flex; justify-content: space-between; gap: 8pt; padding: 1pt 8pt; }
   .grand { font-size: 12pt; font-weight: 600; }
