@@ -5,6 +5,7 @@ export async function tour(visitor: Tour): Promise<void> {
   await visitor.signIn(demoEmails.owner);
   await visitor.tap('المزيد');
   await visitCustomer(visitor);
+  await visitPayments(visitor);
   await recordExpense(visitor);
 }
 
@@ -41,6 +42,17 @@ async function visitCustomer({ tap, see, back, capture }: Tour): Promise<void> {
   await back();
 }
 
+async function visitPayments({ tap, see, back, capture }: Tour): Promise<void> {
+  await tap('سندات الصرف');
+  await see(/رقم/);
+  await capture('payments');
+  await tap('سند صرف جديد');
+  await tap('حفظ');
+  await capture('payment-problems');
+  await back();
+  await back();
+}
+
 async function recordExpense({ page, tap, type, see, capture }: Tour): Promise<void> {
   await tap('المصروفات');
   await see('معكوس');
@@ -55,7 +67,11 @@ async function recordExpense({ page, tap, type, see, capture }: Tour): Promise<v
   await tap('اختيار ملف');
   await (await chooser).setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: picture });
   await see('إزالة الإيصال');
+  await page.context().setOffline(true);
   await tap('حفظ');
+  await see('بانتظار الإرسال');
+  await capture('queued-expense');
+  await page.context().setOffline(false);
   await see('عكس المصروف');
   await capture('expense');
   await tap('عكس المصروف');

@@ -26,6 +26,8 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await see('تعديل');
   await capture('draft');
   await tap('استلام البضاعة');
+  await see(/^فاتورة مشتريات رقم/);
+  await capture('bill');
   await scrollTo('إلغاء الفاتورة');
   await capture('bill-end');
 
@@ -55,4 +57,8 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await back();
   await tap('إلغاء الفاتورة');
   await capture('void');
+  await type('سبب الإلغاء', 'صدرت بالخطأ');
+  await tap('تأكيد الإلغاء');
+  await scrollTo('ملغاة');
+  await capture('voided-invoice');
 }
