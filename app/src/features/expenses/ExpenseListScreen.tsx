@@ -1,5 +1,4 @@
 import type { Expense } from '@mizan/domain/api/expenses';
-import { isFoundBy } from '@mizan/domain/arabicText';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -27,13 +26,8 @@ export function ExpenseListScreen({ navigation, route }: ScreenProps<'Expenses'>
   const [typed, setTyped] = useState(route.params.search ?? '');
   const [period, setPeriod] = useState(route.params.period);
   const search = useDebouncedSearch(typed);
-  const expenses = useQueuedFirst(
-    'expense',
-    useExpenses({ branchId, search, ...period }),
-    ({ body }) =>
-      (!branchId || body.branchId === branchId) &&
-      isFoundBy(search, body.category, body.note ?? ''),
-  );
+  const query = { branchId, search, ...period };
+  const expenses = useQueuedFirst(['expense'], query, useExpenses(query));
   const add = {
     label: strings.add,
     glyph: Plus,

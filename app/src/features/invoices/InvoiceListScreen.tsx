@@ -25,11 +25,7 @@ function InvoiceList({ initial }: { initial: DocumentFilters }): ReactNode {
 
   return (
     <DocumentList
-      from={useQueuedFirst(
-        'invoice',
-        useDocuments('invoice', filters.query),
-        ({ body }) => !filters.query.partyId || body.partyId === filters.query.partyId,
-      )}
+      from={useQueuedFirst(['invoice'], filters.query, useDocuments('invoice', filters.query))}
       filters={filters}
       searchLabel={strings.search}
       statuses={['issued', 'partPaid', 'paid', 'draft', 'held', 'void']}

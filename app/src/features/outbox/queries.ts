@@ -1,8 +1,9 @@
-import type { EntryOf, OthersQueue, OutboxEntry, OutboxState } from '../../data/outbox';
+import type { OthersQueue, OutboxEntry, OutboxState } from '../../data/outbox';
+import { useProfile } from '../../data/profile';
 import { LOCAL } from '../../data/queryCache';
-import type { QueuedKind } from '../../data/queuedRecords';
 import { useLocalRecord, type Loading, type LoadingList } from '../../data/reads';
 import { useWorkspace } from '../../data/workspace';
+import { passesFilters, type ListedKind, type ListFilters } from './queuedFilters';
 
 /** An entry as a row of a list. */
 export interface QueuedItem {
@@ -29,20 +30,20 @@ export function useQueuedEntry(recordId: string): Loading<OutboxEntry | null> {
   );
 }
 
-/** A list from the server, headed by the records of its kind that are still on this phone. */
-export function useQueuedFirst<Kind extends QueuedKind, Item extends { id: string }>(
-  kind: Kind,
+/** A list from the server, headed by the records on this phone that pass the same filters. */
+export function useQueuedFirst<Item extends { id: string }>(
+  kinds: ListedKind[],
+  filters: ListFilters,
   list: LoadingList<Item>,
-  belongs: (entry: EntryOf<Kind>) => boolean = () => true,
 ): LoadingList<Item | QueuedItem> {
-  const isOfKind = (entry: OutboxEntry): entry is EntryOf<Kind> => entry.kind === kind;
+  const { timeZone } = useProfile().company;
+  const belongs = (entry: OutboxEntry): boolean =>
+    entry.kind !== 'party' && kinds.includes(entry.kind) && passesFilters(entry, filters, timeZone);
   // If the signal drops just after a record is posted, the cached list does not have it yet.
   const isListed = ({ state, body }: OutboxEntry): boolean =>
     state === 'posted' && (list.data ?? []).some(({ id }) => id === body.id);
   const { data: entries = [] } = useEntries(['waiting', 'sent', 'refused', 'posted']);
-  const queued = entries.filter(
-    ({ entry }) => isOfKind(entry) && belongs(entry) && !isListed(entry),
-  );
+  const queued = entries.filter(({ entry }) => belongs(entry) && !isListed(entry));
   if (queued.length === 0) return list;
 
   const queuedIds = new Set(queued.map(({ id }) => id));

@@ -31,12 +31,11 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const { partyId } = route.params;
   const [period, setPeriod] = useState(route.params.period);
   const scope = { ...period, branchId: useAtomValue(branchFilterAtom) };
-  const withQueuedSales = useQueuedFirst(
-    'invoice',
+  const lines = useQueuedFirst(
+    ['invoice', 'voucher'],
+    { ...scope, partyId, withoutDrafts: true },
     useStatement(partyId, scope),
-    ({ body }) => body.partyId === partyId && body.status === 'issued',
   );
-  const lines = useQueuedFirst('voucher', withQueuedSales, ({ body }) => body.partyId === partyId);
 
   return (
     <Loaded from={useParty(partyId)}>

@@ -1,5 +1,4 @@
 import type { VoucherSummary } from '@mizan/domain/api/vouchers';
-import { isFoundBy } from '@mizan/domain/arabicText';
 import { useAtomValue } from 'jotai';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
@@ -28,15 +27,8 @@ export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>
   const [typed, setTyped] = useState('');
   const [period, setPeriod] = useState(route.params.period);
   const search = useDebouncedSearch(typed);
-  const vouchers = useQueuedFirst(
-    'voucher',
-    useVouchers({ type, partyId, branchId, search, ...period }),
-    ({ body, title }) =>
-      body.type === type &&
-      (!partyId || body.partyId === partyId) &&
-      (!branchId || body.branchId === branchId) &&
-      isFoundBy(search, title),
-  );
+  const query = { type, partyId, branchId, search, ...period };
+  const vouchers = useQueuedFirst(['voucher'], query, useVouchers(query));
   const add = {
     label: wordsOfType[type].add,
     glyph: Plus,
