@@ -6,7 +6,7 @@ export interface FileContent {
   bytes: Bytes;
 }
 
-/** Not read yet, so that a file that is too large can be refused first. */
+/** Not read yet, so that a file that is too large can be refused first. It reads once. */
 interface PickedFile {
   name: string;
   mediaType: string;

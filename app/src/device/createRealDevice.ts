@@ -1,13 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import { modelName } from 'expo-device';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Appearance, AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import type { Device, Digits } from './Device';
+import { digitsOfLocale } from './localeDigits';
 import { nativeConfirm } from './nativeConfirm';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFiles } from './nativeFiles';
@@ -19,12 +20,19 @@ import { nativeSecurity } from './nativeSecurity';
 
 // Readable while the phone is locked, for syncing, and never copied to another phone.
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const FIRST_API_WITH_CONFIRM = 30;
 
 export function createRealDevice(serverUrl: string): Device {
+  let digits = readDigits();
+  // Android keeps the app running through a change of language.
+  AppState.addEventListener('change', () => (digits = readDigits()));
+
   return {
     name: modelName ?? '',
     serverUrl,
-    digits: readDigits(),
+    get digits() {
+      return digits;
+    },
     fetch: (input, init) => fetch(input, init),
     now: () => new Date(),
     openDatabase: () => openDatabaseAsync('mizan.db'),
@@ -50,7 +58,7 @@ export function createRealDevice(serverUrl: string): Device {
     scanner: nativeScanner,
     copyText: async (text) => void (await setStringAsync(text)),
     openUrl: (url) => Linking.openURL(url),
-    signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+    signalSuccess: () => void signalSuccess(),
     setColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     hideSplash: SplashScreen.hide,
@@ -66,10 +74,13 @@ function readSecret(key: string): Promise<string | null> {
   });
 }
 
-// Neither platform says which digits it uses, so this goes by what the locale gives away.
 function readDigits(): Digits {
-  const [{ languageTag, decimalSeparator }] = getLocales();
-  const named = /-nu-(\w+)/.exec(languageTag)?.[1];
-  const isArabic = named ? named.startsWith('arab') : decimalSeparator === '٫';
-  return isArabic ? 'arabic' : 'latin';
+  return digitsOfLocale(getLocales()[0]);
+}
+
+function signalSuccess(): Promise<void> {
+  // On Android the general call runs the vibrator, even for a user who turned touch feedback off.
+  return Platform.OS === 'android' && Platform.Version >= FIRST_API_WITH_CONFIRM
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Confirm)
+    : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
 }

@@ -13,7 +13,8 @@ export const nativeFiles: Files = {
       name: picked.name,
       mediaType: picked.mimeType ?? file.type,
       size: file.size,
-      read: () => file.bytes(),
+      // The picker copies each file into the cache, and never deletes it.
+      read: () => file.bytes().finally(() => file.delete()),
     };
   },
 
