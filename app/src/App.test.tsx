@@ -14,10 +14,10 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-/** From now on the feed holds a row that cannot be drawn. */
-function breakTheFeed({ device, network }) {
+/** From now on the list holds a row that cannot be drawn. */
+function breakList({ device, network }, path) {
   device.fetch = async (url, init) =>
-    url.endsWith('/notifications')
+    url.endsWith(path)
       ? { ok: true, json: async () => ({ items: [null], nextCursor: null }) }
       : network.fetch(url, init);
 }
@@ -31,13 +31,23 @@ test('a crashed screen shows a way back, and the queue is kept', async () => {
   await tap('إصدار الفاتورة');
   await see('بانتظار الإرسال');
   goBack();
-  breakTheFeed(phone);
+  breakList(phone, '/notifications');
 
   await tap(/^الإشعارات/);
   await see('تعذّر عرض هذه الشاشة');
-  await tap('رجوع');
+  await tap('عُد إلى الشاشة السابقة');
 
   expect(await see('بانتظار الإرسال: سجل واحد')).toBeVisible();
+});
+
+test('a crashed tab leaves the other tabs working', async () => {
+  breakList(await openApp(await openShop()), '/invoices');
+  await tap('المبيعات');
+  await see('تعذّر عرض هذه الشاشة');
+
+  await tap('المزيد');
+
+  expect(await see('الأصناف والمخزون')).toBeVisible();
 });
 
 test('a start that fails lifts the splash, and can be tried again', async () => {
@@ -56,7 +66,7 @@ test('a start that fails lifts the splash, and can be tried again', async () => 
 test('signing in and crashing log no token and no code', async () => {
   const { server, user } = await openShop();
   const phone = createPhone(server);
-  breakTheFeed(phone);
+  breakList(phone, '/notifications');
   phone.launch();
 
   await signIn(server, user.email);

@@ -33,7 +33,9 @@ function OpenedApp({ device }: { device: Device }): ReactNode {
 
   useEffect(() => {
     const { opening, release } = holdPhone(device);
-    void Promise.all([opening, loadAsync(fonts)]).then(([opened]) => setPhone(opened), setFailure);
+    const loadingFonts = loadAsync(fonts);
+    // A failure waits for the fonts too, since its screen is written in them.
+    opening.finally(() => loadingFonts).then(setPhone, setFailure);
     return release;
   }, [device]);
 

@@ -6,6 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardScreen } from '../features/crash/guardScreen';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
 import { InboxTab } from '../features/inbox/InboxTab';
 import { useInboxBadge } from '../features/inbox/queries';
@@ -43,6 +44,7 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   return (
     <>
       <Tab.Navigator
+        screenLayout={guardScreen}
         screenListeners={({ route }) => ({
           focus: () => navigation.setOptions({ title: tabTitles[route.name] }),
         })}

@@ -4,19 +4,20 @@ import { Button } from './Button';
 import { IconBadge, type Glyph } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
-import { space } from './tokens';
+import { space, type Tone } from './tokens';
 
 export interface EmptyStateProps {
   glyph: Glyph;
+  tone?: Tone;
   title: string;
   hint: string;
   nextStep?: { label: string; onPress(): void };
 }
 
-export function EmptyState({ glyph, title, hint, nextStep }: EmptyStateProps): ReactNode {
+export function EmptyState({ glyph, tone, title, hint, nextStep }: EmptyStateProps): ReactNode {
   return (
     <Column gap="md" style={styles.empty}>
-      <IconBadge glyph={glyph} size={64} />
+      <IconBadge glyph={glyph} tone={tone} size={64} />
       <Text variant="heading" isCentered>
         {title}
       </Text>

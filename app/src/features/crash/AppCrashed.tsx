@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
@@ -15,12 +16,14 @@ export function AppCrashed({ device, retry }: { device: Device; retry(): void })
 
   return (
     <ColorsContext value={colors}>
+      <StatusBar style="auto" />
       <ScrollView
         style={{ backgroundColor: colors.background }}
         contentContainerStyle={styles.content}
       >
         <EmptyState
           glyph={TriangleAlert}
+          tone="warning"
           title={strings.appCrashed}
           hint={strings.checkStorage}
           nextStep={{ label: common.retry, onPress: retry }}

@@ -25,13 +25,16 @@ function ScreenCrashed({ retry }: { retry(): void }): ReactNode {
     [queryClient],
   );
 
-  const nextStep = navigation.canGoBack()
+  // A tab stays mounted when it is left, so only trying again can mend it.
+  const canClose = navigation.getState()?.type === 'stack' && navigation.canGoBack();
+  const nextStep = canClose
     ? { label: strings.goBack, onPress: navigation.goBack }
     : { label: common.retry, onPress: retry };
   return (
     <Screen>
       <EmptyState
         glyph={TriangleAlert}
+        tone="warning"
         title={strings.screenCrashed}
         hint={strings.queueIsSafe}
         nextStep={nextStep}
