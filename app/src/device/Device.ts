@@ -22,7 +22,10 @@ export interface SecureStorage {
 }
 
 export interface Question {
+  /** Names nobody and gives no amount, like the message. */
   title: string;
+  /** A title that does, for when the app lock is off. */
+  privateTitle?: string;
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;

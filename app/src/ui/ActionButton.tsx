@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useDevice } from '../data/phone';
+import { useConfirm } from '../data/useConfirm';
 import type { Question } from '../device/Device';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -14,11 +14,11 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isBusy'
 
 /** A button whose work takes time and can fail. It shows both. */
 export function ActionButton({ action, question, ...button }: Props): ReactNode {
-  const device = useDevice();
+  const confirm = useConfirm();
   const { run, isBusy, failure } = useAction();
 
   async function askAndAct(): Promise<void> {
-    if (!question || (await device.confirm(question))) await action();
+    if (!question || (await confirm(question))) await action();
   }
 
   return (

@@ -2,6 +2,7 @@ import type { Bill, BillInput } from '@mizan/domain/api/bills';
 import { Refusal } from '@mizan/domain/refusals';
 import { useDevice } from '../../data/phone';
 import { useServerRecord, type Loading } from '../../data/reads';
+import { useConfirm } from '../../data/useConfirm';
 import { useSend } from '../../data/writes';
 import { strings } from './strings';
 
@@ -17,6 +18,7 @@ export function useBill(id: string): Loading<Bill> {
 
 export function useSaveBill(): (input: BillInput) => Promise<void> {
   const device = useDevice();
+  const confirm = useConfirm();
   const send = useSend();
 
   return async (input) => {
@@ -24,7 +26,7 @@ export function useSaveBill(): (input: BillInput) => Promise<void> {
       await send('POST', '/bills', input);
     } catch (error) {
       const isRepeat = error instanceof Refusal && error.code === 'supplierNumberRepeated';
-      if (!isRepeat || !(await device.confirm(repeatQuestion))) throw error;
+      if (!isRepeat || !(await confirm(repeatQuestion))) throw error;
       await send('POST', '/bills', { ...input, allowRepeatedNumber: true });
     }
     device.signalSuccess();

@@ -1,7 +1,7 @@
 import { canOverrideStock } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
-import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
+import { useConfirm } from '../../data/useConfirm';
 import type { Question } from '../../device/Device';
 
 type Overridable = <Answer>(write: (overrideStock?: true) => Promise<Answer>) => Promise<Answer>;
@@ -12,7 +12,7 @@ export function isStockRefusal(error: unknown): boolean {
 
 /** Runs a write. If the server refuses it for stock, the owner is asked whether to go ahead. */
 export function useStockOverride(question: Question): Overridable {
-  const device = useDevice();
+  const confirm = useConfirm();
   const { user } = useProfile();
 
   return async (write) => {
@@ -20,7 +20,7 @@ export function useStockOverride(question: Question): Overridable {
       return await write();
     } catch (error) {
       const mayOverride = isStockRefusal(error) && canOverrideStock(user);
-      if (!mayOverride || !(await device.confirm(question))) throw error;
+      if (!mayOverride || !(await confirm(question))) throw error;
       return write(true);
     }
   };

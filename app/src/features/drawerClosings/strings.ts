@@ -4,6 +4,7 @@ export const strings = {
   empty: 'لم يُقفل الصندوق بعد',
   emptyHint: 'عُدّ النقد آخر اليوم، فيُسجَّل الفرق ويصل ملخص اليوم إلى المالك.',
   close: 'أقفل الصندوق',
+  closeWithDifference: 'النقد المعدود لا يطابق المتوقع',
   closeWith: (difference: string) => `نتيجة العدّ: ${difference}`,
   closeMessage: 'يُسجَّل الفرق في الحسابات ويطّلع عليه المالك.',
 

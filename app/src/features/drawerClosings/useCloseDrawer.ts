@@ -1,8 +1,8 @@
 import type { Drawer, DrawerClosing, DrawerClosingInput } from '@mizan/domain/api/drawerClosings';
 import { differenceText } from '@mizan/domain/differences';
-import { Refusal } from '@mizan/domain/refusals';
+import { isFinalRefusal } from '@mizan/domain/refusals';
 import { useRef } from 'react';
-import { useDevice } from '../../data/phone';
+import { useConfirm } from '../../data/useConfirm';
 import { useWorkspace } from '../../data/workspace';
 import { useSend } from '../../data/writes';
 import { useFormat } from '../../ui/format';
@@ -11,7 +11,7 @@ import { strings } from './strings';
 
 /** Answers null when there is a difference and the user chose to count again. */
 export function useCloseDrawer(): (input: DrawerClosingInput) => Promise<DrawerClosing | null> {
-  const device = useDevice();
+  const confirm = useConfirm();
   const format = useFormat();
   const { api } = useWorkspace();
   const waitForQueue = useWaitForQueue();
@@ -24,11 +24,12 @@ export function useCloseDrawer(): (input: DrawerClosingInput) => Promise<DrawerC
     const { expected } = await api.get<Drawer>(`/branches/${input.branchId}/drawer`);
     const difference = input.counted - expected;
     const question = {
-      title: strings.closeWith(differenceText(difference, format.money)),
+      title: strings.closeWithDifference,
+      privateTitle: strings.closeWith(differenceText(difference, format.money)),
       message: strings.closeMessage,
       confirmLabel: strings.close,
     };
-    const isAgreed = difference === 0 || (await device.confirm(question));
+    const isAgreed = difference === 0 || (await confirm(question));
     return isAgreed ? { ...input, expected } : undefined;
   }
 
@@ -42,7 +43,7 @@ export function useCloseDrawer(): (input: DrawerClosingInput) => Promise<DrawerC
     try {
       return await send('POST', '/drawer-closings', agreed);
     } catch (error) {
-      unanswered.current = error instanceof Refusal ? undefined : agreed;
+      unanswered.current = isFinalRefusal(error) ? undefined : agreed;
       throw error;
     }
   };

@@ -1,9 +1,9 @@
 import type { Product } from '@mizan/domain/api/products';
 import { canOverrideStock } from '@mizan/domain/permissions';
 import { findShortProducts, type StockLine } from '@mizan/domain/stock';
-import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
 import { findProducts, stockOf } from '../../data/replica/products';
+import { useConfirm } from '../../data/useConfirm';
 import { useWorkspace } from '../../data/workspace';
 import { useFormat } from '../../ui/format';
 import { strings } from './strings';
@@ -21,7 +21,7 @@ interface StockRule {
 
 /** The stock rule, against what this phone knows. */
 export function useStockRule(): StockRule {
-  const device = useDevice();
+  const confirm = useConfirm();
   const format = useFormat();
   const { database } = useWorkspace();
   const mayOverride = canOverrideStock(useProfile().user);
@@ -46,7 +46,7 @@ export function useStockRule(): StockRule {
       const shortages = (await shortProductsOf(sale)).map((product) =>
         strings.available(product.name, format.quantity(stockOf(product, sale.branchId))),
       );
-      const agreed = await device.confirm({
+      const agreed = await confirm({
         title: strings.shortStock,
         message: [
           ...shortages,

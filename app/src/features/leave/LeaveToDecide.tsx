@@ -26,7 +26,8 @@ export function LeaveToDecide({ request }: { request: LeaveRequest }): ReactNode
 export function DecisionButtons({ request }: { request: LeaveRequest }): ReactNode {
   const decide = useDecideLeave(request.id);
   const rejection = {
-    title: strings.rejectTitle(request.userName),
+    title: strings.rejectTitle,
+    privateTitle: strings.rejectNamed(request.userName),
     confirmLabel: strings.reject,
     isDestructive: true,
   };

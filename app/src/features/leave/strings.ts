@@ -24,7 +24,8 @@ export const strings = {
   send: 'إرسال الطلب',
   approve: 'موافقة',
   reject: 'رفض',
-  rejectTitle: (name: string) => `رفض إجازة ${name}؟`,
+  rejectTitle: 'رفض طلب الإجازة؟',
+  rejectNamed: (name: string) => `رفض إجازة ${name}؟`,
   withdraw: 'سحب الطلب',
   withdrawTitle: 'سحب طلب الإجازة؟',
 };

@@ -41,6 +41,17 @@ test('an open sheet is covered as soon as the app is out of use', async () => {
   expect(screen.getAllByText('ميزان', { includeHiddenElements: true })).toHaveLength(2);
 });
 
+test('a confirmation, which stays above the lock, names nobody', async () => {
+  const shop = await openShop();
+  const customer = await shop.addCustomer();
+  const { device } = await openAppWithLock(shop);
+  device.confirm.mockResolvedValue(false);
+
+  await tap('المزيد', 'العملاء', customer.name, 'حذف');
+
+  expect(device.confirm.mock.calls).toMatchObject([[{ title: 'حذف هذا السجل؟' }]]);
+});
+
 test('a notification that starts the app opens its record only after the lock', async () => {
   const shop = await openShop();
   const phone = await openAppWithLock(shop);

@@ -39,7 +39,8 @@ export function DeleteButton({ party }: { party: Party }): ReactNode {
   const navigation = useAppNavigation();
   const deleteParty = useDeleteParty(party.id);
   const question = {
-    title: strings.deleteTitle(party.name),
+    title: strings.deleteTitle,
+    privateTitle: strings.deleteNamed(party.name),
     message: strings.deleteMessage,
     confirmLabel: common.delete,
     isDestructive: true,

@@ -23,7 +23,8 @@ export const strings = {
   emptyArchiveHint: 'من تحذفه وله مستندات يُحفظ هنا.',
   archived: 'مؤرشف: لا يظهر في قوائم الاختيار، ويبقى رصيده وكشف حسابه.',
   restore: 'استعادة من الأرشيف',
-  deleteTitle: (name: string) => `حذف ${name}؟`,
+  deleteTitle: 'حذف هذا السجل؟',
+  deleteNamed: (name: string) => `حذف ${name}؟`,
   deleteMessage: 'إن كانت له مستندات فسيُنقل إلى الأرشيف، ويبقى رصيده وكشف حسابه.',
 };
 

@@ -1,7 +1,7 @@
 import type { SignedInPhone } from '@mizan/domain/api/users';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { useDevice } from '../../data/phone';
+import { useConfirm } from '../../data/useConfirm';
 import { Banner } from '../../ui/Banner';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -14,12 +14,12 @@ import { usePhones, useUserActions } from './queries';
 import { signOutQuestion, strings } from './strings';
 
 export function SignedInPhones({ userId }: { userId: string }): ReactNode {
-  const device = useDevice();
+  const confirm = useConfirm();
   const { signOutPhone } = useUserActions();
   const { run, failure } = useAction();
 
   async function askAndSignOut(phone: SignedInPhone): Promise<void> {
-    if (await device.confirm(signOutQuestion)) await signOutPhone(phone.id);
+    if (await confirm(signOutQuestion)) await signOutPhone(phone.id);
   }
 
   return (

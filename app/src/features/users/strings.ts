@@ -48,7 +48,8 @@ export const signOutQuestion: Question = {
 };
 
 export const handOverQuestion = (name: string): Question => ({
-  title: `نقل ملكية المنشأة إلى «${name}»؟`,
+  title: 'نقل ملكية المنشأة إلى هذا المستخدم؟',
+  privateTitle: `نقل ملكية المنشأة إلى «${name}»؟`,
   message: 'يصبح هو المالك وتصبح أنت مديرًا لكل الفروع. لن يستطيع أحد غيره إعادة الملكية إليك.',
   confirmLabel: 'نقل الملكية',
   isDestructive: true,

@@ -4,7 +4,7 @@ import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDevice } from '../../data/phone';
+import { useConfirm } from '../../data/useConfirm';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../layout';
@@ -92,7 +92,7 @@ export function DiscardGuard<Values extends FieldValues>({
 }: {
   editor: Editor<Values>;
 }): ReactNode {
-  const device = useDevice();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: editor.control });
   const question = {
@@ -104,7 +104,7 @@ export function DiscardGuard<Values extends FieldValues>({
 
   usePreventRemove(isDirty, async ({ data }) => {
     // Leaving as part of saving discards nothing.
-    if (editor.saving.isRunning() || (await device.confirm(question))) {
+    if (editor.saving.isRunning() || (await confirm(question))) {
       navigation.dispatch(data.action);
     }
   });
