@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileOptions, type PromiseWithChild } from 'node:child_process';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
@@ -22,7 +22,9 @@ export function keepBackingUp(schedule: Schedule, log: Logger, signal: AbortSign
       try {
         const wait = timeUntilDue(listBackups(BACKUP_DIR), BACKUP_MINUTES, new Date());
         await setTimeout(wait, undefined, { signal });
-        await backUpInOwnProcess(log, signal);
+        const { stdout, stderr } = await backUpInOwnProcess({ signal });
+        if (stderr) log.warn(stderr.trim());
+        log.info({ file: stdout.trim() }, 'backed up');
       } catch (error) {
         if (signal.aborted) return;
         log.error({ err: error }, 'the backup failed');
@@ -40,9 +42,9 @@ export function timeUntilDue(backups: Backup[], everyMinutes: number, now: Date)
   return latest ? Math.max(0, latest.at.getTime() + everyMinutes * MINUTE_MS - now.getTime()) : 0;
 }
 
-async function backUpInOwnProcess(log: Logger, signal: AbortSignal): Promise<void> {
+export function backUpInOwnProcess(
+  options: Pick<ExecFileOptions, 'env' | 'signal'>,
+): PromiseWithChild<{ stdout: string; stderr: string }> {
   const program = ['--import', 'tsx', path.join(__dirname, 'backupProgram.ts'), '--scheduled'];
-  const { stdout, stderr } = await promisify(execFile)(process.execPath, program, { signal });
-  if (stderr) log.warn(stderr.trim());
-  log.info({ file: stdout.trim() }, 'backed up');
+  return promisify(execFile)(process.execPath, program, options);
 }
