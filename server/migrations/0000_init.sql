@@ -677,8 +677,8 @@ CREATE TABLE `product_totals` (
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 ) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX `product_totals_qty` ON `product_totals` (`branch_id`,`period`,`sold_qty`) WHERE step = 'month' and invoiced > 0;--> statement-breakpoint
-CREATE INDEX `product_totals_invoiced` ON `product_totals` (`branch_id`,`period`,`invoiced`) WHERE step = 'month' and invoiced > 0;--> statement-breakpoint
+CREATE INDEX `product_totals_qty` ON `product_totals` (`branch_id`,`period`,`sold_qty`) WHERE step = 'month';--> statement-breakpoint
+CREATE INDEX `product_totals_invoiced` ON `product_totals` (`branch_id`,`period`,`invoiced`) WHERE step = 'month';--> statement-breakpoint
 CREATE TABLE `products` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

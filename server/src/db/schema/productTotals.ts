@@ -5,7 +5,7 @@ import { branchId } from './companies';
 import { productId } from './products';
 
 /** The rows in the two indexes below. A query must say so in these words to use them. */
-export const isMonthWithSales = sql`step = 'month' and invoiced > 0`;
+export const isByMonth = sql`step = 'month'`;
 
 /** Each product's sales and stock moves, summed by day and by month as they are posted. */
 export const productTotals = sqliteTable(
@@ -26,11 +26,9 @@ export const productTotals = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.productId, table.step, table.period, table.branchId] }),
-    index('product_totals_qty')
-      .on(table.branchId, table.period, table.soldQty)
-      .where(isMonthWithSales),
+    index('product_totals_qty').on(table.branchId, table.period, table.soldQty).where(isByMonth),
     index('product_totals_invoiced')
       .on(table.branchId, table.period, table.invoiced)
-      .where(isMonthWithSales),
+      .where(isByMonth),
   ],
 );

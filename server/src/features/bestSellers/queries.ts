@@ -5,7 +5,7 @@ import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { param, prepared } from '../../db/prepared';
 import { products } from '../../db/schema/products';
-import { isMonthWithSales, productTotals } from '../../db/schema/productTotals';
+import { isByMonth, productTotals } from '../../db/schema/productTotals';
 import { requireBranch } from '../../db/scope';
 
 const SHOWN = 12;
@@ -17,7 +17,7 @@ const leadersOfMonth = prepared((db) =>
     .innerJoin(products, eq(products.id, productTotals.productId))
     .where(
       and(
-        isMonthWithSales,
+        isByMonth,
         eq(productTotals.branchId, param('branchId')),
         eq(productTotals.period, param('month')),
         gt(productTotals.soldQty, 0),

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { pageSizeOf } from '../../db/paging';
 import { accountMonths } from '../../db/schema/journal';
 import { products } from '../../db/schema/products';
-import { isMonthWithSales, productTotals } from '../../db/schema/productTotals';
+import { isByMonth, productTotals } from '../../db/schema/productTotals';
 import { branchesInScope, inScope } from '../../db/scope';
 import { within, type Condition } from '../../db/sql';
 import { lastRankOf, pageRanked, rankProducts } from './ranking';
@@ -49,7 +49,7 @@ function mayReach(context: Context, query: PagedReportQuery, bar: number): Condi
   const shares = db.select({ month }).from(accountMonths).where(isTradingMonth).all().length;
 
   const hasShare = and(
-    isMonthWithSales,
+    isByMonth,
     eq(productTotals.branchId, branchId),
     eq(productTotals.period, month),
     gte(productTotals.invoiced, Math.floor(bar / shares)),
