@@ -7,8 +7,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Only the icons use it, and preparing their shapes for native code is a third of each render.
+jest.mock('react-native-svg', () => {
+  const shapes = ['Svg', 'Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+  return Object.fromEntries(shapes.map((shape) => [shape, shape]));
+});
 
-// React records a stack for each element, and at Jest's depth of 100 that dominates a render.
+// React reads this clock around each component, and the preset's mock of it keeps every call.
+// It stands still, because React also records a stack for 10,000 elements in each of its seconds.
+performance.now = () => 0;
+// At Jest's depth of 100, even the first 10,000 take long.
 Error.stackTraceLimit = 8;
 
 configure({ asyncUtilTimeout: 15_000 });
