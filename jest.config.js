@@ -51,6 +51,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
+      testEnvironment: '<rootDir>/tests/support/nodeEnvironment.js',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: transformFor('node'),
     },

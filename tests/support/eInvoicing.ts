@@ -1,11 +1,13 @@
-import { pino } from 'pino';
-import { PORTAL_CODE } from '../../dev/zatca/createAuthority';
-import { inspectXml } from '../../dev/zatca/inspectXml';
-import { startStandInGateway } from '../../dev/zatca/startStandInGateway';
-import { tendEInvoicing } from '../../server/src/features/eInvoicing/tendEInvoicing';
 import { cleanUpAfterTest } from './cleanUp';
 import { startServer } from './server';
 import { openShop } from './shop';
+import { requireUnsandboxed } from './unsandboxed';
+
+const { pino } = requireUnsandboxed('pino');
+const { PORTAL_CODE } = requireUnsandboxed('./dev/zatca/createAuthority');
+const { inspectXml } = requireUnsandboxed('./dev/zatca/inspectXml');
+const { startStandInGateway } = requireUnsandboxed('./dev/zatca/startStandInGateway');
+const { tendEInvoicing } = requireUnsandboxed('./server/src/features/eInvoicing/tendEInvoicing');
 
 export const MINUTES = 60_000;
 export const HOURS = 60 * MINUTES;
@@ -31,7 +33,7 @@ export async function openRegisteredShop({ connection = {}, ...parts } = {}) {
   const connect = (changes = {}, keySecret = undefined) =>
     gateway.connect(
       {
-        fetch: globalThis.nodeFetch ?? fetch,
+        fetch: globalThis.nodeFetch,
         log: pino({ level: 'silent' }),
         ...connection,
         ...changes,

@@ -1,10 +1,12 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { databaseIn, filesIn } from '../../server/src/dataDir';
-import { openDatabase } from '../../server/src/db/database';
-import { openFileStore } from '../../server/src/fileStore';
 import { cleanUpAfterTest } from './cleanUp';
+import { requireUnsandboxed } from './unsandboxed';
+
+const { databaseIn, filesIn } = requireUnsandboxed('./server/src/dataDir');
+const { openDatabase } = requireUnsandboxed('./server/src/db/database');
+const { openFileStore } = requireUnsandboxed('./server/src/fileStore');
 
 export function makeFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'mizan-'));

@@ -1,6 +1,6 @@
 /** A phone's connection, which a test can cut, or make lose an answer. */
 export function createNetwork() {
-  const realFetch = globalThis.nodeFetch ?? fetch;
+  const realFetch = globalThis.nodeFetch;
   const listeners = new Set();
   let connection = new AbortController();
   let pathToLose;

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
-import { pino } from 'pino';
-import supertest from 'supertest';
 import { createMemoryFileStore } from '../../dev/createMemoryFileStore';
-import { checkBooks } from '../../server/src/books/checkBooks';
-import { createServer } from '../../server/src/createServer';
-import { openDatabase } from '../../server/src/db/database';
 import { cleanUpAfterTest } from './cleanUp';
+import { requireUnsandboxed } from './unsandboxed';
+
+const { pino } = requireUnsandboxed('pino');
+const supertest = requireUnsandboxed('supertest');
+const { checkBooks } = requireUnsandboxed('./server/src/books/checkBooks');
+const { createServer } = requireUnsandboxed('./server/src/createServer');
+const { openDatabase } = requireUnsandboxed('./server/src/db/database');
 
 /** Noon in Riyadh. The clock stands still until a test moves it. */
 const START = '2027-03-10T09:00:00.000Z';

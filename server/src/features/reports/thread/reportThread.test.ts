@@ -5,8 +5,10 @@ import { riyals, units } from '@mizan/tests/amounts';
 import { cleanUpAfterTest } from '@mizan/tests/cleanUp';
 import { startServer } from '@mizan/tests/server';
 import { openShop } from '@mizan/tests/shop';
-import { openDatabase } from '../../../db/database';
-import { startReportThread } from './startReportThread';
+import { requireUnsandboxed } from '@mizan/tests/unsandboxed';
+
+const { openDatabase } = requireUnsandboxed('./server/src/db/database');
+const { startReportThread } = requireUnsandboxed(require.resolve('./startReportThread'));
 
 async function sellTea() {
   const folder = mkdtempSync(path.join(tmpdir(), 'mizan-'));
