@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const TAPPABLE = /^(button|tab|link|radio|checkbox)$/;
 
@@ -12,20 +12,8 @@ export function seeNo(text) {
 }
 
 /** Finds a button, row or option by its label or by any one text in it. */
-export function findTappable(name) {
-  // With `name`, the role query would also read every button of the screens underneath.
-  return waitFor(() => {
-    const tappable = screen
-      .queryAllByRole(TAPPABLE, { disabled: false })
-      .findLast((element) => isNamed(element, name));
-    if (!tappable) throw new Error(`Nothing to tap is named ${name}`);
-    return tappable;
-  });
-}
-
-function isNamed(element, name) {
-  const { queryAllByLabelText, queryAllByText } = within(element);
-  return queryAllByText(name).length > 0 || queryAllByLabelText(name).length > 0;
+export async function findTappable(name) {
+  return (await screen.findAllByRole(TAPPABLE, { name, disabled: false })).at(-1);
 }
 
 export async function tap(...names) {
