@@ -19,7 +19,10 @@ function transformFor(platform) {
     // Expo's packages expect the compiler to write the platform in.
     optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
   };
-  const swc = (parser) => ['@swc/jest', { jsc: { parser, transform }, sourceMaps: true, inputSourceMap: false }];
+  const swc = (parser) => [
+    '@swc/jest',
+    { jsc: { parser, transform }, sourceMaps: true, inputSourceMap: false },
+  ];
   return {
     '\\.ts$': swc({ syntax: 'typescript' }),
     '\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
