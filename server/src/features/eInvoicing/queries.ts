@@ -1,11 +1,4 @@
-import type {
-  EInvoice,
-  EInvoiceQuery,
-  EInvoiceState,
-  EInvoiceSummary,
-  EInvoicingStatus,
-} from '@mizan/domain/api/eInvoicing';
-import type { Page } from '@mizan/domain/api/paging';
+import type { EInvoice, EInvoiceState, EInvoicingStatus } from '@mizan/domain/api/eInvoicing';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
 import { findSellerProblems } from '@mizan/domain/eInvoiceRules';
 import { limits } from '@mizan/domain/limits';
@@ -13,13 +6,10 @@ import { canManageEInvoicing } from '@mizan/domain/permissions';
 import { companyAsTrader } from '@mizan/domain/traders';
 import { and, count, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
 import { param, prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
 import { eInvoices, eInvoiceStamps } from '../../db/schema/eInvoicing';
 import { inScope, requireInScope, requirePermission } from '../../db/scope';
-import { equalsIfGiven } from '../../db/sql';
-import { searchRecords } from '../parties/queries';
 import { findLatestUnit, standingOf } from './units';
 
 const eInvoiceByDocument = prepared((db) =>
@@ -81,39 +71,4 @@ export function countIn(context: Context, state: EInvoiceState): number {
     .limit(limits.eInvoiceCount)
     .as('first');
   return db.select({ rows: count() }).from(first).get()?.rows ?? 0;
-}
-
-export function listEInvoices(context: Context, query: EInvoiceQuery): Page<EInvoiceSummary> {
-  requirePermission(context, canManageEInvoicing);
-  const paging = pageBy(eInvoices, query.state ? 'queuedAt' : 'date', 'desc', query);
-  const rows = context.db
-    .select({
-      seq: eInvoices.seq,
-      queuedAt: eInvoices.queuedAt,
-      date: eInvoices.date,
-      state: eInvoices.state,
-      needsClearance: eInvoices.needsClearance,
-      id: documents.id,
-      kind: documents.kind,
-      number: documents.number,
-      total: documents.total,
-      party: documents.party,
-    })
-    .from(eInvoices)
-    .innerJoin(documents, eq(documents.id, eInvoices.documentId))
-    .where(
-      and(
-        inScope(context, eInvoices),
-        equalsIfGiven(eInvoices.state, query.state),
-        searchRecords(context, documents, query.search)?.matches,
-        paging.afterCursor,
-      ),
-    )
-    .orderBy(...paging.order)
-    .limit(paging.limit)
-    .all();
-  return paging.toPage(rows, ({ seq, queuedAt, party, ...summary }) => ({
-    ...summary,
-    partyName: party?.name ?? null,
-  }));
 }
