@@ -4,6 +4,7 @@ import { keepBackingUp } from './backups/keepBackingUp';
 import { openBooks } from './backups/openBooks';
 import { createServer } from './createServer';
 import { databaseIn, filesIn, lockFolder } from './dataDir';
+import { exportInOwnProcess } from './features/companyExport/exportInOwnProcess';
 import type { EInvoicingParts } from './features/eInvoicing/parts';
 import { keepTendingEInvoicing } from './features/eInvoicing/tendEInvoicing';
 import { startReportThread } from './features/reports/thread/startReportThread';
@@ -29,6 +30,7 @@ runProgram('Mizan cannot start:', async () => {
   const { app, services } = createServer({
     db: await openBooks(settings, log),
     readOffThread: startReportThread(databaseIn(DATA_DIR)),
+    exportOffThread: (ownerId) => exportInOwnProcess(DATA_DIR, ownerId),
     files: openFileStore(filesIn(DATA_DIR)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: () => new Date(),

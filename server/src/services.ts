@@ -17,6 +17,8 @@ export interface ServerParts {
   sessionSecret: string;
   /** A database in memory has none, since no other thread can open it. */
   readOffThread?: (read: LongRead) => Promise<object>;
+  /** Nor can another process, so its export is then made in this one. */
+  exportOffThread?: (ownerId: string) => AsyncIterable<Buffer>;
   /** Without these, no company can join Saudi e-invoicing. */
   eInvoicing?: EInvoicingParts;
 }

@@ -10,6 +10,7 @@ import { createDemoCompany } from '../../../../dev/demo/createDemoCompany';
 import { demoEmails } from '../../../../dev/demo/team';
 import { createContext } from '../../context';
 import { exportCompany } from './exportCompany';
+import { exportInOwnProcess } from './exportInOwnProcess';
 import { tableFiles } from './listFiles';
 import { openSnapshot } from './snapshot';
 import { exportedTables, tablesLeftOut, withCompanyId } from './tables';
@@ -150,6 +151,25 @@ test('a company has one export at a time', async () => {
   await exportOf(shop);
 
   expect(second.body.error.code).toBe('exportUnderWay');
+});
+
+test("the export's own process makes the zip from the server's folder", async () => {
+  const dataDir = makeFolder();
+  const exportOffThread = (ownerId) => exportInOwnProcess(dataDir, ownerId);
+  const shop = await openShop({
+    server: await startServer({ ...partsOnDisk(dataDir), exportOffThread }),
+  });
+  const { id } = (await uploadPhoto(shop, JPEG)).body;
+
+  const files = await exportOf(shop);
+
+  expect(Buffer.from(files[`photos/${id}.jpeg`])).toEqual(JPEG);
+});
+
+test("a failure of the export's process is an error, not a short zip", async () => {
+  const zip = exportInOwnProcess(makeFolder(), 'nobody');
+
+  await expect(buffer(zip)).rejects.toThrow('The export failed');
 });
 
 test('only the owner exports', async () => {

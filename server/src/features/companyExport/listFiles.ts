@@ -8,7 +8,7 @@ import { readmeOf } from './readme';
 import type { Snapshot } from './snapshot';
 import { exportedTables, stampsTable, withCompanyId, type ExportedTable } from './tables';
 
-const ROWS_A_STEP = 100;
+const ROWS_A_STEP = 500;
 // Excel opens about a million.
 const ROWS_A_FILE = 500_000;
 
@@ -30,7 +30,7 @@ export function* tableFiles(
   rowsAFile = ROWS_A_FILE,
 ): Generator<ZipFile> {
   const columns = snapshot.columnsOf(table);
-  const steps = snapshot.readInSteps<unknown[]>(table, columns, ROWS_A_STEP);
+  const steps = snapshot.readInSteps<unknown[]>(table, columns, Math.min(ROWS_A_STEP, rowsAFile));
   let step = steps.next();
 
   function* nextFile(): Generator<Buffer> {

@@ -24,7 +24,9 @@ export function companyExportRouter(services: Services): Router {
     beingExported.add(id);
     response.attachment(`mizan-${context.today}.zip`).set('Cache-Control', 'no-store');
     response.setTimeout(STALL_MS, () => response.destroy());
-    await pipeline(exportCompany(context, services.files), response)
+    const zip =
+      services.exportOffThread?.(context.actor.id) ?? exportCompany(context, services.files);
+    await pipeline(zip, response)
       .catch((error: unknown) => services.log.warn({ err: error }, 'an export was cut short'))
       .finally(() => beingExported.delete(id));
   });
