@@ -37,8 +37,11 @@ export function phoneSpellings(phone: string | null | undefined): string[] {
 }
 
 export function isSamePhone(first: string, second: string, currency: CurrencyCode): boolean {
+  if (digitsOf(first) === '') return false;
+  // Most numbers are written alike, and parsing one is slow.
+  if (first === second) return true;
   const spell = (phone: string): string => digitsOf(toInternational(phone, currency) ?? phone);
-  return spell(first) !== '' && spell(first) === spell(second);
+  return spell(first) === spell(second);
 }
 
 export function whatsAppUrl(
