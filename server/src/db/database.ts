@@ -9,6 +9,8 @@ export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
 // The write-ahead log grows while a backup or an export reads, and SQLite would leave it that size.
 const LOG_BYTES_KEPT = 64 * 1024 * 1024;
+// A sale writes about 100 pages, so with SQLite's 1,000 every tenth would wait for a checkpoint.
+const PAGES_A_CHECKPOINT = 4000;
 
 /** Opens a file, or a copy in memory of a serialised database. */
 export function openDatabase(
@@ -19,6 +21,7 @@ export function openDatabase(
   requireKnownSchema(client, migrationsFolder);
   client.pragma('journal_mode = WAL');
   client.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`);
+  client.pragma(`wal_autocheckpoint = ${PAGES_A_CHECKPOINT}`);
   // An answered write has reached the disk, so it survives a power cut.
   client.pragma('synchronous = FULL');
 
