@@ -61,9 +61,10 @@ export function pageThrough(
   wanted: Condition,
   { afterCursor, order, limit }: Pick<Paging<string>, 'afterCursor' | 'order' | 'limit'>,
 ): SQL {
+  // The limit is inlined, since SQLite compiles a statement again whenever one is bound.
   return sql`${table.seq} in (
     select seq from ${table} indexed by ${sql.identifier(index)}
-    where ${and(wanted, afterCursor)} order by ${sql.join(order, sql`, `)} limit ${limit}
+    where ${and(wanted, afterCursor)} order by ${sql.join(order, sql`, `)} ${sql`limit ${limit}`.inlineParams()}
   )`;
 }
 

@@ -1,8 +1,9 @@
 import type { Comment, CommentParentType } from '@mizan/domain/api/comments';
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type Placeholder } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { pageBy } from '../../db/paging';
 import { comments, mentions } from '../../db/schema/comments';
 import type { Condition } from '../../db/sql';
@@ -26,14 +27,15 @@ export function listComments(context: Context, thread: Thread, query: ListQuery)
   return paging.toPage(rows, ({ seq, companyId, ...comment }) => comment);
 }
 
-export function mentionsActor(
-  { db, actor }: Context,
+export function mentionsUser(
+  db: Database,
+  userId: string | Placeholder,
   parentType: CommentParentType,
   parentId: SQLiteColumn,
 ): Condition {
   const mentionedIn = db
     .select({ id: mentions.parentId })
     .from(mentions)
-    .where(and(eq(mentions.userId, actor.id), eq(mentions.parentType, parentType)));
+    .where(and(eq(mentions.userId, userId), eq(mentions.parentType, parentType)));
   return inArray(parentId, mentionedIn);
 }

@@ -6,23 +6,38 @@ import type {
 } from '@mizan/domain/api/events';
 import type { Page } from '@mizan/domain/api/paging';
 import { instantOf, periodOfEvent, shiftMinutes, weeksOfMonth } from '@mizan/domain/calendar';
-import { shiftDay, type Period } from '@mizan/domain/days';
+import { shiftDay } from '@mizan/domain/days';
 import { limits } from '@mizan/domain/limits';
 import { isWithin } from '@mizan/domain/periods';
-import { canSeeAllBranches } from '@mizan/domain/permissions';
-import { and, eq, gt, gte, inArray, isNull, lt, or, sql, type Placeholder } from 'drizzle-orm';
+import { and, asc, eq, gt, gte, isNull, lt, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { pageBy } from '../../db/paging';
+import { pageBy, pageThrough } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { events } from '../../db/schema/events';
+import { scopeParams } from '../../db/scope';
 import { matchesSearch, type Condition } from '../../db/sql';
 import { holds, requireVisible } from '../../db/visibility';
 
+const END_OF_TIME = '9999';
+
+// A query with either of these is run with `paramsOf`.
+const isVisible = or(isFor(param('branchIds')), isAttendedBy(param('userId')));
+const isShown = and(
+  eq(events.companyId, param('companyId')),
+  eq(events.deleted, false),
+  isVisible,
+  isFor(param('chosenBranchId')),
+  gte(events.start, param('earliestStart')),
+  lt(events.start, param('until')),
+  gt(events.end, param('since')),
+);
+
 export function getEvent(context: Context, id: string): CalendarEvent {
   const found = context.db
-    .select({ row: events, isVisible: holds(visibleTo(context)) })
+    .select({ row: events, isVisible: holds(isVisible) })
     .from(events)
     .where(eq(events.id, id))
-    .get();
+    .get(paramsOf(context));
   return toEvent(requireVisible(context, found));
 }
 
@@ -31,25 +46,29 @@ export function listEvents(context: Context, query: EventQuery): Page<CalendarEv
   const rows = context.db
     .select()
     .from(events)
-    .where(
-      and(
-        isOnCalendar(context),
-        visibleTo(context),
-        touches(context, query),
-        query.branchId ? isFor([query.branchId]) : undefined,
-        matchesSearch(events.searchText, query.search),
-        paging.afterCursor,
-      ),
-    )
+    .where(and(isShown, matchesSearch(events.searchText, query.search), paging.afterCursor))
     .orderBy(...paging.order)
     .limit(paging.limit)
-    .all();
+    .all(paramsOf(context, query));
   return paging.toPage(rows, toEvent);
 }
 
+const firstThree = {
+  afterCursor: undefined,
+  order: [asc(events.start), asc(events.seq)],
+  limit: 3,
+};
+const nextEvents = prepared((db) =>
+  db
+    .select()
+    .from(events)
+    .where(pageThrough(events, 'events_time', isShown, firstThree))
+    .orderBy(...firstThree.order),
+);
+
 /** The next three that have not ended. */
 export function listNextEvents(context: Context, branchId?: string): CalendarEvent[] {
-  return listEvents(context, { branchId, limit: '3' }).items;
+  return nextEvents(context.db).all(paramsOf(context, { branchId })).map(toEvent);
 }
 
 export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): CalendarMonth {
@@ -58,8 +77,8 @@ export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): 
   const periods = context.db
     .select({ start: events.start, end: events.end })
     .from(events)
-    .where(and(isOnCalendar(context), visibleTo(context), touches(context, shown)))
-    .all()
+    .where(isShown)
+    .all(paramsOf(context, shown))
     .map((event) => periodOfEvent(event, context.company.timeZone));
 
   const eventCounts: CalendarMonth['eventCounts'] = {};
@@ -70,31 +89,34 @@ export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): 
   return { eventCounts };
 }
 
-function isOnCalendar({ company }: Context): Condition {
-  return and(eq(events.companyId, company.id), eq(events.deleted, false));
-}
-
-function visibleTo(context: Context): Condition {
-  if (canSeeAllBranches(context.actor)) return undefined;
-  return or(isFor(context.actor.branchIds), isAttendedBy(context.actor.id));
-}
-
-function isFor(branchIds: string[]): Condition {
-  return or(isNull(events.branchId), inArray(events.branchId, branchIds));
+/** Takes the branches' ids as one text, or null for every branch. */
+function isFor(branchIds: Placeholder): Condition {
+  return or(
+    isNull(branchIds),
+    isNull(events.branchId),
+    sql`instr(${branchIds}, ${events.branchId}) > 0`,
+  );
 }
 
 export function isAttendedBy(userId: string | Placeholder): Condition {
   return sql`${userId} in (select value from json_each(${events.attendeeIds}))`;
 }
 
-function touches({ company, now }: Context, { from, to }: Partial<Period>): Condition {
+function paramsOf(
+  context: Context,
+  { branchId, from, to }: EventQuery = {},
+): Record<string, string | null> {
+  const { company, actor, now } = context;
   const since = from ? instantOf(from, '00:00', company.timeZone) : now.toISOString();
-  return and(
+  return {
+    ...scopeParams(context),
+    userId: actor.id,
+    chosenBranchId: branchId ?? null,
+    since,
     // No event is longer than the limit, so older ones need not be read.
-    gte(events.start, shiftMinutes(since, -limits.eventMinutes)),
-    gt(events.end, since),
-    to ? lt(events.start, instantOf(shiftDay(to, 1), '00:00', company.timeZone)) : undefined,
-  );
+    earliestStart: shiftMinutes(since, -limits.eventMinutes),
+    until: to ? instantOf(shiftDay(to, 1), '00:00', company.timeZone) : END_OF_TIME,
+  };
 }
 
 function toEvent({

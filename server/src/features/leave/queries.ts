@@ -1,13 +1,14 @@
 import type { LeaveQuery, LeaveRequest } from '@mizan/domain/api/leaveRequests';
 import type { Page } from '@mizan/domain/api/paging';
-import { and, count, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { users } from '../../db/schema/companies';
 import { leaveRequests } from '../../db/schema/hr';
 import { equalsIfGiven, type Condition } from '../../db/sql';
 import { holds, requireVisible } from '../../db/visibility';
-import { inPersonalScope, matchesColleague } from '../colleagues/queries';
+import { inPersonalScope, matchesColleague, selfAndSupervised } from '../colleagues/queries';
 
 const columns = { ...getTableColumns(leaveRequests), userName: users.displayName };
 const isRequester = eq(users.id, leaveRequests.userId);
@@ -33,7 +34,7 @@ export function listLeaveRequests(context: Context, query: LeaveQuery): Page<Lea
     .where(
       and(
         inPersonalScope(context, leaveRequests),
-        isQueue ? isOthersAndPending(context) : undefined,
+        isQueue ? isOthersAndPending(context.actor.id) : undefined,
         equalsIfGiven(leaveRequests.userId, query.userId),
         equalsIfGiven(leaveRequests.status, query.status),
         matchesColleague(context, leaveRequests.userId, query.search),
@@ -51,13 +52,25 @@ export function listLeaveToDecide(context: Context, limit = 3): LeaveRequest[] {
   return listLeaveRequests(context, { toDecide: 'true', limit: String(limit) }).items;
 }
 
+const othersWaiting = prepared((db) =>
+  db
+    .select({ userId: leaveRequests.userId })
+    .from(leaveRequests)
+    .where(
+      and(eq(leaveRequests.companyId, param('companyId')), isOthersAndPending(param('actorId'))),
+    ),
+);
+
 export function countLeaveToDecide(context: Context): number {
-  const waiting = and(inPersonalScope(context, leaveRequests), isOthersAndPending(context));
-  return context.db.select({ count: count() }).from(leaveRequests).where(waiting).get()?.count ?? 0;
+  const { db, company, actor } = context;
+  const waiting = othersWaiting(db).all({ companyId: company.id, actorId: actor.id });
+  if (waiting.length === 0) return 0;
+  const supervised = selfAndSupervised(context);
+  return waiting.filter(({ userId }) => supervised.includes(userId)).length;
 }
 
-function isOthersAndPending({ actor }: Context): Condition {
-  return and(eq(leaveRequests.status, 'pending'), ne(leaveRequests.userId, actor.id));
+function isOthersAndPending(actorId: string | Placeholder): Condition {
+  return and(eq(leaveRequests.status, 'pending'), ne(leaveRequests.userId, actorId));
 }
 
 type Row = typeof leaveRequests.$inferSelect & { userName: string };

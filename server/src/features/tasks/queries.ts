@@ -17,7 +17,7 @@ import { searchIfRare } from '../../db/search';
 import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
 import { holds, requireVisible, type Narrowing } from '../../db/visibility';
 import { selfAndSupervised } from '../colleagues/queries';
-import { mentionsActor } from '../comments/queries';
+import { mentionsUser } from '../comments/queries';
 import type { Thread } from '../comments/thread';
 
 // Inlined, so that SQLite can match it to the partial index.
@@ -103,7 +103,7 @@ function visibleTo(context: Context, narrow: Narrowing = (_index, reason) => rea
   return or(
     narrow('tasks_assignee', inArray(tasks.assigneeId, selfAndSupervised(context))),
     narrow('tasks_creator', eq(tasks.createdBy, context.actor.id)),
-    mentionsActor(context, 'task', tasks.id),
+    mentionsUser(context.db, context.actor.id, 'task', tasks.id),
   );
 }
 

@@ -6,16 +6,18 @@ import {
   type TicketQuery,
 } from '@mizan/domain/api/tickets';
 import { canSeeTicketQueue } from '@mizan/domain/permissions';
-import { and, count, eq, inArray, or } from 'drizzle-orm';
+import { and, count, eq, inArray, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { pageBy, pageThrough } from '../../db/paging';
+import { param, prepared } from '../../db/prepared';
 import { tickets } from '../../db/schema/tickets';
 import { inScope } from '../../db/scope';
 import { searchIfRare } from '../../db/search';
 import { equalsIfGiven, matchesSearch, type Condition } from '../../db/sql';
 import { holds, requireVisible, type Narrowing } from '../../db/visibility';
 import { selfAndSupervised } from '../colleagues/queries';
-import { mentionsActor } from '../comments/queries';
+import { mentionsUser } from '../comments/queries';
 import type { Thread } from '../comments/thread';
 
 // Inlined, so that SQLite can match it to the partial index.
@@ -63,10 +65,28 @@ export function listTickets(context: Context, query: TicketQuery): Page<Ticket> 
   return paging.toPage(rows, toTicket);
 }
 
+const countUnresolved = (among: (db: Database) => Condition) =>
+  prepared((db) =>
+    db
+      .select({ count: count() })
+      .from(tickets)
+      .where(and(among(db), isUnresolved)),
+  );
+const unresolvedInQueue = countUnresolved(() => eq(tickets.companyId, param('companyId')));
+const unresolvedOfUser = countUnresolved((db) =>
+  concerns(db, param('userId'), sql`(select value from json_each(${param('authorIds')}))`),
+);
+
 /** As many as the actor's list of unresolved tickets holds. */
 export function countOpenTickets(context: Context): number {
-  const open = and(visibleTo(context), isUnresolved);
-  return context.db.select({ count: count() }).from(tickets).where(open).get()?.count ?? 0;
+  const { db, company, actor } = context;
+  const open = canSeeTicketQueue(actor)
+    ? unresolvedInQueue(db).get({ companyId: company.id })
+    : unresolvedOfUser(db).get({
+        userId: actor.id,
+        authorIds: JSON.stringify(selfAndSupervised(context)),
+      });
+  return open?.count ?? 0;
 }
 
 export function listOpenTicketsOf({ db }: Context, assigneeId: string): Ticket[] {
@@ -75,12 +95,21 @@ export function listOpenTicketsOf({ db }: Context, assigneeId: string): Ticket[]
 }
 
 /** A manager sees the tickets of their staff, beside those that concern them. */
-function visibleTo(context: Context, narrow: Narrowing = (_index, reason) => reason): Condition {
+function visibleTo(context: Context, narrow?: Narrowing): Condition {
   if (canSeeTicketQueue(context.actor)) return inScope(context, tickets);
+  return concerns(context.db, context.actor.id, selfAndSupervised(context), narrow);
+}
+
+function concerns(
+  db: Database,
+  userId: string | Placeholder,
+  authorIds: string[] | SQL,
+  narrow: Narrowing = (_index, reason) => reason,
+): Condition {
   return or(
-    narrow('tickets_creator', inArray(tickets.createdBy, selfAndSupervised(context))),
-    narrow('tickets_assignee', eq(tickets.assigneeId, context.actor.id)),
-    mentionsActor(context, 'ticket', tickets.id),
+    narrow('tickets_creator', inArray(tickets.createdBy, authorIds)),
+    narrow('tickets_assignee', eq(tickets.assigneeId, userId)),
+    mentionsUser(db, userId, 'ticket', tickets.id),
   );
 }
 
