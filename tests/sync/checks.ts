@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@mizan/domain/refusals';
 import { EntryFrozen } from '../../app/src/data/outbox';
 import { findProducts, stockOf } from '../../app/src/data/replica/products';
-import { OPENING_STOCK } from './company';
+import { OPENING_STOCK, RESTOCK } from './company';
 import { labelOf, postedRecords } from './tally';
 
 // Each check answers with what it found wrong.
@@ -85,8 +85,10 @@ export function checkSums({ tally, server }) {
   const problems = [];
 
   for (const level of server.rows('select * from stock_levels')) {
-    const expected = OPENING_STOCK - qtySold(sales, level.product_id, level.branch_id);
-    if (level.qty !== expected || expected < 0) {
+    const sold = qtySold(sales, level.product_id, level.branch_id);
+    const expected = OPENING_STOCK + RESTOCK - sold;
+    if (sold > OPENING_STOCK) problems.push('more was sold than was in stock');
+    if (level.qty !== expected) {
       problems.push(`stock is ${level.qty}, and ${expected} by the tally`);
     }
   }

@@ -4,6 +4,8 @@ import { startRestartableServer } from './server';
 
 // Little enough that some of it runs out.
 export const OPENING_STOCK = units(7);
+/** Delivered once the phones have finished. */
+export const RESTOCK = units(100);
 
 /** Made once. Every seed starts from a copy of its database. */
 export async function prepareCompany() {

@@ -1,6 +1,7 @@
 import { isOfflineAtom } from '../../app/src/data/atoms';
 import { signOut, startSession } from '../../app/src/data/session';
 import { submit } from '../../app/src/data/submit';
+import { RESTOCK } from './company';
 import { carry, deliverStray } from './network';
 import { compose } from './records';
 import { labelOf, noteDiscard, noteSave } from './tally';
@@ -110,6 +111,19 @@ const happenings = {
 
 function changeUser({ server, company }, user, changes) {
   return server.write(company.ownerToken, 'PATCH', `/users/${user.id}`, changes);
+}
+
+/** Gives everyone every branch and every shelf more stock, so that a refused request could now pass. */
+export async function removeObstacles(world) {
+  const { server, company } = world;
+  const { branchIds, productIds, ownerToken } = company;
+  for (const employee of company.employees) await changeUser(world, employee, { branchIds });
+  for (const productId of productIds) {
+    for (const branchId of branchIds) {
+      const delivery = { productId, branchId, qty: RESTOCK, reason: 'جرد' };
+      await server.write(ownerToken, 'POST', '/stock-adjustments', delivery);
+    }
+  }
 }
 
 const weights = {

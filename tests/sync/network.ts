@@ -3,8 +3,9 @@ import { settle } from './phone';
 const BAD_GATEWAY = { status: 502, body: {} };
 const TOO_MANY_REQUESTS = { status: 429, body: { error: { code: 'tooManyRequests' } } };
 
-async function reachServer({ server, salesAtCursor, tally }, request) {
+async function reachServer({ server, salesAtCursor, tally, refused }, request) {
   const answer = await server.answer(request);
+  if (request.method !== 'GET' && answer.status >= 400) refused.push(request);
   if (answer.body.status === 'draft') tally.get(answer.body.id).draftLabels.add(answer.body.note);
   if (answer.body.cursor) {
     const sales = server.rows('select id from documents where number is not null');

@@ -2,7 +2,7 @@ import { signOut } from '../../app/src/data/session';
 import { createRandom } from '../../dev/random';
 import { checkBooks } from '../../server/src/books/checkBooks';
 import { checkNumbers, checkRecords, checkReplica, checkShownStock, checkSums } from './checks';
-import { playOneEvent, signIn } from './events';
+import { playOneEvent, removeObstacles, signIn } from './events';
 import { carry, deliverStray } from './network';
 import { installApp, settle } from './phone';
 import { startRestartableServer } from './server';
@@ -27,6 +27,8 @@ export async function simulate(company, seed, advanceTime) {
     busy: new Set(),
     /** Requests that are still on their way, with no phone waiting for them. */
     strays: [],
+    /** Writes that the server refused. A copy of each arrives at the very end. */
+    refused: [],
     /** By cursor, the sales that a replica holds. */
     salesAtCursor: new Map(),
     story: [],
@@ -61,7 +63,9 @@ async function play(world) {
   }
 
   for (const phone of world.phones) await sendLeftQueues(world, phone);
-  for (const stray of world.strays) await deliverStray(world, stray);
+  await removeObstacles(world);
+  world.server.restart();
+  for (const stray of [...world.strays, ...world.refused]) await deliverStray(world, stray);
   return [
     ...problems,
     ...(await checkRecords(world)),
