@@ -3,6 +3,7 @@ import { listTitles } from '@mizan/domain/importWords';
 import { limits } from '@mizan/domain/limits';
 import { Refusal } from '@mizan/domain/refusals';
 import { csvSheets } from './csvSheets';
+import { isFooter } from './footers';
 import { headerKey, matchColumns } from './headers';
 import { tidyText, type Sheet, type SheetRow } from './sheet';
 import { isTotals } from './totals';
@@ -16,24 +17,28 @@ export interface Table {
 }
 
 const ROWS_TO_SEARCH = 30;
+// Enough to tell a full file, with its title and its closing lines, from one that is too long.
+const ROWS_TO_READ = limits.importRows + 2 * ROWS_TO_SEARCH;
 
 /** Finds the list in a file: its sheet or separator, its header, and the rows under that. */
 export function findTable(list: ImportList, bytes: Uint8Array, chosen?: ColumnMatching): Table {
   const { sheet, header } = findHeader(list, sheetsOf(bytes));
   const columns = chosen ?? matchColumns(list, header.cells);
-  // Enough to tell a full file, with its title and its totals, from one that is too long.
-  const rows = sheet
-    .readRows(ROWS_TO_SEARCH + limits.importRows + 2)
-    .filter((row) => row.number > header.number);
-  const last = rows.at(-1);
-  if (last && isTotals(last, columns)) rows.pop();
-  if (rows.length > limits.importRows) throw new Refusal('fileHasTooManyRows');
-  if (rows.length === 0) throw new Refusal('fileHasNoRows');
-
-  // A printed report repeats its header on every page.
+  const read = sheet.readRows(ROWS_TO_READ);
+  // A printed report repeats its header and its footer on every page.
   const isHeader = (row: SheetRow): boolean =>
     header.cells.every((title, column) => row.cells[column] === title);
-  return { sheet, header, columns, rows: rows.filter((row) => !isHeader(row)) };
+  const rows = read.filter(
+    (row) => row.number > header.number && !isHeader(row) && !isFooter(row, columns),
+  );
+  const last = rows.at(-1);
+  if (last && isTotals(last, columns)) rows.pop();
+
+  if (read.length === ROWS_TO_READ || rows.length > limits.importRows) {
+    throw new Refusal('fileHasTooManyRows');
+  }
+  if (rows.length === 0) throw new Refusal('fileHasNoRows');
+  return { sheet, header, columns, rows };
 }
 
 // By content, since phones report a CSV under half a dozen media types, one of them Excel's.

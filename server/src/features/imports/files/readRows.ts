@@ -16,6 +16,7 @@ import {
   type Value,
 } from '../fields';
 import type { Table } from './findTable';
+import { findPossibleNotes } from './footers';
 import { findMarks } from './numbers';
 import { readCell, type Conventions } from './readCell';
 import { excerptOf, holdsAnything, tidyText, type Cell, type SheetRow } from './sheet';
@@ -38,6 +39,7 @@ export function* readRows(
   const marks = findMarks(numbers, table.sheet.separator);
   const narrowest = Math.min(...new Set(table.rows.map((row) => row.cells.length)));
   const firstRows = new Map<string, number>();
+  const possibleNotes = findPossibleNotes(table.rows, table.columns);
 
   for (const row of table.rows) {
     const conventions = { currency, marks, unit: tidyText(cellOf(row, 'unit')) };
@@ -48,6 +50,7 @@ export function* readRows(
       if (repeats) faults.push({ field, code: 'repeatedInFile', repeats });
       else firstRows.set(`${field} ${identity}`, row.number);
     }
+    if (possibleNotes.includes(row)) faults.push({ field: 'name', code: 'noteOrRecord' });
 
     const rowFault = checkWholeRow(table, row, narrowest);
     const problems = (rowFault ? [rowFault] : faults).map((fault) => ({
