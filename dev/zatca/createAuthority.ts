@@ -142,7 +142,10 @@ export function verdict(
 ): Answer {
   const told = (code: string): object => ({
     code,
-    message: 'لم يجتز المستند أحد فحوص البوابة التجريبية.',
+    message:
+      code === 'buyerVatNumber'
+        ? 'الرقم الضريبي للمشتري غير مسجّل لدى الهيئة.'
+        : 'لم يجتز المستند أحد فحوص البوابة التجريبية.',
   });
   const validationResults = {
     errorMessages: errors.map(told),

@@ -42,6 +42,8 @@ export const strings = {
   reported: 'مُبلَّغ عنها',
   notYetTaxInvoice: 'لا يُسلَّم هذا المستند للعميل بصفته الضريبية حتى تعتمده الهيئة.',
   ownerCorrects: 'وصل تنبيه إلى المالك ليصحّح البيانات ويعيد الإرسال.',
+  rule: (number: string) => `رقم القاعدة لدى الهيئة: ${number}`,
+  onlyCode: (code: string) => `لم تذكر الهيئة إلا هذا الرمز: ${code}`,
   shareXml: 'مشاركة ملف XML',
 
   correct: 'تصحيح وإعادة إرسال',
