@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useAskBeforeLeaving } from '../../ui/useAskBeforeLeaving';
 import { BadRows } from './BadRows';
 import { ColumnMatches } from './ColumnMatches';
 import { Counts } from './Counts';
@@ -35,6 +36,7 @@ export function ReviewFile({ review, onMatch, onPick, onConfirm, onCancel }: Pro
   const hasBranches = useOwnBranches().length > 1;
   const matching = useAction();
   const importing = useAction();
+  useAskBeforeLeaving(review.columns !== undefined, importing.isRunning);
   if (importing.isBusy) return <ImportUnderWay />;
 
   return (

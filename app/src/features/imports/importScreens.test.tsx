@@ -1,5 +1,5 @@
 import { riyals } from '@mizan/tests/amounts';
-import { see, seeNo, tap } from '@mizan/tests/gestures';
+import { goBack, see, seeNo, tap } from '@mizan/tests/gestures';
 import { csv, partiesOf, productsOf } from '@mizan/tests/imports';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
@@ -49,6 +49,18 @@ test('a column with an unknown header is matched by hand', async () => {
   await see('اكتمل الاستيراد');
 
   expect(await partiesOf(shop)).toMatchObject([{ balance: riyals(500) }]);
+});
+
+test('going back asks before it discards columns that were matched by hand', async () => {
+  const { phone } = await openImports(csv('الاسم,المتبقي عليه', 'مقهى الأصيل,500'));
+  await tap('العملاء', 'اختيار ملف', 'الرصيد الافتتاحي', /المتبقي عليه/);
+  await see(/^من «.المتبقي عليه/);
+
+  goBack();
+
+  expect(phone.device.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'تجاهل التعديلات؟' }),
+  );
 });
 
 test('text that is not UTF-8 gets a message saying how to save it', async () => {

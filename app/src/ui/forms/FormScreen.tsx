@@ -1,10 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConfirm } from '../../data/useConfirm';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../layout';
@@ -12,6 +10,7 @@ import { OfflineBar } from '../OfflineBar';
 import { common } from '../strings';
 import { useColors } from '../theme';
 import { space } from '../tokens';
+import { useAskBeforeLeaving } from '../useAskBeforeLeaving';
 import { ShownProblems, useScrollToFirstProblem } from './problemsInView';
 import type { Editor } from './useEditor';
 
@@ -92,22 +91,8 @@ export function DiscardGuard<Values extends FieldValues>({
 }: {
   editor: Editor<Values>;
 }): ReactNode {
-  const confirm = useConfirm();
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: editor.control });
-  const question = {
-    title: common.discardTitle,
-    message: common.discardMessage,
-    confirmLabel: common.discard,
-    isDestructive: true,
-  };
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    // Leaving as part of saving discards nothing.
-    if (editor.saving.isRunning() || (await confirm(question))) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useAskBeforeLeaving(isDirty, editor.saving.isRunning);
   return null;
 }
 
