@@ -55,6 +55,8 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           tabBarIcon: ({ focused }) => (
             <Icon glyph={glyphs[route.name]} color={focused ? 'accent' : 'muted'} size={24} />
           ),
+          // Five labels have no room to grow. iOS enlarges one that is pressed and held.
+          tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelStyle: { ...typography.tag, fontWeight: 'normal' },
           tabBarBadgeStyle: {

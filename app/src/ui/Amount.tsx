@@ -3,8 +3,7 @@ import { useFormat } from './format';
 import { Text } from './Text';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
-interface Props {
-  value: number;
+interface Look {
   variant?: TextVariant;
   color?: ColorName;
 }
@@ -23,9 +22,21 @@ export function variantToFit(figure: string, variant: TextVariant): TextVariant 
   return figure.length > LONGEST_AT_FULL_SIZE ? (oneSizeDown[variant] ?? variant) : variant;
 }
 
-export function Amount({ value, variant: wanted = 'heading', color = 'text' }: Props): ReactNode {
+export function Amount({ value, ...look }: Look & { value: number }): ReactNode {
   const format = useFormat();
-  const figure = format.amount(value);
+  return <Figure {...look} figure={format.amount(value)} unit={format.currencySymbol} />;
+}
+
+export function Quantity({ value, unit }: { value: number; unit: string }): ReactNode {
+  return <Figure figure={useFormat().quantity(value)} unit={unit} />;
+}
+
+function Figure({
+  figure,
+  unit,
+  variant: wanted = 'heading',
+  color = 'text',
+}: Look & { figure: string; unit: string }): ReactNode {
   const variant = variantToFit(figure, wanted);
   return (
     <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -35,7 +46,7 @@ export function Amount({ value, variant: wanted = 'heading', color = 'text' }: P
         color={color}
         style={{ lineHeight: typography[variant].lineHeight }}
       >
-        {format.currencySymbol}
+        {unit}
       </Text>
     </Text>
   );

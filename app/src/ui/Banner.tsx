@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,11 +21,11 @@ interface Props {
   onClose?: () => void;
 }
 
-export function Banner({ tone, text, glyph = CircleAlert, onPress, onClose }: Props): ReactNode {
+export function Banner({ tone, text, glyph, onPress, onClose }: Props): ReactNode {
   const colors = useColors();
   const content = (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
-      <Icon glyph={glyph} color={tone} />
+      <Icon glyph={glyph ?? (tone === 'info' ? Info : CircleAlert)} color={tone} />
       <Column fills>
         <SpokenText variant="label" color={tone}>
           {text}

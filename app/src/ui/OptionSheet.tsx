@@ -1,6 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Icon } from './Icon';
 import { ListRow } from './lists/ListRow';
 import type { Option } from './options';
 import { Sheet } from './Sheet';
@@ -35,10 +33,7 @@ export function OptionSheet<Value>({
           aria-checked={option.value === value}
           onPress={() => pick(option.value)}
         >
-          <ListRow
-            title={option.label}
-            end={option.value === value && <Icon glyph={Check} color="accent" />}
-          />
+          <ListRow title={option.label} isChosen={option.value === value} />
         </Tappable>
       ))}
     </Sheet>

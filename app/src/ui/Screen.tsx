@@ -5,12 +5,19 @@ import { OfflineBar } from './OfflineBar';
 import { space } from './tokens';
 import { useScrolling } from './useScrolling';
 
+interface Props {
+  /** Stays in place above what scrolls: its filters. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
 /** A screen to read: it scrolls, pulls to refresh, and says when the phone is offline. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
+export function Screen({ controls, children }: Props): ReactNode {
   const { refreshControl, paddingBottom } = useScrolling();
   return (
     <Column fills>
       <OfflineBar />
+      {controls}
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColors } from './theme';
 import { space } from './tokens';
+import { useHasLargeText } from './useHasLargeText';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -28,15 +29,13 @@ export function Row({
   );
 }
 
-const STACKS_FROM_TEXT_SCALE = 1.3;
-
 /** Two things of equal width, such as a price and a discount. Large text stacks them. */
 export function Pair({
   children: [first, second],
 }: {
   children: [ReactNode, ReactNode];
 }): ReactNode {
-  const isSideBySide = useWindowDimensions().fontScale < STACKS_FROM_TEXT_SCALE;
+  const isSideBySide = !useHasLargeText();
   return (
     <Column gap="md" style={isSideBySide && styles.sideBySide}>
       <Column fills={isSideBySide}>{first}</Column>

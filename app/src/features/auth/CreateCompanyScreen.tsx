@@ -1,6 +1,5 @@
 import { newCompanySchema } from '@mizan/domain/api/companies';
 import { currencyCodes } from '@mizan/domain/currencies';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { usePhone } from '../../data/phone';
 import { signOut } from '../../data/session';
@@ -35,7 +34,7 @@ export function CreateCompanyScreen(): ReactNode {
       saveLabel={strings.createCompany}
       asksBeforeLeaving={false}
     >
-      <Banner tone="info" glyph={Info} text={strings.employeeHint} />
+      <Banner tone="info" text={strings.employeeHint} />
       <Card>
         <TextField control={control} name="name" label={strings.companyName} />
         <TextField control={control} name="branchName" label={strings.firstBranch} />

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import type { LoadingList } from '../../data/reads';
@@ -19,6 +19,8 @@ interface Props<Item> {
   controls?: ReactNode;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** For rows that are typed in, which a plain scroll view leaves under the keyboard. */
+  scrollView?: FlashListProps<Item>['renderScrollComponent'];
 }
 
 const noMatch = { glyph: SearchX, title: common.noResults, hint: common.noResultsHint };
@@ -31,6 +33,7 @@ export function List<Item extends { id: string }>({
   isFiltered,
   controls,
   header,
+  scrollView,
 }: Props<Item>): ReactNode {
   const { refreshControl, paddingBottom } = useScrolling();
   const { data, error, loadMore } = from;
@@ -42,8 +45,14 @@ export function List<Item extends { id: string }>({
       <FlashList
         data={data ?? []}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => renderItem(item)}
-        ItemSeparatorComponent={Divider}
+        // As a separator, a row's new line is too small a change for FlashList to make room for.
+        renderItem={({ item }) => (
+          <>
+            {renderItem(item)}
+            <Divider />
+          </>
+        )}
+        renderScrollComponent={scrollView}
         ListHeaderComponent={header}
         ListEmptyComponent={
           data ? <EmptyState {...(isFiltered ? noMatch : empty)} /> : <NotLoaded error={error} />

@@ -1,7 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Amount } from '../Amount';
+import { Amount, Quantity } from '../Amount';
 import { Chip, type ChipLook } from '../Chip';
 import { Icon, IconBadge, type Glyph } from '../Icon';
 import { Column, Row } from '../layout';
@@ -9,6 +10,7 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { space, type Tone } from '../tokens';
+import { SplitRow } from './SplitRow';
 
 interface Props {
   title: string;
@@ -17,8 +19,12 @@ interface Props {
   glyph?: Glyph;
   tone?: Tone;
   amount?: number;
+  /** Stands where the amount would, in a row about stock. */
+  quantity?: { value: number; unit: string };
   chip?: ChipLook;
   end?: ReactNode;
+  /** Shows a tick, in a list to choose from. */
+  isChosen?: boolean;
   onPress?: () => void;
 }
 
@@ -28,34 +34,43 @@ export function ListRow({
   glyph,
   tone,
   amount,
+  quantity,
   chip,
   end,
+  isChosen,
   onPress,
 }: Props): ReactNode {
   const colors = useColors();
   // A comma, since a middle dot beside Arabic-Indic digits reads as a zero.
   const subtitle = details.filter(Boolean).join('، ');
-  const hasEnd = amount !== undefined || Boolean(chip) || Boolean(end);
+  const hasEnd = amount !== undefined || Boolean(quantity ?? chip ?? end);
 
+  const words = (
+    <>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle !== '' && (
+        <Text variant="caption" color="muted" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+  const figures = (
+    <>
+      {amount !== undefined && <Amount value={amount} />}
+      {quantity && <Quantity {...quantity} />}
+      {chip && <Chip {...chip} />}
+      {end}
+    </>
+  );
   const content = (
     <Row style={[styles.row, { backgroundColor: colors.surface }]}>
       {glyph && <IconBadge glyph={glyph} tone={tone} />}
-      <Column fills>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== '' && (
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      <Column style={styles.end}>
-        {amount !== undefined && <Amount value={amount} />}
-        {chip && <Chip {...chip} />}
-        {end}
-        {onPress && !hasEnd && <Icon glyph={ChevronLeft} />}
-      </Column>
+      <Column fills>{hasEnd ? <SplitRow end={figures}>{words}</SplitRow> : words}</Column>
+      {isChosen && <Icon glyph={Check} color="accent" />}
+      {onPress && !hasEnd && <Icon glyph={ChevronLeft} />}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
@@ -63,5 +78,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
-  end: { alignItems: 'flex-end', maxWidth: '60%' },
 });
