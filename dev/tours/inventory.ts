@@ -8,6 +8,7 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await see('عجوة المدينة');
   await capture('low-stock');
   await tap(/عجوة المدينة/);
+  await see('حركة الصنف');
   await capture('product');
   await tap('حركة الصنف');
   await see('تحويل مخزون');

@@ -61,7 +61,12 @@ export function ProductList({
         </ListControls>
       }
       isFiltered={search !== '' || group !== undefined}
-      empty={{ glyph: Package, title: strings.empty, hint: strings.emptyHint, nextStep }}
+      empty={{
+        glyph: Package,
+        title: strings.empty,
+        hint: nextStep ? strings.addFirstHint : strings.emptyHint,
+        nextStep,
+      }}
       renderItem={(product) => (
         <ListRow
           title={product.name}

@@ -30,7 +30,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
 function ProductDetail({ product }: { product: Product }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const { user } = useProfile();
+  const { user, company } = useProfile();
   useHeaderButton(
     canEditProducts(user) && {
       label: common.edit,
@@ -54,7 +54,10 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           label={strings.cost}
           value={product.cost !== undefined && format.money(product.cost)}
         />
-        <Fact label={strings.taxCategory} value={taxCategoryNames[product.taxCategory]} />
+        <Fact
+          label={strings.taxCategory}
+          value={company.vatRegistered && taxCategoryNames[product.taxCategory]}
+        />
         <Fact
           label={strings.reorderLevel}
           value={product.reorderLevel > 0 && format.quantity(product.reorderLevel)}

@@ -6,34 +6,34 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import Diff from 'lucide-react-native/icons/diff';
 import type { ReactNode } from 'react';
 import { useOwnBranches, useProfile } from '../../data/profile';
+import { stockOf } from '../../data/replica/products';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
-import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useOpenBranches } from '../branches/queries';
-import { stockChip } from './stockChip';
+import { shortageChip } from './stockChip';
 import { strings } from './strings';
 
 export function ProductStock({ product }: { product: Product }): ReactNode {
   const { navigate } = useAppNavigation();
-  const format = useFormat();
   const { user } = useProfile();
   const branches = useOwnBranches();
   const canTransfer = useOpenBranches().length > 1;
-  const isLowIn = (branchId: string): boolean =>
-    product.stock.some((level) => level.branchId === branchId && isLowStock(product, level.qty));
 
   return (
     <>
       <RowGroup title={strings.stock}>
-        {branches.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            title={name}
-            details={[isLowIn(id) && strings.reachedReorderLevel]}
-            chip={stockChip(product, id, format)}
-          />
-        ))}
+        {branches.map(({ id, name }) => {
+          const qty = stockOf(product, id);
+          return (
+            <ListRow
+              key={id}
+              title={name}
+              quantity={{ value: qty, unit: product.unit }}
+              chip={shortageChip(qty, isLowStock(product, qty))}
+            />
+          );
+        })}
       </RowGroup>
       <RowGroup>
         <ListRow

@@ -12,14 +12,13 @@ export function stockChip(
 ): ChipLook {
   if (product.isService) return { label: strings.service, tone: 'info' };
   const qty = stockOf(product, branchId);
-  return quantityChip({ qty, unit: product.unit, isLow: isLowStock(product, qty) }, format);
+  const label = qty === 0 ? strings.outOfStock : `${format.quantity(qty)} ${product.unit}`;
+  if (qty <= 0) return { label, tone: 'danger' };
+  return { label, tone: isLowStock(product, qty) ? 'warning' : 'muted' };
 }
 
-export function quantityChip(
-  { qty, unit, isLow }: { qty: number; unit: string; isLow: boolean },
-  format: Format,
-): ChipLook {
-  const label = qty === 0 ? strings.outOfStock : `${format.quantity(qty)} ${unit}`;
-  if (qty <= 0) return { label, tone: 'danger' };
-  return { label, tone: isLow ? 'warning' : 'muted' };
+/** For a quantity that is written beside it. */
+export function shortageChip(qty: number, isLow: boolean): ChipLook | undefined {
+  if (qty <= 0) return { label: strings.outOfStock, tone: 'danger' };
+  return isLow ? { label: strings.low, tone: 'warning' } : undefined;
 }

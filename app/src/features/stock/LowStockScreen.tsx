@@ -10,7 +10,7 @@ import { List } from '../../ui/lists/List';
 import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
-import { quantityChip } from '../products/stockChip';
+import { shortageChip } from '../products/stockChip';
 import { strings as productStrings } from '../products/strings';
 import { useLowStock } from './queries';
 import { strings } from './strings';
@@ -39,7 +39,8 @@ export function LowStockScreen({ navigation }: ScreenProps<'LowStock'>): ReactNo
             hasBranches && branchName(low.branchId),
             strings.reorderAt(format.quantity(low.reorderLevel)),
           ]}
-          chip={quantityChip({ ...low, isLow: true }, format)}
+          quantity={{ value: low.qty, unit: low.unit }}
+          chip={shortageChip(low.qty, true)}
           onPress={() => navigation.navigate('Product', { id: low.productId })}
         />
       )}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useBranchName } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
+import { TitleCard } from '../../ui/TitleCard';
 import { strings } from './strings';
 
 /** An adjustment is one stock move, which never changes, so the move holds all that there is. */
@@ -17,7 +17,7 @@ export function PostedAdjustmentScreen({ route }: ScreenProps<'PostedAdjustment'
 
   return (
     <Screen>
-      <Card title={product.name}>
+      <TitleCard title={product.name}>
         <Fact
           label={move.qty > 0 ? strings.increase : strings.decrease}
           value={`${format.quantity(Math.abs(move.qty))} ${product.unit}`}
@@ -30,7 +30,7 @@ export function PostedAdjustmentScreen({ route }: ScreenProps<'PostedAdjustment'
         <Fact label={common.branch} value={branchName(move.branchId)} />
         <Fact label={common.date} value={format.moment(move.at)} />
         <Fact label={strings.adjustedBy} value={move.userName} />
-      </Card>
+      </TitleCard>
       {move.isOpening && <Banner tone="info" text={strings.openingHint} />}
     </Screen>
   );

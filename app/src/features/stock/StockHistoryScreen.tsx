@@ -15,7 +15,6 @@ import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
 import { withNumber } from '../../ui/recordTitle';
 import { recordKindNames } from '../../ui/strings';
-import { Text } from '../../ui/Text';
 import { useMoves } from './queries';
 import { moveNames, strings } from './strings';
 
@@ -54,7 +53,6 @@ function MoveRow({ move, product }: { move: StockMove; product: Product }): Reac
   const hasBranches = useProfile().branches.length > 1;
   const { source, number, value = 0 } = move;
   const name = sourceNames[source] ?? strings.adjustment;
-  const qty = `${format.quantity(Math.abs(move.qty))} ${product.unit}`;
   const refType = refTypeOf[source];
 
   function open(): void {
@@ -69,19 +67,14 @@ function MoveRow({ move, product }: { move: StockMove; product: Product }): Reac
         move.note,
         format.day(move.date),
         hasBranches && branchName(move.branchId),
+        value !== 0 && strings.atCost(format.amount(Math.abs(value))),
         move.userName,
       ]}
+      quantity={{ value: Math.abs(move.qty), unit: product.unit }}
       chip={
         move.qty > 0
-          ? { label: strings.cameIn(qty), tone: 'accent' }
-          : { label: strings.wentOut(qty), tone: 'muted' }
-      }
-      end={
-        value !== 0 && (
-          <Text variant="caption" color="muted">
-            {strings.atCost(format.amount(Math.abs(value)))}
-          </Text>
-        )
+          ? { label: strings.cameIn, tone: 'accent' }
+          : { label: strings.wentOut, tone: 'muted' }
       }
       onPress={open}
     />

@@ -15,7 +15,8 @@ import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
 import { Problem } from '../../ui/forms/FieldFrame';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
+import { SplitRow } from '../../ui/lists/SplitRow';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { QuantityStepper } from '../documents/QuantityStepper';
@@ -84,22 +85,25 @@ function TransferLine({ line, index, branchId, onRemove }: LineProps): ReactNode
 
   return (
     <Column gap="sm" style={styles.line}>
-      <Row>
-        <Column fills>
-          <Text variant="strong">{line.name}</Text>
-          {product && (
-            <Text variant="caption" color="muted">
-              {strings.inStockNow(`${format.quantity(stockOf(product, branchId))} ${product.unit}`)}
-            </Text>
-          )}
-        </Column>
-        <QuantityStepper
-          name={line.name}
-          value={field.value}
-          onChange={field.onChange}
-          onRemove={onRemove}
-        />
-      </Row>
+      <SplitRow
+        end={
+          <QuantityStepper
+            name={line.name}
+            value={field.value}
+            onChange={field.onChange}
+            onRemove={onRemove}
+          />
+        }
+      >
+        <Text variant="label" numberOfLines={3}>
+          {line.name}
+        </Text>
+        {product && (
+          <Text variant="caption" color="muted">
+            {strings.inStockNow(`${format.quantity(stockOf(product, branchId))} ${product.unit}`)}
+          </Text>
+        )}
+      </SplitRow>
       <Problem code={fieldState.error?.message} />
     </Column>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useBranchName } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
-import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { leftToRight, useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -9,7 +8,7 @@ import { LongRowGroup } from '../../ui/lists/LongRowGroup';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
-import { Text } from '../../ui/Text';
+import { TitleCard } from '../../ui/TitleCard';
 import { useTransfer } from './queries';
 import { strings } from './strings';
 
@@ -21,13 +20,16 @@ export function TransferScreen({ navigation, route }: ScreenProps<'StockTransfer
     <Loaded from={useTransfer(route.params.id)}>
       {(transfer) => (
         <Screen>
-          <Card>
-            <Fact label={strings.fromBranch} value={branchName(transfer.fromBranchId)} />
-            <Fact label={strings.toBranch} value={branchName(transfer.toBranchId)} />
+          <TitleCard
+            title={strings.fromTo(
+              branchName(transfer.fromBranchId),
+              branchName(transfer.toBranchId),
+            )}
+            text={transfer.note}
+          >
             <Fact label={common.date} value={format.moment(transfer.at)} />
             <Fact label={strings.madeBy} value={transfer.createdByName} />
-            <Fact label={common.note} value={transfer.note} />
-          </Card>
+          </TitleCard>
           <LongRowGroup
             title={strings.products}
             items={transfer.lines}
@@ -36,7 +38,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'StockTransfer
                 key={position}
                 title={name}
                 details={[leftToRight(sku)]}
-                end={<Text variant="heading">{`${format.quantity(qty)} ${unit}`}</Text>}
+                quantity={{ value: qty, unit }}
                 onPress={() => navigation.navigate('Product', { id: productId })}
               />
             )}

@@ -44,7 +44,7 @@ test('low stock leads to the product, its history and the sale', async () => {
   await shop.sell({ product: tea, qty: units(7) });
   await openApp(shop);
 
-  await tap('المزيد', 'المخزون المنخفض', 'شاي', 'حركة الصنف', 'صادر 7 علبة');
+  await tap('المزيد', 'المخزون المنخفض', 'شاي', 'حركة الصنف', '7 علبة');
 
   expect(await see('تحصيل')).toBeTruthy();
 });
@@ -52,7 +52,7 @@ test('low stock leads to the product, its history and the sale', async () => {
 test("an adjustment opens from the product's history, and says that it was opening stock", async () => {
   await openApp((await openTwoBranches()).shop);
 
-  await tap('المزيد', 'الأصناف والمخزون', 'شاي', 'حركة الصنف', 'وارد 10 علبة');
+  await tap('المزيد', 'الأصناف والمخزون', 'شاي', 'حركة الصنف', 'وارد');
 
   expect(await see(/بضاعة كانت لديك قبل ميزان/)).toBeVisible();
 });

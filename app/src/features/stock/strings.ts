@@ -17,9 +17,9 @@ export const strings = {
   historyOf: (name: string) => `حركة ${name}`,
   noMoves: 'لا حركة بعد',
   noMovesHint: 'يظهر هنا كل بيع وشراء وتحويل وتسوية لهذا الصنف.',
-  cameIn: (qty: string) => `وارد ${qty}`,
-  wentOut: (qty: string) => `صادر ${qty}`,
-  atCost: (amount: string) => `بتكلفة ${amount}`,
+  cameIn: 'وارد',
+  wentOut: 'صادر',
+  atCost: (amount: string) => `بتكلفة\u00A0${amount}`,
 
   lowStock: 'المخزون المنخفض',
   nothingLow: 'لا نقص في المخزون',

@@ -1,7 +1,7 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CountedLine } from '../../data/countedLines';
 import { useDefaultBranchId } from '../../data/profile';
@@ -15,6 +15,7 @@ import { BranchPill } from '../../ui/forms/BranchPill';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/lists/List';
 import { Loaded } from '../../ui/Loaded';
+import { useColors } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { QueueBanner } from '../outbox/QueueBanner';
 import { ProductAdder } from '../products/ProductAdder';
@@ -23,6 +24,9 @@ import { CountedRow } from './CountedRow';
 import { useSendCount, useUnsentCount } from './queries';
 import { strings } from './strings';
 import { useCounting } from './useCounting';
+
+/** The send button rides on the keyboard, so the focused row has to clear both. */
+const SEND_BUTTON_ROOM = 88;
 
 const sendQuestion = {
   title: strings.sendTitle,
@@ -47,6 +51,7 @@ interface Props {
 
 function CountEditor({ branchId, storedLines }: Props): ReactNode {
   const navigation = useAppNavigation();
+  const colors = useColors();
   const format = useFormat();
   const insets = useSafeAreaInsets();
   const sendCount = useSendCount(branchId);
@@ -64,9 +69,10 @@ function CountEditor({ branchId, storedLines }: Props): ReactNode {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+    <>
       <List
         from={{ data: lines, error: null }}
+        scrollView={AboveKeyboard}
         controls={
           <Column gap="sm" style={styles.bar}>
             <Row>
@@ -99,19 +105,28 @@ function CountEditor({ branchId, storedLines }: Props): ReactNode {
         )}
       />
       {lines.length > 0 && (
-        <Column style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[
+            styles.bar,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + space.md },
+          ]}
+        >
           <ActionButton
             label={strings.send(format.count(lines.length, productForms))}
             question={sendQuestion}
             action={send}
           />
-        </Column>
+        </KeyboardStickyView>
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 
+function AboveKeyboard(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SEND_BUTTON_ROOM} />;
+}
+
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   bar: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

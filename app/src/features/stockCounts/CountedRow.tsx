@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { CountedLine } from '../../data/countedLines';
 import { IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
+import { SplitRow } from '../../ui/lists/SplitRow';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -21,14 +22,15 @@ export function CountedRow({ line: { name, unit, qty }, onChange, onRemove }: Pr
   return (
     <Row gap="xs" style={[styles.row, { backgroundColor: useColors().surface }]}>
       <Column fills>
-        <Text variant="label" numberOfLines={3}>
-          {name}
-        </Text>
-        <Text variant="caption" color="muted">
-          {unit}
-        </Text>
+        <SplitRow end={<QuantityStepper name={name} value={qty} onChange={onChange} />}>
+          <Text variant="label" numberOfLines={3}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {unit}
+          </Text>
+        </SplitRow>
       </Column>
-      <QuantityStepper name={name} value={qty} onChange={onChange} />
       <IconButton label={strings.removeLine(name)} glyph={X} color="muted" onPress={onRemove} />
     </Row>
   );
