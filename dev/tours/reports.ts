@@ -40,6 +40,8 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
 
   await tap('كل التقارير');
   await capture('menu');
+  await page.getByText(/^تصدير دفتر اليومية/).scrollIntoViewIfNeeded();
+  await capture('menu-end');
   await visit('sales-by-product', 'المبيعات حسب الصنف', () => visit('product-sales', /الربح/));
   for (const [name, link] of Object.entries(plainReports)) await visit(name, link);
   await back();

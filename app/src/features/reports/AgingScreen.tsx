@@ -17,6 +17,7 @@ import { List } from '../../ui/lists/List';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useColors } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { balanceChip } from '../parties/balanceChip';
 import { AgeLines, bucketChip } from './parts/AgeLines';
 import { AsOfFilter } from './parts/AsOfFilter';
 import { noDebts } from './parts/emptyStates';
@@ -78,8 +79,12 @@ function PartyRow({ party, kind, asOf }: RowProps): ReactNode {
         <ListRow
           title={party.name}
           details={[due > 0 && strings.amountDue(format.amount(due)), failure]}
-          amount={party.balance}
-          chip={bucketChip(oldest, format)}
+          amount={Math.abs(party.balance)}
+          chip={
+            party.balance < 0
+              ? balanceChip({ kind, balance: party.balance })
+              : bucketChip(oldest, format)
+          }
           onPress={() => navigate('PartyAging', { partyId: party.id, kind, asOf })}
         />
       </Column>

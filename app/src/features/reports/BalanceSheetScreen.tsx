@@ -25,31 +25,32 @@ export function BalanceSheetScreen(): ReactNode {
   const period = yearSoFar(asOf ?? today);
 
   return (
-    <>
-      <ReportControls report="balance-sheet" title={strings.balanceSheet} query={{ asOf }}>
-        <AsOfFilter value={asOf} onChange={setAsOf} />
-      </ReportControls>
-      <Screen>
-        <Loaded from={report}>
-          {({ assets, liabilities, equity, retainedProfit }) => (
-            <>
-              <Side title={bookWords.assets} side={assets} period={period} />
-              <Side title={bookWords.liabilities} side={liabilities} period={period} />
-              <Side title={bookWords.equity} side={equity} period={period}>
-                <Line label={bookWords.retainedProfit} amount={retainedProfit} />
-              </Side>
-              <RowGroup>
-                <Line
-                  label={strings.liabilitiesAndEquity}
-                  amount={liabilities.total + equity.total}
-                  isTotal
-                />
-              </RowGroup>
-            </>
-          )}
-        </Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="balance-sheet" title={strings.balanceSheet} query={{ asOf }}>
+          <AsOfFilter value={asOf} onChange={setAsOf} />
+        </ReportControls>
+      }
+    >
+      <Loaded from={report}>
+        {({ assets, liabilities, equity, retainedProfit }) => (
+          <>
+            <Side title={bookWords.assets} side={assets} period={period} />
+            <Side title={bookWords.liabilities} side={liabilities} period={period} />
+            <Side title={bookWords.equity} side={equity} period={period}>
+              <Line label={bookWords.retainedProfit} amount={retainedProfit} />
+            </Side>
+            <RowGroup>
+              <Line
+                label={strings.liabilitiesAndEquity}
+                amount={liabilities.total + equity.total}
+                isTotal
+              />
+            </RowGroup>
+          </>
+        )}
+      </Loaded>
+    </Screen>
   );
 }
 

@@ -23,33 +23,34 @@ export function CashFlowScreen({ navigation, route }: ScreenProps<'CashFlow'>): 
   const { period, setPeriod, query } = usePeriod(route.params.period);
   const loading = useReport<CashFlow>('cash-flow', query);
   return (
-    <>
-      <ReportControls report="cash-flow" title={strings.cashFlow} query={query}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-        <BranchFilter />
-      </ReportControls>
-      <Screen>
-        <Loaded from={loading}>
-          {(report) => (
-            <>
-              <Headline
-                title={strings.allMoney}
-                amount={report.closing}
-                chip={changeChip(report.closing - report.opening, format)}
-              />
-              {report.accounts.map((flow) => (
-                <Flow key={flow.account} flow={flow} period={period} />
-              ))}
-              <Button
-                look="secondary"
-                label={moveStrings.newMove}
-                onPress={() => navigation.navigate('MoneyMoveEditor', {})}
-              />
-            </>
-          )}
-        </Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="cash-flow" title={strings.cashFlow} query={query}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ReportControls>
+      }
+    >
+      <Loaded from={loading}>
+        {(report) => (
+          <>
+            <Headline
+              title={strings.allMoney}
+              amount={report.closing}
+              chip={changeChip(report.closing - report.opening, format)}
+            />
+            {report.accounts.map((flow) => (
+              <Flow key={flow.account} flow={flow} period={period} />
+            ))}
+            <Button
+              look="secondary"
+              label={moveStrings.newMove}
+              onPress={() => navigation.navigate('MoneyMoveEditor', {})}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
   );
 }
 

@@ -14,6 +14,7 @@ import { Headline } from '../../ui/Headline';
 import { List } from '../../ui/lists/List';
 import { ListRow } from '../../ui/lists/ListRow';
 import { recordTitle } from '../../ui/recordTitle';
+import { balanceChip } from '../parties/balanceChip';
 import { AgeLines, bucketChip } from './parts/AgeLines';
 import { noDebts } from './parts/emptyStates';
 import { Summary } from './parts/Summary';
@@ -60,13 +61,14 @@ function PartySummary({ party, kind, asOf }: Props): ReactNode {
   const { navigate } = useAppNavigation();
   const format = useFormat();
   const remind = useReminder(party, kind, asOf);
+  const side = balanceChip({ kind, balance: party.balance });
 
   return (
     <Summary>
       <Headline
         title={party.name}
-        amount={party.balance}
-        chip={{ label: strings.upTo(format.day(party.asOf)), tone: 'muted' }}
+        amount={Math.abs(party.balance)}
+        chip={{ label: `${side.label} ${strings.upTo(format.day(party.asOf))}`, tone: side.tone }}
       />
       {remind && <ActionButton label={strings.remind} glyph={MessageCircle} action={remind} />}
       <Button

@@ -26,22 +26,23 @@ export function ProfitScreen({ route }: ScreenProps<'Profit'>): ReactNode {
   const { period, setPeriod, query } = usePeriod(route.params.period);
   const loading = useReport<Profit>('profit', query);
   return (
-    <>
-      <ReportControls report="profit" title={strings.profit} query={query}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-        <BranchFilter />
-      </ReportControls>
-      <Screen>
-        <Loaded from={loading}>
-          {(report) => (
-            <>
-              <Result report={report} period={period} />
-              <ExpenseGroups report={report} period={period} />
-            </>
-          )}
-        </Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="profit" title={strings.profit} query={query}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ReportControls>
+      }
+    >
+      <Loaded from={loading}>
+        {(report) => (
+          <>
+            <Result report={report} period={period} />
+            <ExpenseGroups report={report} period={period} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
   );
 }
 

@@ -21,15 +21,16 @@ export function SalesByBranchScreen({ route }: ScreenProps<'SalesByBranch'>): Re
   const { period, setPeriod, query } = usePeriod(route.params.period);
   const report = useReport<SalesByBranch>('sales-by-branch', query);
   return (
-    <>
-      <ReportControls report="sales-by-branch" title={strings.salesByBranch} query={query}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-        <BranchFilter />
-      </ReportControls>
-      <Screen>
-        <Loaded from={report}>{(data) => <Branches {...data} period={period} />}</Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="sales-by-branch" title={strings.salesByBranch} query={query}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ReportControls>
+      }
+    >
+      <Loaded from={report}>{(data) => <Branches {...data} period={period} />}</Loaded>
+    </Screen>
   );
 }
 

@@ -24,15 +24,16 @@ export function SalesByPeriodScreen({ route }: ScreenProps<'SalesByPeriod'>): Re
   const { period, setPeriod, query } = usePeriod(route.params.period);
   const report = useReport<SalesByPeriod>('sales-by-period', query);
   return (
-    <>
-      <ReportControls report="sales-by-period" title={strings.salesByPeriod} query={query}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-        <BranchFilter />
-      </ReportControls>
-      <Screen>
-        <Loaded from={report}>{(data) => <Sales {...data} />}</Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="sales-by-period" title={strings.salesByPeriod} query={query}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ReportControls>
+      }
+    >
+      <Loaded from={report}>{(data) => <Sales {...data} />}</Loaded>
+    </Screen>
   );
 }
 

@@ -23,47 +23,48 @@ export function TrialBalanceScreen({ navigation, route }: ScreenProps<'TrialBala
   const format = useFormat();
   const [period, setPeriod] = useState(route.params.period);
   const report = useReport<TrialBalance>('trial-balance', { ...period });
-  const ifPositive = (amount: number): string => (amount > 0 ? format.amount(amount) : '');
+  const ifPositive = (amount: number): string => (amount > 0 ? format.amount(amount) : '–');
 
   return (
-    <>
-      <ReportControls report="trial-balance" title={strings.trialBalance} query={{ ...period }}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-      </ReportControls>
-      <Screen>
-        <Loaded from={report}>
-          {({ rows, debit, credit }) => (
-            <RowGroup title={strings.closingBalances(format.currencySymbol)}>
-              <Cells
-                name={strings.account}
-                debit={bookWords.debit}
-                credit={bookWords.credit}
-                ground="mutedSoft"
-              />
-              {rows.map(({ account, closing }) => (
-                <Tappable
-                  key={account}
-                  aria-label={`${accountNames[account]}، ${withSide(closing, format)}`}
-                  onPress={() => navigation.navigate('Ledger', { account, period })}
-                >
-                  <Cells
-                    name={accountNames[account]}
-                    debit={ifPositive(closing)}
-                    credit={ifPositive(-closing)}
-                  />
-                </Tappable>
-              ))}
-              <Cells
-                name={bookWords.total}
-                debit={format.amount(debit)}
-                credit={format.amount(credit)}
-                ground="accentSoft"
-              />
-            </RowGroup>
-          )}
-        </Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="trial-balance" title={strings.trialBalance} query={{ ...period }}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+        </ReportControls>
+      }
+    >
+      <Loaded from={report}>
+        {({ rows, debit, credit }) => (
+          <RowGroup title={strings.closingBalances(format.currencySymbol)}>
+            <Cells
+              name={strings.account}
+              debit={bookWords.debit}
+              credit={bookWords.credit}
+              ground="mutedSoft"
+            />
+            {rows.map(({ account, closing }) => (
+              <Tappable
+                key={account}
+                aria-label={`${accountNames[account]}، ${withSide(closing, format)}`}
+                onPress={() => navigation.navigate('Ledger', { account, period })}
+              >
+                <Cells
+                  name={accountNames[account]}
+                  debit={ifPositive(closing)}
+                  credit={ifPositive(-closing)}
+                />
+              </Tappable>
+            ))}
+            <Cells
+              name={bookWords.total}
+              debit={format.amount(debit)}
+              credit={format.amount(credit)}
+              ground="accentSoft"
+            />
+          </RowGroup>
+        )}
+      </Loaded>
+    </Screen>
   );
 }
 

@@ -22,15 +22,16 @@ export function VatReturnScreen({ route }: ScreenProps<'VatReturn'>): ReactNode 
   const { period, setPeriod, query } = usePeriod(route.params.period);
   const report = useReport<VatReturn>('vat-return', query);
   return (
-    <>
-      <ReportControls report="vat-return" title={strings.vatReturn} query={query}>
-        <PeriodFilter value={period} onChange={setPeriod} />
-        <BranchFilter />
-      </ReportControls>
-      <Screen>
-        <Loaded from={report}>{(data) => <Declaration report={data} period={period} />}</Loaded>
-      </Screen>
-    </>
+    <Screen
+      controls={
+        <ReportControls report="vat-return" title={strings.vatReturn} query={query}>
+          <PeriodFilter value={period} onChange={setPeriod} />
+          <BranchFilter />
+        </ReportControls>
+      }
+    >
+      <Loaded from={report}>{(data) => <Declaration report={data} period={period} />}</Loaded>
+    </Screen>
   );
 }
 

@@ -33,9 +33,9 @@ export const strings = {
   salesBeforeVat: 'صافي المبيعات قبل الضريبة',
   noSales: 'لا مبيعات في هذه الفترة',
   noRecords: 'لا حركات في هذه الفترة',
-  widenPeriod: 'اختر فترة أطول أو فرعًا آخر.',
+  widenPeriod: 'اختر فترة أطول أو وسّع التصفية.',
   profitOf: (amount: string) => `الربح ${amount}`,
-  shareOfSales: (rate: string) => `${rate} من المبيعات`,
+  shareOfSales: (rate: string) => `حصته ${rate} من المبيعات`,
   loss: 'صافي الخسارة',
   margin: (rate: string) => `هامش الربح ${rate}`,
   expensesByCategory: 'أين ذهبت المصروفات',
@@ -47,7 +47,7 @@ export const strings = {
   noDebtsHint: 'كل المستندات مسددة حتى هذا التاريخ.',
   remind: 'تذكير عبر واتساب',
   remindParty: (name: string) => `تذكير ${name}`,
-  statement: 'كشف الحساب',
+  statement: 'كشف حساب',
   reminder: (party: string, amount: string, company: string) =>
     [
       'السلام عليكم ورحمة الله وبركاته',
@@ -60,7 +60,7 @@ export const strings = {
   allMoney: 'النقد والبطاقات والبنك',
   grewBy: (amount: string) => `زاد ${amount}`,
   fellBy: (amount: string) => `نقص ${amount}`,
-  inAndOut: (moneyIn: string, moneyOut: string) => `داخل ${moneyIn}، خارج ${moneyOut}`,
+  inAndOut: (moneyIn: string, moneyOut: string) => `وارد ${moneyIn}، صادر ${moneyOut}`,
 
   returnsOf: (category: string) => `مرتجعات ${category}`,
   unpaidVat: (amount: string) => `غير المسدد حتى نهاية هذه الفترة: ${amount}`,

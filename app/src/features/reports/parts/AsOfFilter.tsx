@@ -5,10 +5,10 @@ import { useToday } from '../../../data/profile';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useFormat } from '../../../ui/format';
+import { ChoiceInput } from '../../../ui/forms/ChoiceField';
 import { DayInput } from '../../../ui/forms/DayField';
 import { Divider } from '../../../ui/layout';
 import { FilterButton } from '../../../ui/lists/Filter';
-import { ListRow } from '../../../ui/lists/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { common, periodWords } from '../../../ui/strings';
 import { strings } from '../strings';
@@ -44,9 +44,13 @@ export function AsOfFilter({ value, onChange }: Props): ReactNode {
       />
       {isOpen && (
         <Sheet title={strings.asOf} onClose={() => setIsOpen(false)}>
-          {presets.map(({ label, day }) => (
-            <ListRow key={label} title={label} onPress={() => pick(day)} />
-          ))}
+          <Card>
+            <ChoiceInput
+              options={presets.map(({ label }) => ({ label, value: label }))}
+              value={presets.find(({ day }) => day === value)?.label}
+              onChange={(label) => pick(presets.find((each) => each.label === label)?.day)}
+            />
+          </Card>
           <Divider />
           <Card>
             <DayInput label={common.date} value={custom} onChange={setCustom} />

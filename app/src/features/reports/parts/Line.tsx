@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Amount } from '../../../ui/Amount';
 import { ShareBar, type Share } from '../../../ui/charts/ShareBar';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
+import { SplitRow } from '../../../ui/lists/SplitRow';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
@@ -26,19 +27,14 @@ export function Line({ label, detail, amount, share, isTotal, onPress }: Props):
 
   const content = (
     <Column gap="sm" style={[styles.line, { backgroundColor }]}>
-      <Row>
-        <Column fills>
-          <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
-          {detail && (
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
-          )}
-        </Column>
-        <Column style={styles.amount}>
-          <Amount value={amount} variant={isTotal || share ? 'heading' : 'strong'} />
-        </Column>
-      </Row>
+      <SplitRow end={<Amount value={amount} variant={isTotal || share ? 'heading' : 'strong'} />}>
+        <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
+        {detail && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </SplitRow>
       {share && <ShareBar part={amount} {...share} />}
     </Column>
   );
@@ -47,5 +43,4 @@ export function Line({ label, detail, amount, share, isTotal, onPress }: Props):
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  amount: { maxWidth: '60%' },
 });

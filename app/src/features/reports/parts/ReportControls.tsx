@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QueryParams } from '../../../data/apiClient';
@@ -29,7 +29,7 @@ export function ReportControls({ report, title, query, children }: Props): React
 
   useHeaderButton({
     label: strings.share,
-    glyph: Share,
+    glyph: Share2,
     onPress: () => run(() => shareFile(`${name}.csv`, `/reports/${report}.csv`, query)),
   });
 
