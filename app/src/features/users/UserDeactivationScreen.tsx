@@ -44,6 +44,7 @@ function Deactivation({ user, work }: { user: User; work: OpenWork }): ReactNode
       editor={editor}
       onSave={deactivate}
       saveLabel={hasWork ? strings.reassignAndDeactivate : strings.confirmDeactivation}
+      isDestructive
       asksBeforeLeaving={false}
     >
       <Banner tone="warning" text={strings.deactivationWarning(user.displayName)} />

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useDefaultBranchId, useOwnBranches } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { leftToRight } from '../../ui/format';
 import { ChoiceField, MultiChoiceField } from '../../ui/forms/ChoiceField';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { SwitchField } from '../../ui/forms/SwitchField';
@@ -40,14 +42,17 @@ export function UserEditorScreen({ navigation, route }: ScreenProps<'UserEditor'
     >
       <Card>
         <TextField control={control} name="displayName" label={common.name} />
-        <TextField
-          control={control}
-          name="email"
-          kind="email"
-          label={common.email}
-          hint={strings.emailHint}
-          readOnly={user !== undefined}
-        />
+        {user ? (
+          <Fact label={common.email} value={leftToRight(user.email)} />
+        ) : (
+          <TextField
+            control={control}
+            name="email"
+            kind="email"
+            label={common.email}
+            hint={strings.emailHint}
+          />
+        )}
       </Card>
       <Card>
         <ChoiceField

@@ -6,17 +6,18 @@ import { useBranchName } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
-import { Card, RowGroup } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
+import { leftToRight } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
+import { TitleCard } from '../../ui/TitleCard';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useUser, useUserActions } from './queries';
 import { SignedInPhones } from './SignedInPhones';
 import { handOverQuestion, strings } from './strings';
-import { UserRow } from './UserRow';
+import { userChip } from './userChip';
 
 export function UserScreen({ route }: ScreenProps<'User'>): ReactNode {
   return (
@@ -38,10 +39,8 @@ function UserDetail({ user }: { user: User }): ReactNode {
 
   return (
     <>
-      <RowGroup>
-        <UserRow user={user} />
-      </RowGroup>
-      <Card>
+      <TitleCard title={user.displayName} chip={userChip(user)}>
+        <Fact label={common.email} value={leftToRight(user.email)} />
         <Fact
           label={strings.branches}
           value={
@@ -49,7 +48,7 @@ function UserDetail({ user }: { user: User }): ReactNode {
           }
         />
         <Fact label={strings.supportAgent} value={user.isSupportAgent && strings.yes} />
-      </Card>
+      </TitleCard>
       {user.active && <SignedInPhones userId={user.id} />}
       {!isOwner && <UserActions user={user} />}
     </>
