@@ -8,6 +8,7 @@ test.each([
   ['PATCH /products/:id', 'archived', 'تعديل صنف'],
   ['DELETE /products/:id', 'archived', 'أرشفة صنف'],
   ['POST /leave-requests/:id/decision', 'rejected', 'رفض طلب إجازة'],
+  ['POST /stock-counts/:id/decision', 'approved', 'اعتماد جرد'],
 ])('%s with outcome %s reads %s', (action, outcome, title) => {
   expect(describeAction({ action, outcome }).title).toBe(title);
 });

@@ -22,7 +22,8 @@ export function describeAction({
   if (!resource) return {};
 
   const usualVerb = step ? stepVerbs[step] : (methodVerbs[method] ?? resource.made);
-  const verb = outcomeVerbs[`${step ?? method} ${outcome}`] ?? usualVerb;
+  const ownVerb = outcome === 'approved' ? resource.approved : undefined;
+  const verb = ownVerb ?? outcomeVerbs[`${step ?? method} ${outcome}`] ?? usualVerb;
   return {
     title: verb && `${verb} ${kindNouns[kind] ?? resource.noun}`,
     refType: resource.refType,

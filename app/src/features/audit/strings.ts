@@ -12,6 +12,8 @@ export const strings = {
 interface Resource {
   /** The verb for a POST to it. */
   made: string;
+  /** The verb for approving it, where its own screen has a different one. */
+  approved?: string;
   noun: string;
   refType?: RefType;
 }
@@ -44,7 +46,7 @@ export const resources: Record<string, Resource> = {
   phones: { made: 'إضافة', noun: 'جهاز مستخدم' },
   products: { made: 'إضافة', noun: 'صنف', refType: 'product' },
   'stock-adjustments': { made: 'تسوية', noun: 'مخزون', refType: 'product' },
-  'stock-counts': { made: 'إرسال', noun: 'جرد', refType: 'stockCount' },
+  'stock-counts': { made: 'إرسال', approved: 'اعتماد', noun: 'جرد', refType: 'stockCount' },
   'stock-transfers': { made: 'تحويل', noun: 'مخزون', refType: 'stockTransfer' },
   tasks: { made: 'إضافة', noun: 'مهمة', refType: 'task' },
   tickets: { made: 'فتح', noun: 'تذكرة', refType: 'ticket' },

@@ -99,5 +99,13 @@ function Tile({ glyph, tone, label, hint, onPress, children }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '46%', gap: space.xs, padding: space.lg, borderRadius: radius.lg },
+  tile: {
+    flexGrow: 1,
+    minWidth: '47.8%',
+    gap: space.xs,
+    paddingVertical: space.lg,
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    borderRadius: radius.lg,
+  },
 });

@@ -1,9 +1,9 @@
 import type { Waiting } from '@mizan/domain/api/dashboard';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -39,7 +39,7 @@ export function WaitingStrip({ waiting }: { waiting: Waiting }): ReactNode {
       glyph: MessageCircle,
       open: () => navigate('Tabs', { screen: 'Inbox', params: { section: 'messages' } }),
     },
-    { kind: 'leaveToDecide', glyph: CalendarOff, open: () => navigate('LeaveQueue') },
+    { kind: 'leaveToDecide', glyph: TreePalm, open: () => navigate('LeaveQueue') },
     {
       kind: 'myTasks',
       glyph: ListChecks,
@@ -70,10 +70,13 @@ export function WaitingStrip({ waiting }: { waiting: Waiting }): ReactNode {
 const styles = StyleSheet.create({
   errand: {
     flexGrow: 1,
+    minWidth: '48.5%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingStart: space.md,
+    paddingEnd: space.xs,
     borderRadius: radius.md,
   },
 });

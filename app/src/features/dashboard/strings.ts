@@ -41,8 +41,8 @@ export const waitingCounts: Record<keyof Waiting, PluralForms> = {
 
 export const strings = {
   beforeVat: 'قبل الضريبة',
-  higherBy: (rate: string) => `أعلى ${rate}`,
-  lowerBy: (rate: string) => `أقل ${rate}`,
+  higherBy: (rate: string) => `أعلى بنسبة ${rate}`,
+  lowerBy: (rate: string) => `أقل بنسبة ${rate}`,
   unchanged: 'دون تغيّر',
   lastMonthWas: (amount: string) => `مقابل ${amount} في الأيام نفسها من الشهر الماضي`,
   receivables: 'الذمم المدينة',

@@ -44,7 +44,7 @@ export const strings = {
 };
 
 export const themeNames: Record<Preferences['theme'], string> = {
-  system: 'حسب النظام',
+  system: 'حسب الجهاز',
   light: 'فاتح',
   dark: 'داكن',
 };
