@@ -12,7 +12,7 @@ export function Fact({ label, value }: { label: string; value: ReactNode }): Rea
         {label}
       </Text>
       {typeof value === 'string' ? (
-        <Text variant="strong" selectable>
+        <Text variant="strong" selectable style={styles.value}>
           {value}
         </Text>
       ) : (
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
   // A value that wraps stays on the side where the other values are.
   fact: { justifyContent: 'flex-end', rowGap: 0 },
   label: { flexGrow: 1 },
+  value: { maxWidth: '100%' },
 });

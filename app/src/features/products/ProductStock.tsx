@@ -29,7 +29,7 @@ export function ProductStock({ product }: { product: Product }): ReactNode {
             <ListRow
               key={id}
               title={name}
-              quantity={{ value: qty, unit: product.unit }}
+              quantity={qty === 0 ? undefined : { value: qty, unit: product.unit }}
               chip={shortageChip(qty, isLowStock(product, qty))}
             />
           );

@@ -39,7 +39,7 @@ export function LowStockScreen({ navigation }: ScreenProps<'LowStock'>): ReactNo
             hasBranches && branchName(low.branchId),
             strings.reorderAt(format.quantity(low.reorderLevel)),
           ]}
-          quantity={{ value: low.qty, unit: low.unit }}
+          quantity={low.qty === 0 ? undefined : { value: low.qty, unit: low.unit }}
           chip={shortageChip(low.qty, true)}
           onPress={() => navigation.navigate('Product', { id: low.productId })}
         />
