@@ -32,7 +32,7 @@ function transformFor(platform) {
 
 const shared = {
   // Drizzle and React read these constantly, and a global is slow to reach inside Jest's sandbox.
-  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Map', 'Set', 'String', 'Math'],
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Symbol', 'Map', 'Set', 'String', 'Math'],
   transformIgnorePatterns: [`/node_modules/(?!${needTransform.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/tests/support/cleanUp.ts'],
 };

@@ -2,6 +2,7 @@ import { riyals, units } from '@mizan/tests/amounts';
 import { startInvoice } from '@mizan/tests/flows';
 import { goBack, pickDate, see, seeNo, setSwitch, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
+import { rowsRenderedBy } from '@mizan/tests/renders';
 import { openShop } from '@mizan/tests/shop';
 
 async function editorWithTea(qty = '1') {
@@ -104,4 +105,24 @@ test('the list is narrowed by a search', async () => {
   await seeNo('تموينات الحي');
 
   expect(await see('أسواق الإحسان')).toBeVisible();
+});
+
+test('a keystroke in a 100-line invoice renders one row and the total', async () => {
+  const shop = await openShop();
+  const [tea, dates] = [await shop.addProduct(), await shop.addProduct({ name: 'تمر' })];
+  const lines = [...Array(99).fill(tea), dates].map(({ id }) => ({
+    productId: id,
+    qty: 1000,
+    unitPrice: 2000,
+  }));
+  const draft = await shop.sell({ status: 'draft', product: tea, lines });
+  await openApp(shop);
+  await tap('المبيعات', draft.party.name, 'تعديل');
+
+  const rendered = await rowsRenderedBy(async () => {
+    await type('كمية تمر', '2');
+    await see(/2,323\.00/);
+  });
+
+  expect(rendered).toEqual(['كمية تمر']);
 });
