@@ -8,7 +8,9 @@ import { openShop } from '@mizan/tests/shop';
 import { requireUnsandboxed } from '@mizan/tests/unsandboxed';
 
 const { openDatabase } = requireUnsandboxed('./server/src/db/database');
-const { startReportThread } = requireUnsandboxed(require.resolve('./startReportThread'));
+const { startReportThread } = requireUnsandboxed(
+  './server/src/features/reports/thread/startReportThread',
+);
 
 async function sellTea() {
   const folder = mkdtempSync(path.join(tmpdir(), 'mizan-'));
