@@ -1,6 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useContext, useState, type ComponentProps, type ReactNode } from 'react';
 import { useConfirm } from '../data/useConfirm';
 import type { Question } from '../device/Device';
+import { GroupAction } from './ActionGroup';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Column } from './layout';
@@ -15,16 +16,23 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isBusy'
 /** A button whose work takes time and can fail. It shows both. */
 export function ActionButton({ action, question, ...button }: Props): ReactNode {
   const confirm = useConfirm();
-  const { run, isBusy, failure } = useAction();
+  const own = useAction();
+  const { run } = useContext(GroupAction) ?? own;
+  const [isBusy, setIsBusy] = useState(false);
 
   async function askAndAct(): Promise<void> {
     if (!question || (await confirm(question))) await action();
   }
 
+  function work(): Promise<void> {
+    setIsBusy(true);
+    return askAndAct().finally(() => setIsBusy(false));
+  }
+
   return (
     <Column gap="sm">
-      {failure && <Banner tone="danger" text={failure} />}
-      <Button {...button} isBusy={isBusy} onPress={() => run(askAndAct)} />
+      {own.failure && <Banner tone="danger" text={own.failure} />}
+      <Button {...button} isBusy={isBusy} onPress={() => run(work)} />
     </Column>
   );
 }

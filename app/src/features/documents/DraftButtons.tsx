@@ -2,8 +2,9 @@ import type { DocumentSummary } from '@mizan/domain/api/documents';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionPair } from '../../ui/ActionGroup';
 import { Button } from '../../ui/Button';
-import { Column, Pair } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { common } from '../../ui/strings';
 import { useDeleteDraft } from './queries';
 import { strings } from './strings';
@@ -34,7 +35,7 @@ export function DraftButtons({ draft, postLabel, post, onEdit }: Props): ReactNo
   return (
     <Column gap="md">
       <ActionButton label={postLabel} action={post} />
-      <Pair>
+      <ActionPair>
         <Button look="secondary" label={common.edit} onPress={onEdit} />
         <ActionButton
           look="danger"
@@ -42,7 +43,7 @@ export function DraftButtons({ draft, postLabel, post, onEdit }: Props): ReactNo
           question={deleteQuestion}
           action={deleteAndLeave}
         />
-      </Pair>
+      </ActionPair>
     </Column>
   );
 }

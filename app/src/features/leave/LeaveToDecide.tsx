@@ -2,7 +2,8 @@ import type { LeaveRequest } from '@mizan/domain/api/leaveRequests';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../ui/ActionButton';
-import { Column, Pair } from '../../ui/layout';
+import { ActionPair } from '../../ui/ActionGroup';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -32,7 +33,7 @@ export function DecisionButtons({ request }: { request: LeaveRequest }): ReactNo
     isDestructive: true,
   };
   return (
-    <Pair>
+    <ActionPair>
       <ActionButton label={strings.approve} action={() => decide('approved')} />
       <ActionButton
         look="danger"
@@ -40,7 +41,7 @@ export function DecisionButtons({ request }: { request: LeaveRequest }): ReactNo
         question={rejection}
         action={() => decide('rejected')}
       />
-    </Pair>
+    </ActionPair>
   );
 }
 

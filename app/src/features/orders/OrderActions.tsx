@@ -2,9 +2,10 @@ import type { Order } from '@mizan/domain/api/orders';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionPair } from '../../ui/ActionGroup';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Column, Pair } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ChargeDifference } from '../invoices/ChargeDifference';
 import { useDecideOrder, useQueuedInvoiceId } from './queries';
 import { strings } from './strings';
@@ -62,10 +63,10 @@ function OpenOrderActions({ order }: { order: Order }): ReactNode {
         <Banner tone="warning" text={strings.matchFirst} />
       )}
       {order.status === 'new' ? (
-        <Pair>
+        <ActionPair>
           <ActionButton look="secondary" label={strings.accept} action={() => decide('accepted')} />
           {reject}
-        </Pair>
+        </ActionPair>
       ) : (
         reject
       )}

@@ -5,9 +5,10 @@ import type { OutboxEntry } from '../../data/outbox';
 import { useSubmit } from '../../data/writes';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionPair } from '../../ui/ActionGroup';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Column, Pair } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { common } from '../../ui/strings';
 import { useQueueActions } from './queries';
 import { strings } from './strings';
@@ -63,7 +64,7 @@ export function QueuedActions({
           text={entry.isHeldBack ? strings.heldBack : strings.provisional}
         />
       )}
-      <Pair>
+      <ActionPair>
         <Button look="secondary" label={common.edit} onPress={onEdit} />
         <ActionButton
           look="danger"
@@ -71,7 +72,7 @@ export function QueuedActions({
           question={discardQuestion}
           action={discardAndLeave}
         />
-      </Pair>
+      </ActionPair>
     </Column>
   );
 }

@@ -5,8 +5,8 @@ import { useDevice } from '../../data/phone';
 import { useBranchName, useProfile } from '../../data/profile';
 import type { PrintJob } from '../../device/Printer';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionPair } from '../../ui/ActionGroup';
 import { useFormat } from '../../ui/format';
-import { Pair } from '../../ui/layout';
 import type { Issuer } from './issuer';
 import { toPrintJob, type Paper } from './page';
 import { strings } from './strings';
@@ -26,7 +26,7 @@ export function PaperButtons({
     toPrintJob(await layOut(issuer), await printer.readFonts());
 
   return (
-    <Pair>
+    <ActionPair>
       <ActionButton
         look="secondary"
         glyph={Share2}
@@ -39,6 +39,6 @@ export function PaperButtons({
         label={strings.print}
         action={async () => printer.print(await makeJob())}
       />
-    </Pair>
+    </ActionPair>
   );
 }

@@ -8,10 +8,10 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionPair } from '../../ui/ActionGroup';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { leftToRight } from '../../ui/format';
-import { Pair } from '../../ui/layout';
 import { addressWords, common } from '../../ui/strings';
 import { strings } from './strings';
 
@@ -37,7 +37,7 @@ function PhoneButtons({ phone }: { phone: string }): ReactNode {
   const callUrl = `tel:${toLatinDigits(phone).replace(/[^\d+]/g, '')}`;
 
   return (
-    <Pair>
+    <ActionPair>
       <ActionButton
         look="secondary"
         glyph={Phone}
@@ -52,6 +52,6 @@ function PhoneButtons({ phone }: { phone: string }): ReactNode {
           action={() => openUrl(chatUrl)}
         />
       )}
-    </Pair>
+    </ActionPair>
   );
 }

@@ -8,6 +8,7 @@ import { useDevice } from '../../data/phone';
 import { useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionGroup } from '../../ui/ActionGroup';
 import { RowGroup } from '../../ui/Card';
 import { leftToRight } from '../../ui/format';
 import { Row } from '../../ui/layout';
@@ -43,22 +44,24 @@ export function Sender({ customerName, phone, customer }: Props): ReactNode {
         onPress={customer ? () => navigation.navigate('Party', { id: customer.id }) : undefined}
       />
       {chatUrl && (
-        <Row gap="xs" wraps style={styles.actions}>
-          <ActionButton
-            look="plain"
-            glyph={MessageCircle}
-            label={strings.whatsApp}
-            action={() => device.openUrl(chatUrl)}
-          />
-          {!customer && (
+        <ActionGroup>
+          <Row gap="xs" wraps style={styles.actions}>
             <ActionButton
               look="plain"
-              glyph={UserPlus}
-              label={strings.addAsCustomer}
-              action={addAsCustomer}
+              glyph={MessageCircle}
+              label={strings.whatsApp}
+              action={() => device.openUrl(chatUrl)}
             />
-          )}
-        </Row>
+            {!customer && (
+              <ActionButton
+                look="plain"
+                glyph={UserPlus}
+                label={strings.addAsCustomer}
+                action={addAsCustomer}
+              />
+            )}
+          </Row>
+        </ActionGroup>
       )}
     </RowGroup>
   );
