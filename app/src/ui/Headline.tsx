@@ -18,7 +18,7 @@ export function Headline({
 }): ReactNode {
   return (
     <Column gap="xs" style={styles.headline}>
-      <Text role="heading" variant="strong" color="muted" isCentered>
+      <Text role="heading" variant="strong" color="muted" isCentered style={styles.title}>
         {title}
       </Text>
       <Amount value={amount} variant="hero" />
@@ -29,4 +29,5 @@ export function Headline({
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', paddingVertical: space.sm },
+  title: { alignSelf: 'stretch' },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Chip, type ChipLook } from './Chip';
-import { Column, Divider, Row } from './layout';
+import { Divider, Row } from './layout';
 import { Text } from './Text';
+import { space } from './tokens';
 
 interface Props {
   title: string;
@@ -15,12 +17,10 @@ interface Props {
 export function TitleCard({ title, chip, text, children }: Props): ReactNode {
   return (
     <Card>
-      <Row>
-        <Column fills>
-          <Text role="heading" variant="heading" selectable>
-            {title}
-          </Text>
-        </Column>
+      <Row wraps style={styles.head}>
+        <Text role="heading" variant="heading" selectable>
+          {title}
+        </Text>
         {chip && <Chip {...chip} />}
       </Row>
       {text ? <Text selectable>{text}</Text> : null}
@@ -29,3 +29,7 @@ export function TitleCard({ title, chip, text, children }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { justifyContent: 'space-between', rowGap: space.xs },
+});

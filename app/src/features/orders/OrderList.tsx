@@ -19,6 +19,8 @@ import { statusChips, strings } from './strings';
 
 const statusOptions = orderStatuses.map((value) => ({ value, label: statusChips[value].label }));
 
+const LONGEST_REFERENCE = 16;
+
 export function OrderList(): ReactNode {
   const branchId = useAtomValue(branchFilterAtom);
   const [typed, setTyped] = useState('');
@@ -54,10 +56,17 @@ function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   return (
     <ListRow
       title={order.customerName}
-      details={[leftToRight(order.externalRef), recentMoment(order.receivedAt)]}
+      details={[leftToRight(shortened(order.externalRef)), recentMoment(order.receivedAt)]}
       amount={order.total}
       chip={statusChips[order.status]}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     />
   );
+}
+
+/** Keeps the end, where one site's references differ. */
+function shortened(reference: string): string {
+  return reference.length > LONGEST_REFERENCE
+    ? `…${reference.slice(-LONGEST_REFERENCE / 2)}`
+    : reference;
 }
