@@ -1,5 +1,6 @@
 import type { Party } from '@mizan/domain/api/parties';
 import type { Product } from '@mizan/domain/api/products';
+import { shippingService } from '@mizan/domain/billableItems';
 import { ONE_UNIT } from '@mizan/domain/money';
 import { commands } from './commands';
 import { DAYS_OF_TRADING, type Demo } from './team';
@@ -52,7 +53,7 @@ export function stockTheShelves(demo: Demo): Catalogue {
       }),
     );
     commands.addProduct(context, {
-      sku: 'DELIVERY',
+      sku: shippingService.sku,
       name: 'توصيل',
       unit: 'طلب',
       cost: 0,
