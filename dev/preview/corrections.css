@@ -8,6 +8,11 @@ div:has(+ input[role='switch']) {
   background-color: white !important;
 }
 
+/* A phone's multiline input starts one line tall and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -97,7 +97,7 @@ async function visitTeam({ tap, type, see, back, capture }: Tour): Promise<void>
 async function visitCalendar({ tap, type, see, back, capture }: Tour): Promise<void> {
   await tap(/اجتماع الفريق/);
   await tap('تعديل');
-  await type('العنوان', TITLE);
+  await type('الموضوع', TITLE);
   await capture('event-editor');
   await tap('حفظ');
   await see('أنشأه');
@@ -110,7 +110,7 @@ async function loseTheSignal({ page, tap, type, see, back, capture }: Tour): Pro
   await tap('موافقة');
   await see(/تُعرض آخر بيانات/);
   await capture('offline-decision');
-  await tap(/التذاكر$/);
+  await tap('التذاكر');
   await see('تعذّر التحميل');
   await capture('offline-unloaded');
   await back();
@@ -132,7 +132,7 @@ async function lookAsTheCashier({ signIn, tap, see, back, capture }: Tour): Prom
   await capture('notifications');
   await back();
   await tap('الفريق');
-  await tap(/التذاكر$/);
+  await tap('التذاكر');
   await tap(/طابعة الإيصالات/);
   await see('إغلاق التذكرة');
   await capture('own-ticket');

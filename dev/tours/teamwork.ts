@@ -39,7 +39,7 @@ async function visitTasks({ page, tap, type, back, capture }: Tour): Promise<voi
 }
 
 async function visitTickets({ tap, back, capture }: Tour): Promise<void> {
-  await tap(/التذاكر$/);
+  await tap('التذاكر');
   await capture('tickets');
   await tap(/طابعة الإيصالات/);
   await capture('ticket');
@@ -51,7 +51,7 @@ async function visitTickets({ tap, back, capture }: Tour): Promise<void> {
 }
 
 async function visitLeave({ tap, back, capture }: Tour): Promise<void> {
-  await tap(/الإجازات$/);
+  await tap('الإجازات');
   await capture('leave-requests');
   await tap(/تنتظر قرارك/);
   await capture('leave-queue');
@@ -80,9 +80,9 @@ async function visitHrActions({ tap, back, capture }: Tour): Promise<void> {
 async function visitCalendar({ tap, capture }: Tour): Promise<void> {
   await tap(/اجتماع الفريق/);
   await capture('event');
-  await tap('اعرض في التقويم');
+  await tap('عرض في التقويم');
   await capture('calendar-month');
-  await tap('يوم');
+  await tap('يومي');
   await capture('calendar-day');
   await tap('موعد جديد');
   await capture('event-editor');

@@ -1,7 +1,8 @@
 import type { Tour } from '../browser/tour';
+import { sendFromDemoSite } from '../demo/site';
 import { demoEmails } from '../demo/team';
 
-export async function tour({ signIn, tap, type, see, back, capture }: Tour): Promise<void> {
+export async function tour({ page, signIn, tap, type, see, back, capture }: Tour): Promise<void> {
   await signIn(demoEmails.owner);
   await tap('الوارد');
   await see('مخبز الريف');
@@ -27,8 +28,11 @@ export async function tour({ signIn, tap, type, see, back, capture }: Tour): Pro
   await tap(/مئة علبة/);
   await type('اكتب ردك', 'بألف ومئتي ريال، والتوصيل علينا.');
   await tap('إرسال');
-  await see('بانتظار استلام الموقع');
+  await page.getByText('إرسال', { exact: true }).waitFor({ state: 'detached' });
   await capture('thread');
+  await tap('إنهاء المحادثة');
+  await see('منتهية');
+  await capture('thread-handled');
   await back();
 
   await tap('المزيد');
@@ -38,6 +42,12 @@ export async function tour({ signIn, tap, type, see, back, capture }: Tour): Pro
   await tap(/موقع خاص/);
   await see('المفتاح السري');
   await capture('connection');
+  await tap('تعديل');
+  await capture('connection-change');
+  await back();
+  await sendFromDemoSite(new URL(page.url()).origin, 'orders', { externalRef: 'W-1042' });
+  await see(/^رُفض في/);
+  await capture('connection-refused');
   await back();
   await tap('ربط جديد');
   await capture('connection-editor');

@@ -11,7 +11,7 @@ export interface EmptyStateProps {
   tone?: Tone;
   title: string;
   hint: string;
-  nextStep?: { label: string; onPress(): void };
+  nextStep?: { label: string; glyph?: Glyph; onPress(): void };
 }
 
 export function EmptyState({ glyph, tone, title, hint, nextStep }: EmptyStateProps): ReactNode {

@@ -27,6 +27,6 @@ export const teamworkRefusals = {
   eventDeleted: {
     status: 409,
     message: 'This event was deleted.',
-    arabic: 'حُذف هذا الموعد، فلا يمكن تغييره.',
+    arabic: 'أُلغي هذا الموعد، فلا يمكن تغييره.',
   },
 };

@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldFrame } from '../../ui/forms/FieldFrame';
 import { Column, Row } from '../../ui/layout';
@@ -19,6 +20,11 @@ export function AttendeesField({ control }: { control: Control<EventInput> }): R
   const [isPicking, setIsPicking] = useState(false);
   const nameOf = useColleagueName();
 
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
   return (
     <FieldFrame label={strings.attendees} problem={fieldState.error?.message}>
       {attendeeIds.map((id) => (
@@ -34,12 +40,7 @@ export function AttendeesField({ control }: { control: Control<EventInput> }): R
           />
         </Row>
       ))}
-      <Button
-        look="secondary"
-        glyph={UserPlus}
-        label={strings.invite}
-        onPress={() => setIsPicking(true)}
-      />
+      <Button look="secondary" glyph={UserPlus} label={strings.invite} onPress={openPicker} />
       {isPicking && (
         <UserPicker
           title={strings.invite}

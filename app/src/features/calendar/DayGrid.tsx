@@ -73,6 +73,7 @@ function DayCell({ day, chosenDay, eventCount, onChoose }: CellProps): ReactNode
   return (
     <Tappable
       aria-label={eventCount ? `${name}، ${format.count(eventCount, strings.events)}` : name}
+      aria-valuetext={isToday ? strings.today : undefined}
       aria-selected={isChosen}
       onPress={() => onChoose(day)}
       style={[

@@ -43,7 +43,13 @@ export function DayView({ day, onChoose }: { day: Day; onChoose(day: Day): void 
   );
 }
 
-function HourRow({ day, hour: { id: time, events } }: { day: Day; hour: Hour }): ReactNode {
+function HourRow({
+  day,
+  hour: { id: time, events, ongoing },
+}: {
+  day: Day;
+  hour: Hour;
+}): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
   const label = useFormat().day(`${day}T${time}`, 'hour');
@@ -53,10 +59,13 @@ function HourRow({ day, hour: { id: time, events } }: { day: Day; hour: Hour }):
         {label}
       </Text>
       <Column fills gap="xs">
+        {ongoing.map((event) => (
+          <OngoingBlock key={event.id} event={event} />
+        ))}
         {events.map((event) => (
           <EventBlock key={event.id} event={event} />
         ))}
-        {events.length === 0 && (
+        {ongoing.length + events.length === 0 && (
           <Tappable
             aria-label={strings.newEventAt(label)}
             onPress={() => navigation.navigate('EventEditor', { day, time })}
@@ -79,6 +88,20 @@ function EventBlock({ event }: { event: CalendarEvent }): ReactNode {
       <Text variant="strong">{event.title}</Text>
       <Text variant="caption" color="accent">
         {times}
+      </Text>
+    </Tappable>
+  );
+}
+
+function OngoingBlock({ event }: { event: CalendarEvent }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('Event', { id: event.id })}
+      style={[styles.block, { backgroundColor: useColors().mutedSoft }]}
+    >
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {strings.ongoing(event.title)}
       </Text>
     </Tappable>
   );

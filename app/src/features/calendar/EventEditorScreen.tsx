@@ -65,7 +65,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
 }
 
 function Times({ control }: { control: Control<EventInput> }): ReactNode {
-  const { field: start } = useController({ control, name: 'start' });
+  const { field: start } = useController({ control, name: 'start', rules: { deps: 'end' } });
   const { field: end, fieldState } = useController({ control, name: 'end' });
 
   /** Moving the start moves the whole event. */

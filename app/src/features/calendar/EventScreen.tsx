@@ -1,6 +1,8 @@
 import type { CalendarEvent } from '@mizan/domain/api/events';
 import { dayOf } from '@mizan/domain/days';
 import { canEditEvent } from '@mizan/domain/permissions';
+import { Refusal } from '@mizan/domain/refusals';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -9,6 +11,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
 import { Fact } from '../../ui/Fact';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -25,14 +28,27 @@ import { strings } from './strings';
 const deletion = {
   title: strings.deleteTitle,
   message: strings.deleteMessage,
-  confirmLabel: common.delete,
+  confirmLabel: strings.deleteEvent,
   isDestructive: true,
 };
 
-export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
-  return (
-    <Loaded from={useEvent(route.params.id)}>{(event) => <EventDetail event={event} />}</Loaded>
-  );
+export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
+  const loading = useEvent(route.params.id);
+
+  // Whoever is taken off an event keeps the notifications that lead here.
+  if (loading.error instanceof Refusal && loading.error.code === 'notAllowed') {
+    return (
+      <Screen>
+        <EmptyState
+          glyph={CalendarDays}
+          title={strings.notInvited}
+          hint={strings.notInvitedHint}
+          nextStep={{ label: strings.calendar, onPress: () => navigation.replace('Calendar', {}) }}
+        />
+      </Screen>
+    );
+  }
+  return <Loaded from={loading}>{(event) => <EventDetail event={event} />}</Loaded>;
 }
 
 function EventDetail({ event }: { event: CalendarEvent }): ReactNode {

@@ -1,6 +1,7 @@
 import { shiftToMonth, weeksOfMonth } from '@mizan/domain/calendar';
 import type { Day } from '@mizan/domain/days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { List } from '../../ui/lists/List';
@@ -32,6 +33,7 @@ export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): voi
         hint: strings.emptyHint,
         nextStep: {
           label: strings.newEvent,
+          glyph: Plus,
           onPress: () => navigation.navigate('EventEditor', { day }),
         },
       }}

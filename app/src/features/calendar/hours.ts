@@ -1,10 +1,13 @@
 import type { CalendarEvent } from '@mizan/domain/api/events';
+import { instantOf } from '@mizan/domain/calendar';
 import { localTimeOf, type Day } from '@mizan/domain/days';
 
 export interface Hour {
   /** As HH:00. */
   id: string;
   events: CalendarEvent[];
+  /** Those that stand in an earlier hour and have not ended. */
+  ongoing: CalendarEvent[];
 }
 
 const WORKING_HOURS = [8, 22];
@@ -18,8 +21,14 @@ export function hoursOf(day: Day, events: CalendarEvent[], timeZone: string): Ho
   const shown = [...WORKING_HOURS, ...starts.filter((hour) => hour !== undefined)];
   const first = Math.min(...shown);
 
-  return Array.from({ length: Math.max(...shown) - first + 1 }, (_, index) => ({
-    id: `${String(first + index).padStart(2, '0')}:00`,
-    events: events.filter((_event, at) => (starts[at] ?? first) === first + index),
-  }));
+  return Array.from({ length: Math.max(...shown) - first + 1 }, (_, index) => {
+    const hour = first + index;
+    const id = `${String(hour).padStart(2, '0')}:00`;
+    const begins = instantOf(day, id, timeZone);
+    return {
+      id,
+      events: events.filter((_event, at) => (starts[at] ?? first) === hour),
+      ongoing: events.filter(({ end }, at) => (starts[at] ?? first) < hour && end > begins),
+    };
+  });
 }

@@ -19,6 +19,7 @@ export function CommentBubble({ comment }: { comment: Comment }): ReactNode {
 
   return (
     <Column
+      accessible
       style={[styles.bubble, { backgroundColor: isOwn ? colors.accentSoft : colors.surface }]}
     >
       <Row wraps style={styles.byline}>

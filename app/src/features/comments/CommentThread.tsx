@@ -60,8 +60,11 @@ export function CommentThread({
         }
         ListFooterComponent={!data || loadMore ? <NotLoaded error={error} /> : undefined}
         onEndReached={loadMore}
+        // Or the record would slide off the top as its names and buttons load.
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
       <Composer send={send} />

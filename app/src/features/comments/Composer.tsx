@@ -31,11 +31,10 @@ export function Composer({ send }: { send(input: CommentInput): Promise<void> })
     setBody(completeMention(body, index, colleague));
   }
 
-  const submit = editor.submit(async (input) => {
+  async function sendWithMentions(input: CommentInput): Promise<void> {
     await send({ ...input, mentions: mentionsLeftIn(input.body, picked) });
-    editor.form.reset();
-    setPicked([]);
-  });
+    setPicked((current) => current.slice(picked.length));
+  }
 
   return (
     <>
@@ -46,7 +45,7 @@ export function Composer({ send }: { send(input: CommentInput): Promise<void> })
         sendLabel={strings.send}
         end={<IconButton label={strings.mention} glyph={AtSign} onPress={startMention} />}
         onType={(text) => setMentionIndex(findTypedAt(body, text))}
-        onSend={submit}
+        send={sendWithMentions}
       />
       {mentionIndex !== undefined && (
         <UserPicker

@@ -1,5 +1,5 @@
 import { units } from '@mizan/tests/amounts';
-import { findTappable, goBack, see, tap, type } from '@mizan/tests/gestures';
+import { findTappable, goBack, see, seeNo, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
 import { connectSite, sampleOrder } from '@mizan/tests/website';
@@ -93,12 +93,27 @@ test('a reply shows as waiting until the website collects it', async () => {
   expect(await see('استلمه الموقع')).toBeVisible();
 });
 
+test('leaving after a reply was sent asks nothing', async () => {
+  const { shop, site } = await shopWithSite();
+  await site.message();
+  const { device } = await openApp(shop);
+  await tap('الوارد', 'الرسائل (1)', 'مخبز الريف');
+  await type('اكتب ردك', 'نعم، متوفر. ');
+  await tap('إرسال');
+  await seeNo('إرسال');
+
+  goBack();
+
+  await seeNo('إنهاء المحادثة');
+  expect(device.confirm).not.toHaveBeenCalled();
+});
+
 test('a handled thread opens again when the customer writes', async () => {
   const { shop, site } = await shopWithSite();
   await site.message();
   await openApp(shop);
   await tap('الوارد', 'الرسائل (1)', 'مخبز الريف', 'إنهاء المحادثة');
-  await see('تمت معالجتها');
+  await see('منتهية');
 
   await site.message({ body: 'وكم سعره؟' });
 
@@ -120,7 +135,7 @@ test('the owner makes a connection and copies its address and secret', async () 
   const { device } = await openApp(shop, { copyText: jest.fn(async () => undefined) });
 
   await tap('المزيد', 'ربط الموقع', 'ربط جديد', 'موقع خاص', 'حفظ');
-  await tap('نسخ عنوان الطلبات', 'نسخ المفتاح السري');
+  await tap('نسخ رابط الطلبات', 'نسخ المفتاح السري');
 
   const [{ id, secret }] = (await shop.get('/website-connections')).items;
   expect(device.copyText.mock.calls).toEqual([

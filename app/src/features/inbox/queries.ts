@@ -2,6 +2,7 @@ import type { InboxCounts } from '@mizan/domain/api/inbox';
 import { useAtomValue } from 'jotai';
 import { branchFilterAtom } from '../../data/atoms';
 import { useServerRecord } from '../../data/reads';
+import { badgeText } from '../../ui/badgeText';
 import { useFormat } from '../../ui/format';
 
 const nothing: InboxCounts = { newOrders: 0, unhandledThreads: 0 };
@@ -16,5 +17,5 @@ export function useInboxBadge(): string | undefined {
   const format = useFormat();
   const { newOrders, unhandledThreads } = useInboxCounts();
   const waiting = newOrders + unhandledThreads;
-  return waiting > 0 ? format.digits(waiting) : undefined;
+  return waiting > 0 ? badgeText(waiting, format) : undefined;
 }

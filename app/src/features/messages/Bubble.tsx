@@ -18,6 +18,7 @@ export function Bubble({ message }: { message: Message }): ReactNode {
 
   return (
     <Column
+      accessible
       style={[
         styles.bubble,
         fromCustomer ? styles.theirs : styles.ours,

@@ -9,18 +9,13 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactNode {
   const reply = useReply(threadId);
   const editor = useEditor(replyInputSchema, { body: '' });
 
-  const send = editor.submit(async (input) => {
-    await reply(input);
-    editor.form.reset();
-  });
-
   return (
     <WritingBar
       editor={editor}
       name="body"
       label={strings.reply}
       sendLabel={strings.send}
-      onSend={send}
+      send={reply}
     />
   );
 }

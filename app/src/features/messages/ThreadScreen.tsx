@@ -1,9 +1,9 @@
 import type { MessageThread } from '@mizan/domain/api/messages';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Chip } from '../../ui/Chip';
 import { WritingScreen } from '../../ui/forms/WritingBar';
@@ -24,15 +24,24 @@ export function ThreadScreen({ route }: ScreenProps<'MessageThread'>): ReactNode
 }
 
 function Conversation({ thread }: { thread: MessageThread }): ReactNode {
+  const navigation = useAppNavigation();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const { data, error, loadMore } = useMessages(thread.id);
+  const title = thread.customer?.name ?? thread.customerName;
+
+  // The keyboard takes the sender's room, and the header still says who will read the reply.
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <WritingScreen>
       {!isTyping && (
-        <View style={styles.sender}>
+        <ScrollView
+          style={styles.senderRoom}
+          contentContainerStyle={styles.sender}
+          alwaysBounceVertical={false}
+        >
           <Sender {...thread} />
-        </View>
+        </ScrollView>
       )}
       {!data && <NotLoaded error={error} />}
       {/* Inverted, so that it opens on the newest message and pages upward. */}
@@ -42,8 +51,10 @@ function Conversation({ thread }: { thread: MessageThread }): ReactNode {
         keyExtractor={(message) => message.id}
         renderItem={({ item }) => <Bubble message={item} />}
         ListHeaderComponent={data && <Handled thread={thread} />}
+        ListFooterComponent={loadMore && <NotLoaded error={error} />}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.messages}
       />
       <ReplyBox threadId={thread.id} />
@@ -65,7 +76,9 @@ function Handled({ thread }: { thread: MessageThread }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sender: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  // In large text the sender would otherwise leave no room for the messages.
+  senderRoom: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  sender: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   messages: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
   handled: { alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import BellGlyph from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
+import { badgeText } from '../../ui/badgeText';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
@@ -11,13 +12,11 @@ import { radius, space } from '../../ui/tokens';
 import { useUnreadCount } from './queries';
 import { strings } from './strings';
 
-const LARGEST_SHOWN = 99;
-
 export function Bell(): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
   const unread = useUnreadCount();
-  const count = useFormat().digits(unread > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : unread);
+  const count = badgeText(unread, useFormat());
 
   return (
     <Tappable

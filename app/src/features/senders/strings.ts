@@ -1,4 +1,4 @@
 export const strings = {
   whatsApp: 'واتساب',
-  addAsCustomer: 'إضافة عميل',
+  addAsCustomer: 'حفظ العميل',
 };

@@ -1,5 +1,5 @@
 import { taskFilters } from '@mizan/domain/api/tasks';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useProfile } from '../../data/profile';
@@ -35,24 +35,24 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'Tasks'>): Rea
       controls={
         <ListControls search={{ label: strings.search, value: typed, onChange: setTyped }}>
           <Filter
-            title={strings.assignee}
-            allLabel={strings.all}
-            options={[{ value: user.id, label: strings.mine }]}
-            value={assigneeId}
-            onChange={setAssigneeId}
-          />
-          <Filter
             title={common.status}
             allLabel={strings.anyStatus}
             options={optionsOf(taskFilters, statusNames)}
             value={status}
             onChange={setStatus}
           />
+          <Filter
+            title={strings.assignee}
+            allLabel={strings.all}
+            options={[{ value: user.id, label: strings.mine }]}
+            value={assigneeId}
+            onChange={setAssigneeId}
+          />
         </ListControls>
       }
       isFiltered={search !== undefined}
       empty={{
-        glyph: CircleCheckBig,
+        glyph: ListChecks,
         title: strings.empty,
         hint: strings.emptyHint,
         nextStep: add,

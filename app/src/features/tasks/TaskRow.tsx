@@ -16,7 +16,13 @@ export function taskChip({ isOverdue, status }: Task): ChipLook {
   return { label: statusNames[status], tone: tones[status] };
 }
 
-export function TaskRow({ task }: { task: Task }): ReactNode {
+interface Props {
+  task: Task;
+  /** False where the screen already says whose tasks these are. */
+  namesAssignee?: boolean;
+}
+
+export function TaskRow({ task, namesAssignee = true }: Props): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const nameOf = useColleagueName();
@@ -25,7 +31,7 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
     <ListRow
       title={task.title}
       details={[
-        isMine ? strings.assignedToYou : nameOf(task.assigneeId),
+        namesAssignee && (isMine ? strings.assignedToYou : nameOf(task.assigneeId)),
         task.dueAt && strings.due(format.day(task.dueAt, 'shortDate')),
       ]}
       chip={taskChip(task)}

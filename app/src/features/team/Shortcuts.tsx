@@ -1,11 +1,12 @@
 import type { TeamOverview } from '@mizan/domain/api/team';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
+import { badgeText } from '../../ui/badgeText';
 import { useFormat } from '../../ui/format';
 import { IconBadge, type Glyph } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
@@ -19,8 +20,9 @@ export function Shortcuts({ overview }: { overview: TeamOverview | undefined }):
   return (
     <View style={[styles.shortcuts, { backgroundColor: useColors().surface }]}>
       <Shortcut
-        glyph={CircleCheckBig}
+        glyph={ListChecks}
         label={strings.tasks}
+        count={overview?.myOpenTaskCount}
         onPress={() => navigate('Tasks', { status: 'unfinished' })}
       />
       <Shortcut
@@ -54,15 +56,20 @@ interface Props {
 
 function Shortcut({ glyph, label, count = 0, onPress }: Props): ReactNode {
   const colors = useColors();
-  const format = useFormat();
+  const badge = badgeText(count, useFormat());
   return (
-    <Tappable onPress={onPress} style={styles.shortcut}>
+    <Tappable
+      aria-label={label}
+      aria-valuetext={count > 0 ? badge : undefined}
+      onPress={onPress}
+      style={styles.shortcut}
+    >
       <View>
         <IconBadge glyph={glyph} size={48} />
         {count > 0 && (
           <View style={[styles.count, { backgroundColor: colors.accent }]}>
             <Text variant="tag" color="onAccent" isCentered maxFontSizeMultiplier={1.3}>
-              {format.digits(count)}
+              {badge}
             </Text>
           </View>
         )}

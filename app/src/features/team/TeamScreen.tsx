@@ -1,6 +1,7 @@
 import type { TeamOverview } from '@mizan/domain/api/team';
 import Award from 'lucide-react-native/icons/award';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
@@ -42,7 +43,11 @@ function Waiting({ overview }: { overview: TeamOverview }): ReactNode {
         glyph={Coffee}
         title={strings.nothingWaits}
         hint={strings.nothingWaitsHint}
-        nextStep={{ label: taskStrings.newTask, onPress: () => navigate('TaskEditor', {}) }}
+        nextStep={{
+          label: taskStrings.newTask,
+          glyph: Plus,
+          onPress: () => navigate('TaskEditor', {}),
+        }}
       />
     );
   }
@@ -59,7 +64,7 @@ function Waiting({ overview }: { overview: TeamOverview }): ReactNode {
       </RowGroup>
       <RowGroup title={strings.myTasks}>
         {myOpenTasks.map((task) => (
-          <TaskRow key={task.id} task={task} />
+          <TaskRow key={task.id} task={task} namesAssignee={false} />
         ))}
         {overview.myOpenTaskCount > myOpenTasks.length && (
           <ListRow

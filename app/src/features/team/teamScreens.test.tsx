@@ -5,11 +5,12 @@ import {
   addEvent,
   assignTask,
   hireAgent,
+  hireInAnotherBranch,
   openTeam,
   openTicket,
   requestLeave,
 } from '@mizan/tests/teamwork';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openWithReminder() {
   const { manager, cashier } = await openTeam();
@@ -34,6 +35,19 @@ test('a comment that could not be sent stays in its field', async () => {
 
   expect(await see(/^تعذّر الوصول إلى الخادم/)).toBeVisible();
   expect(screen.getByLabelText('اكتب تعليقًا')).toHaveDisplayValue('بقي الرف الأخير');
+});
+
+test('what is typed while a comment is on its way stays in the field', async () => {
+  const owner = await openShop();
+  await assignTask(owner, owner);
+  await openApp(owner);
+  await tap('الفريق', 'جرد الرفوف');
+  await type('اكتب تعليقًا', 'بقي رف.');
+
+  await tap('إرسال');
+  fireEvent.changeText(screen.getByLabelText('اكتب تعليقًا'), 'بقي رف. وغدًا');
+
+  await waitFor(() => expect(screen.getByLabelText('اكتب تعليقًا')).toHaveDisplayValue('وغدًا'));
 });
 
 test('saving an edit does not reopen a task that was finished meanwhile', async () => {
@@ -86,6 +100,20 @@ test('leave that overlaps an earlier request is refused in the form', async () =
   expect(await see('تتداخل هذه الأيام مع إجازة أخرى لك.')).toBeVisible();
 });
 
+test('rejecting leave does nothing while its approval is on its way', async () => {
+  const { manager, cashier } = await openTeam();
+  await requestLeave(cashier);
+  const { device } = await openApp(manager);
+  await tap('الفريق');
+  const [approve, reject] = [await findTappable('موافقة'), await findTappable('رفض')];
+
+  fireEvent.press(approve);
+  fireEvent.press(reject);
+  await see('لا شيء ينتظرك');
+
+  expect(device.confirm).not.toHaveBeenCalled();
+});
+
 test('a manager promotes one of their staff', async () => {
   const { manager, cashier } = await openTeam();
   await openApp(manager);
@@ -103,10 +131,10 @@ test("an event's time is picked on the company's clock, and its end moves with i
   await openApp(owner);
 
   await tap('الفريق', 'التقويم', 'الاثنين 15 مارس', 'موعد جديد');
-  await type('العنوان', 'زيارة المورد');
+  await type('الموضوع', 'زيارة المورد');
   await pickDate('وقت البداية', '2027-03-15T14:30');
   await tap('حفظ');
-  await see('حذف الموعد');
+  await see('إلغاء الموعد');
 
   expect((await owner.get('/events')).items).toMatchObject([
     { start: '2027-03-15T11:30:00.000Z', end: '2027-03-15T12:30:00.000Z' },
@@ -118,10 +146,22 @@ test("the day view shows the chosen day's event with its times", async () => {
   await addEvent(owner);
   await openApp(owner);
 
-  await tap('الفريق', 'التقويم', 'الخميس 11 مارس، موعد واحد', 'يوم');
+  await tap('الفريق', 'التقويم', 'الخميس 11 مارس، موعد واحد', 'يومي');
   await findTappable('موعد جديد الساعة 9 ص');
 
   expect(await see('10:00 ص إلى 11:00 ص')).toBeVisible();
+});
+
+test("whoever is taken off another branch's event is told why it no longer opens", async () => {
+  const owner = await openShop();
+  const outsider = await hireInAnotherBranch(owner, 'staff');
+  const event = await addEvent(owner, { attendees: [outsider] });
+  await owner.patch(`/events/${event.id}`, { attendeeIds: [] });
+  await openApp(outsider);
+
+  await tap('الإشعارات', 'أُلغيت دعوتك إلى «اجتماع الفرع»');
+
+  expect(await see('لم يعد هذا الموعد في تقويمك')).toBeVisible();
 });
 
 test("an attendee's reminder moves with the event", async () => {

@@ -5,6 +5,7 @@ import { useDefaultBranchId, useProfile } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
 import { BranchField } from '../../ui/forms/BranchField';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { FormScreen } from '../../ui/forms/FormScreen';
@@ -41,12 +42,16 @@ export function ConnectionEditorScreen({
   return (
     <FormScreen editor={editor} onSave={save}>
       <Card>
-        <ChoiceField
-          control={control}
-          name="kind"
-          label={strings.kind}
-          options={optionsOf(connection ? [kind] : connectionKinds, kindNames)}
-        />
+        {connection ? (
+          <Fact label={strings.kind} value={kindNames[kind]} />
+        ) : (
+          <ChoiceField
+            control={control}
+            name="kind"
+            label={strings.kind}
+            options={optionsOf(connectionKinds, kindNames)}
+          />
+        )}
         <BranchField control={control} name="branchId" />
         {company.vatRegistered && (
           <SwitchField control={control} name="pricesIncludeVat" label={strings.pricesIncludeVat} />

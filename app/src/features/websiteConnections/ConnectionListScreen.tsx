@@ -1,15 +1,14 @@
-import type { Delivery } from '@mizan/domain/api/websiteConnections';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useBranchName } from '../../data/profile';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ChipLook } from '../../ui/Chip';
 import { List } from '../../ui/lists/List';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useHeaderButton } from '../../ui/useHeaderButton';
+import { deliveryChip } from './LastDelivery';
 import { useConnections } from './queries';
-import { deliveryChips, kindNames, strings } from './strings';
+import { kindNames, strings } from './strings';
 
 export function ConnectionListScreen({ navigation }: ScreenProps<'WebsiteConnections'>): ReactNode {
   const branchName = useBranchName();
@@ -29,15 +28,10 @@ export function ConnectionListScreen({ navigation }: ScreenProps<'WebsiteConnect
           glyph={Globe}
           title={kindNames[kind]}
           details={[branchName(branchId)]}
-          chip={chipOf(lastDelivery)}
+          chip={deliveryChip(lastDelivery)}
           onPress={() => navigation.navigate('WebsiteConnection', { id })}
         />
       )}
     />
   );
-}
-
-function chipOf(delivery: Delivery | null): ChipLook {
-  if (!delivery) return deliveryChips.none;
-  return delivery.refusal ? deliveryChips.refused : deliveryChips.accepted;
 }

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useBranchName, useProfile } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
-import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
+import { TitleCard } from '../../ui/TitleCard';
 import { useHeaderButton } from '../../ui/useHeaderButton';
-import { LastDelivery } from './LastDelivery';
+import { deliveryChip, LastDelivery } from './LastDelivery';
 import { useConnection, useRemoveConnection, useReplaceSecret } from './queries';
 import { SetUp } from './SetUp';
 import { kindNames, strings } from './strings';
@@ -57,11 +57,10 @@ function ConnectionDetail({ connection }: { connection: WebsiteConnection }): Re
 
   return (
     <Screen>
-      <Card>
-        <Fact label={strings.kind} value={kindNames[connection.kind]} />
+      <TitleCard title={kindNames[connection.kind]} chip={deliveryChip(connection.lastDelivery)}>
         <Fact label={common.branch} value={branchName(connection.branchId)} />
         <Fact label={strings.prices} value={vatRegistered && prices} />
-      </Card>
+      </TitleCard>
       <LastDelivery delivery={connection.lastDelivery} />
       <SetUp connection={connection} />
       <ActionButton

@@ -5,9 +5,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Section } from '../../ui/Card';
+import type { ChipLook } from '../../ui/Chip';
 import { fieldProblemText } from '../../ui/errorText';
 import { leftToRight, useFormat } from '../../ui/format';
-import { strings } from './strings';
+import { deliveryChips, strings } from './strings';
+
+export function deliveryChip(delivery: Delivery | null): ChipLook {
+  if (!delivery) return deliveryChips.none;
+  return delivery.refusal ? deliveryChips.refused : deliveryChips.accepted;
+}
 
 export function LastDelivery({ delivery }: { delivery: Delivery | null }): ReactNode {
   return (

@@ -34,6 +34,7 @@ export function SetUp({ connection }: { connection: WebsiteConnection }): ReactN
 function Copyable({ label, value }: { label: string; value: string }): ReactNode {
   const device = useDevice();
   const [copiedValue, setCopiedValue] = useState<string>();
+  const isCopied = copiedValue === value;
 
   async function copy(): Promise<void> {
     await device.copyText(value);
@@ -52,8 +53,8 @@ function Copyable({ label, value }: { label: string; value: string }): ReactNode
           </Text>
         </Column>
         <IconButton
-          label={strings.copy(label)}
-          glyph={copiedValue === value ? Check : Copy}
+          label={isCopied ? strings.copied(label) : strings.copy(label)}
+          glyph={isCopied ? Check : Copy}
           onPress={copy}
         />
       </Row>

@@ -17,11 +17,12 @@ export const strings = {
   sallaSecret: 'المفتاح السري من سلة',
   sallaSecretHint: 'إن أعطتك سلة مفتاحًا فالصقه هنا، وإلا فاترك الحقل فارغًا.',
   setUp: 'ما يحتاجه الموقع',
-  ordersAddress: 'عنوان الطلبات',
-  messagesAddress: 'عنوان الرسائل',
-  repliesAddress: 'عنوان استلام الردود',
+  ordersAddress: 'رابط الطلبات',
+  messagesAddress: 'رابط الرسائل',
+  repliesAddress: 'رابط استلام الردود',
   secret: 'المفتاح السري',
   copy: (what: string) => `نسخ ${what}`,
+  copied: (what: string) => `نُسخ ${what}`,
   lastDelivery: 'آخر إرسال',
   noDelivery: 'لم يصل شيء من الموقع بعد.',
   accepted: (moment: string) => `وصل بنجاح في ${moment}`,
@@ -42,10 +43,10 @@ export const kindNames: Record<ConnectionKind, string> = {
 };
 
 export const setUpHints: Record<ConnectionKind, string> = {
-  salla: 'أضف في سلة Webhook لحدث إنشاء الطلب بهذا العنوان، واختر الحماية بالتوقيع مع هذا المفتاح.',
+  salla: 'أضف في سلة Webhook لحدث إنشاء الطلب بهذا الرابط، واختر الحماية بالتوقيع مع هذا المفتاح.',
   woocommerce:
-    'أضف Webhook من إعدادات ووكومرس المتقدمة، واختر موضوع إنشاء الطلب، ثم الصق العنوان والمفتاح.',
-  custom: 'سلّم مطوّر موقعك هذه العناوين والمفتاح، ولا تُطلع غيره على المفتاح.',
+    'أضف Webhook من إعدادات ووكومرس المتقدمة، واختر موضوع إنشاء الطلب، ثم الصق الرابط والمفتاح.',
+  custom: 'سلّم مطوّر موقعك هذه الروابط والمفتاح، ولا تُطلع غيره على المفتاح.',
 };
 
 export const deliveryChips = {

@@ -38,7 +38,7 @@ interface Props<Values extends FieldValues> {
   /** Stands inside the field, after the text. */
   end?: ReactNode;
   onType?(text: string): void;
-  onSend(): void;
+  send(values: Values): Promise<unknown>;
 }
 
 export function WritingBar<Values extends FieldValues>({
@@ -48,7 +48,7 @@ export function WritingBar<Values extends FieldValues>({
   sendLabel,
   end,
   onType,
-  onSend,
+  send,
 }: Props<Values>): ReactNode {
   const { surface, divider } = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
@@ -60,6 +60,13 @@ export function WritingBar<Values extends FieldValues>({
     onType?.(text);
     field.onChange(text);
   }
+
+  // The field stays editable meanwhile, since locking it would put the keyboard away.
+  const submit = editor.submit(async (values) => {
+    await send(values);
+    const typedSince = editor.form.getValues(name).replace(values[name], '').trimStart();
+    editor.form.reset({ ...values, [name]: typedSince }, { keepDefaultValues: true });
+  });
 
   return (
     <Column
@@ -77,13 +84,12 @@ export function WritingBar<Values extends FieldValues>({
               placeholder={label}
               value={field.value}
               onChangeText={type}
-              readOnly={isBusy}
               style={styles.input}
             />
             {end}
           </FieldBox>
         </Column>
-        {field.value.trim() !== '' && <Button label={sendLabel} onPress={onSend} isBusy={isBusy} />}
+        {field.value.trim() !== '' && <Button label={sendLabel} onPress={submit} isBusy={isBusy} />}
       </Row>
       <Problem code={problem} />
     </Column>
