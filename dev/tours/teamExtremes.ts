@@ -102,6 +102,13 @@ async function visitCalendar({ tap, type, see, back, capture }: Tour): Promise<v
   await tap('حفظ');
   await see('أنشأه');
   await capture('event');
+
+  await tap('تعديل');
+  await tap('يظهر في تقويم');
+  await tap('فرع العليا');
+  await tap(`إزالة ${COLLEAGUE}`);
+  await tap('حفظ');
+  await see('أنشأه');
   await back();
 }
 
@@ -130,6 +137,10 @@ async function lookAsTheCashier({ signIn, tap, see, back, capture }: Tour): Prom
   await tap('الإشعارات');
   await see(/الشركة العربية/);
   await capture('notifications');
+  await tap(/أُلغيت دعوتك/);
+  await see('لم يعد هذا الموعد في تقويمك');
+  await capture('event-taken-off');
+  await back();
   await back();
   await tap('الفريق');
   await tap('التذاكر');

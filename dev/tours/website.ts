@@ -7,6 +7,11 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await tap('الوارد');
   await see('مخبز الريف');
   await capture('orders');
+  await tap(/W-1038/);
+  await see('عرض الفاتورة');
+  await capture('order-invoiced');
+  await back();
+
   await tap(/W-1040/);
   await see('صنف غير معروف');
   await capture('order-unknown-sku');

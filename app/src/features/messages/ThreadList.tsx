@@ -1,9 +1,12 @@
 import type { MessageThread, ThreadQuery } from '@mizan/domain/api/messages';
+import { dayOf } from '@mizan/domain/days';
 import { useAtomValue } from 'jotai';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { branchFilterAtom } from '../../data/atoms';
+import { useProfile, useToday } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
+import { useFormat } from '../../ui/format';
 import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
@@ -13,7 +16,6 @@ import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
 import { optionsOf } from '../../ui/options';
 import { common } from '../../ui/strings';
 import { Text } from '../../ui/Text';
-import { useRecentMoment } from '../../ui/useRecentMoment';
 import { useConnectStep } from '../websiteConnections/useConnectStep';
 import { useThreads } from './queries';
 import { strings } from './strings';
@@ -54,7 +56,9 @@ export function ThreadList(): ReactNode {
 
 function ThreadRow({ thread }: { thread: MessageThread }): ReactNode {
   const navigation = useAppNavigation();
-  const recentMoment = useRecentMoment();
+  const format = useFormat();
+  const { timeZone } = useProfile().company;
+  const isToday = useToday() === dayOf(new Date(thread.lastAt), timeZone);
   return (
     <ListRow
       title={thread.customer?.name ?? thread.customerName}
@@ -62,7 +66,7 @@ function ThreadRow({ thread }: { thread: MessageThread }): ReactNode {
       chip={thread.handled ? undefined : { label: strings.unhandled, tone: 'warning' }}
       end={
         <Text variant="caption" color="muted">
-          {recentMoment(thread.lastAt)}
+          {format.moment(thread.lastAt, isToday ? 'time' : 'date')}
         </Text>
       }
       onPress={() => navigation.navigate('MessageThread', { id: thread.id })}

@@ -27,9 +27,9 @@ function Conversation({ thread }: { thread: MessageThread }): ReactNode {
   const navigation = useAppNavigation();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const { data, error, loadMore } = useMessages(thread.id);
-  const title = thread.customer?.name ?? thread.customerName;
+  const title = isTyping ? (thread.customer?.name ?? thread.customerName) : strings.thread;
 
-  // The keyboard takes the sender's room, and the header still says who will read the reply.
+  // The keyboard takes the sender's room, so the header then says who will read the reply.
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (

@@ -10,7 +10,7 @@ import {
   openTicket,
   requestLeave,
 } from '@mizan/tests/teamwork';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openWithReminder() {
   const { manager, cashier } = await openTeam();
@@ -44,7 +44,8 @@ test('what is typed while a comment is on its way stays in the field', async () 
   await tap('الفريق', 'جرد الرفوف');
   await type('اكتب تعليقًا', 'بقي رف.');
 
-  await tap('إرسال');
+  const send = await findTappable('إرسال');
+  await act(async () => fireEvent.press(send));
   fireEvent.changeText(screen.getByLabelText('اكتب تعليقًا'), 'بقي رف. وغدًا');
 
   await waitFor(() => expect(screen.getByLabelText('اكتب تعليقًا')).toHaveDisplayValue('وغدًا'));
