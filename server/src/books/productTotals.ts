@@ -85,7 +85,8 @@ export function productTotal(
           eq(productId, product),
           eq(step, each),
           within(period, part),
-          branchIds && inArray(branchId, branchIds),
+          // The plus keeps SQLite off the indexes by branch.
+          branchIds && inArray(sql`+${branchId}`, branchIds),
         ),
       );
   const { months, days } = wholeMonthsOf(filter, today);

@@ -1,6 +1,6 @@
 import type { ListQuery, Page } from '@mizan/domain/api/paging';
 import { Refusal } from '@mizan/domain/refusals';
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { pageSizeOf } from '../../db/paging';
 import { products } from '../../db/schema/products';
 import type { Condition } from '../../db/sql';
@@ -40,7 +40,7 @@ export function pageRanked<Row extends { id: string }>(
 
 /** The same order for a query over products, so that only a page of them leaves SQLite. */
 export function rankProducts(
-  amount: SQL,
+  amount: SQLWrapper,
   isShownAtZero: SQL,
   query: ListQuery,
 ): { afterCursor: Condition; order: SQL[]; limit: number } {

@@ -9,7 +9,7 @@ import { branchesInScope, inScope } from '../../db/scope';
 import { sum } from '../../db/sql';
 import { pageRanked, rankProducts } from './ranking';
 
-const { id, sku, name, unit, cost, stockQty, stockValue } = products;
+const { seq, id, sku, name, unit, cost, stockQty, stockValue } = products;
 
 /** SQL for each product's stock at the end of a day: what it is now, less what has moved since. */
 interface Held {
@@ -18,28 +18,37 @@ interface Held {
 }
 
 export function getStockValue(context: Context, query: StockValueQuery): StockValue {
+  const { db } = context;
   const { asOf = context.today } = query;
   const branchIds = branchesInScope(context, query.branchId);
   const { qty, value } = branchIds
     ? heldInBranches(context, asOf, branchIds)
     : heldByCompany(context, asOf);
+  const valued = db.$with('valued').as(
+    db
+      .select({ seq, value: value.as('value') })
+      .from(products)
+      .where(inScope(context, products))
+      // With a limit, SQLite values each product once for both the page and the total.
+      .limit(Number.MAX_SAFE_INTEGER),
+  );
+  // The inventory account has the company's total, and none for a branch.
+  const total = branchIds
+    ? db.select({ total: sum(valued.value) }).from(valued)
+    : netDebit(context, ['inventory'], { to: asOf });
 
-  const ranking = rankProducts(value, sql`${qty} <> 0`, query);
-  const rows = context.db
-    .select({ id, sku, name, unit, qty, value })
-    .from(products)
-    .where(and(inScope(context, products), ranking.afterCursor))
+  const ranking = rankProducts(valued.value, sql`${qty} <> 0`, query);
+  const rows = db
+    .with(valued)
+    .select({ held: { id, sku, name, unit, qty, value: valued.value }, total: sql<number>`${total}` })
+    .from(valued)
+    .crossJoin(products)
+    .where(and(eq(seq, valued.seq), ranking.afterCursor))
     .orderBy(...ranking.order)
     .limit(ranking.limit)
-    .all()
-    .filter((row) => row.value !== 0 || row.qty !== 0);
-  return {
-    ...pageRanked(rows, (row) => row.value, query),
-    // The inventory account has the company's total, and none for a branch.
-    value: branchIds
-      ? sumOverProducts(context, value)
-      : netDebit(context, ['inventory'], { to: asOf }),
-  };
+    .all();
+  const held = rows.map((row) => row.held).filter((row) => row.value !== 0 || row.qty !== 0);
+  return { ...pageRanked(held, (row) => row.value, query), value: rows[0]?.total ?? 0 };
 }
 
 function heldByCompany(context: Context, asOf: Day): Held {
@@ -60,13 +69,4 @@ function heldInBranches(context: Context, asOf: Day, branchIds: string[]): Held 
   const qty = sql<number>`(${qtyNow} - ${productTotal(context, id, 'movedQty', since)})`;
   const company = heldByCompany(context, asOf);
   return { qty, value: sql`value_at_average(${company.qty}, ${company.value}, ${cost}, ${qty})` };
-}
-
-function sumOverProducts(context: Context, value: SQL<number>): number {
-  const all = context.db
-    .select({ value: sum(value) })
-    .from(products)
-    .where(inScope(context, products))
-    .get();
-  return all?.value ?? 0;
 }
