@@ -24,6 +24,8 @@ export function openDatabase(
   client.pragma(`wal_autocheckpoint = ${PAGES_A_CHECKPOINT}`);
   // An answered write has reached the disk, so it survives a power cut.
   client.pragma('synchronous = FULL');
+  // In kB. The pages that sales touch fit, and the system keeps the rest.
+  client.pragma('cache_size = -8000');
 
   const db = connect(client);
   // A migration that rebuilds a table needs them off, and cannot say so inside its transaction.

@@ -1,17 +1,5 @@
-import { promisify } from 'node:util';
-import { limits } from '@mizan/domain/limits';
 import { Refusal, type FieldProblems } from '@mizan/domain/refusals';
-import { json, type Request, type Response } from 'express';
 import { ValidationError, type AnySchema, type InferType } from 'yup';
-import { tidyJson } from './tidyJson';
-
-const parseJson = promisify(json({ limit: limits.bodyBytes }));
-
-/** Called once the token is checked, so that a stranger's body is never parsed. */
-export async function readJson(request: Request, response: Response): Promise<void> {
-  await parseJson(request, response);
-  tidyJson(request.body);
-}
 
 // Strict, because yup would otherwise cast "1 2" to 12.
 export function validate<Schema extends AnySchema>(

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { contextOf, requireSession } from './authenticate';
 import { FileAnswer } from './fileAnswer';
 import { answerOnce } from './idempotency';
-import { readJson } from './input';
+import { readJson } from './readJson';
 import { keepRefusal } from './refusedAttempts';
 import type { Route } from './route';
 

@@ -3,7 +3,8 @@ import { Refusal } from '@mizan/domain/refusals';
 import { Router, type Request, type RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { requireSession } from '../../http/authenticate';
-import { readJson, validate } from '../../http/input';
+import { validate } from '../../http/input';
+import { readJson } from '../../http/readJson';
 import type { Services } from '../../services';
 import { requestCode, signOut, verifyCode } from './signIn';
 

@@ -57,7 +57,7 @@ function reportAndFile<Schema extends AnyObjectSchema, Report extends object>(
   ];
 }
 
-const fromKeptTotals = [
+const quick = [
   reportAndFile('sales-by-period', reportQuerySchema, getSalesByPeriod, tables.salesByPeriodTable),
   reportAndFile('sales-by-branch', reportQuerySchema, getSalesByBranch, tables.salesByBranchTable),
   reportAndFile('profit', reportQuerySchema, getProfit, tables.profitTable),
@@ -66,6 +66,7 @@ const fromKeptTotals = [
   reportAndFile('trial-balance', periodQuerySchema, getTrialBalance, tables.trialBalanceTable),
   reportAndFile('balance-sheet', asOfQuerySchema, getBalanceSheet, tables.balanceSheetTable),
   report('ledger', ledgerQuerySchema, getLedger),
+  report('product-lines', productLinesQuerySchema, listProductLines),
 ].flat();
 
 /** These read a row for each product, unpaid document or posting. */
@@ -76,7 +77,6 @@ const long = [
     getSalesByProduct,
     tables.salesByProductTable,
   ),
-  report('product-lines', productLinesQuerySchema, listProductLines),
   reportAndFile('aging', agingQuerySchema, getAging, tables.agingTable),
   report('aging/:id', partyAgingQuerySchema, getPartyAging),
   reportAndFile('stock-value', stockValueQuerySchema, getStockValue, tables.stockValueTable),
@@ -86,4 +86,4 @@ const long = [
   report('journal', noInput, exportJournal),
 ].flat();
 
-export const reportRoutes = [...fromKeptTotals, ...long.map((each) => ({ ...each, isLong: true }))];
+export const reportRoutes = [...quick, ...long.map((each) => ({ ...each, isLong: true }))];
