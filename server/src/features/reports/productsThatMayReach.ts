@@ -15,7 +15,11 @@ const { productId, branchId, period, invoiced } = productTotals;
  * A product has a total for each month in each branch. Its small totals cannot add up to the bar,
  * so its large ones must make up the rest, and only those are read.
  */
-export function productsThatMayReach(context: Context, query: ReportQuery, bar: number): SQLWrapper {
+export function productsThatMayReach(
+  context: Context,
+  query: ReportQuery,
+  bar: number,
+): SQLWrapper {
   const branchIds =
     branchesInScope(context, query.branchId) ?? listCompanyBranches(context).map(({ id }) => id);
   const inBranches = and(isByMonth, inArray(branchId, branchIds));
@@ -23,13 +27,15 @@ export function productsThatMayReach(context: Context, query: ReportQuery, bar: 
   const totalsEach = Math.max(months.length * branchIds.length, 1);
   const small = Math.floor((0.9 * bar) / totalsEach);
 
-  return context.db
-    .select({ productId })
-    .from(productTotals)
-    .where(and(inBranches, inArray(period, months), gte(invoiced, small)))
-    // The plus keeps SQLite from reading the whole table, which is already in this order.
-    .groupBy(sql`+${productId}`)
-    .having(gte(sum(sql`${invoiced} - ${small}`), bar - small * totalsEach));
+  return (
+    context.db
+      .select({ productId })
+      .from(productTotals)
+      .where(and(inBranches, inArray(period, months), gte(invoiced, small)))
+      // The plus keeps SQLite from reading the whole table, which is already in this order.
+      .groupBy(sql`+${productId}`)
+      .having(gte(sum(sql`${invoiced} - ${small}`), bar - small * totalsEach))
+  );
 }
 
 /** The period's months, from the first in which anything was posted. */

@@ -40,7 +40,10 @@ export function getStockValue(context: Context, query: StockValueQuery): StockVa
   const ranking = rankProducts(valued.value, sql`${qty} <> 0`, query);
   const rows = db
     .with(valued)
-    .select({ held: { id, sku, name, unit, qty, value: valued.value }, total: sql<number>`${total}` })
+    .select({
+      held: { id, sku, name, unit, qty, value: valued.value },
+      total: sql<number>`${total}`,
+    })
     .from(valued)
     .crossJoin(products)
     .where(and(eq(seq, valued.seq), ranking.afterCursor))
