@@ -39,6 +39,16 @@ test('the balance runs on over a page that ends in the middle of a day', async (
   ]);
 });
 
+test('newest first, the balance runs back over a page that ends in the middle of a day', async () => {
+  const { shop, customer } = await customerWithHistory();
+  const query = { newestFirst: true, limit: 1 };
+  const { nextCursor } = await shop.get(`/parties/${customer.id}/statement`, query);
+
+  const lines = await statementOf(shop, customer, { ...query, cursor: nextCursor });
+
+  expect(balances(lines)).toEqual([riyals(569)]);
+});
+
 test('a period opens with what was owed before it', async () => {
   const { shop, customer } = await customerWithHistory();
 
