@@ -165,9 +165,12 @@ export function listDocuments(
 }
 
 function narrowestIndex(query: DocumentQuery, search?: RecordSearch): string | undefined {
-  if (search) return `documents_${search.by}`;
-  if (query.partyId) return 'documents_party';
-  return query.status && query.status !== 'paid' ? 'documents_status' : undefined;
+  const { status, partyId } = query;
+  if (search?.by === 'number') return 'documents_number';
+  // A company has fewer of these than a good customer has invoices.
+  if (status === 'draft' || status === 'held' || status === 'void') return 'documents_status';
+  if (search || partyId) return 'documents_party';
+  return status && status !== 'paid' ? 'documents_status' : undefined;
 }
 
 // Spelled as the index by status spells it, so that SQLite can use that index.

@@ -3,7 +3,7 @@ import type { EInvoiceQuery, EInvoiceSummary } from '@mizan/domain/api/eInvoicin
 import type { Page } from '@mizan/domain/api/paging';
 import { limits } from '@mizan/domain/limits';
 import { canManageEInvoicing } from '@mizan/domain/permissions';
-import { and, eq, exists, gte, inArray, min } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, min } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { pageBy, pageThrough } from '../../db/paging';
 import { documents } from '../../db/schema/documents';
@@ -55,7 +55,10 @@ function hasEInvoice(context: Context, hasState: Condition): Condition {
     inArray(documents.kind, ['invoice', 'creditNote']),
     // Passes over the years before the company joined.
     gte(documents.date, firstDay),
-    exists(db.select({ seq: eInvoices.seq }).from(eInvoices).where(and(isItsDocument, hasState))),
+    // Not `exists`, which SQLite makes a join of, and then reads on past a full page.
+    isNotNull(
+      db.select({ seq: eInvoices.seq }).from(eInvoices).where(and(isItsDocument, hasState)),
+    ),
   );
 }
 

@@ -21,6 +21,18 @@ test("an invoice is found by its customer's name", async () => {
   expect(await numbersFound(shop, { search: 'الاحسان' })).toEqual([1]);
 });
 
+test("a draft is found by its customer's name", async () => {
+  const shop = await openShop();
+  const customer = await shop.addCustomer({ name: 'أسواق الإحسان' });
+  const { id } = await shop.sell({ customer, status: 'draft' });
+  await shop.sell({ customer });
+  await shop.sell({ status: 'draft' });
+
+  const { items } = await shop.get('/invoices', { search: 'الاحسان', status: 'draft' });
+
+  expect(items).toMatchObject([{ id }]);
+});
+
 test('invoices are filtered by status', async () => {
   const shop = await openShop();
   await shop.sell({ payments: [{ method: 'cash', amount: 2300 }] });
