@@ -107,5 +107,11 @@ export function MultiChoiceField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, paddingHorizontal: space.sm, borderWidth: 1, borderRadius: radius.md },
+  choice: {
+    maxWidth: '100%',
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
 });
