@@ -18,8 +18,8 @@ export function useEventTimes({ event, namesDay = true }: Props): string {
   const { from, to } = periodOfEvent(event, useProfile().company.timeZone);
   const spansDays = from !== to;
   return strings.between(
-    format.moment(event.start, namesDay || spansDays ? 'weekdayShortDateAndTime' : 'time'),
-    format.moment(event.end, spansDays ? 'weekdayShortDateAndTime' : 'time'),
+    format.moment(event.start, namesDay || spansDays ? 'weekdayShortDateAndTime' : 'unbrokenTime'),
+    format.moment(event.end, spansDays ? 'weekdayShortDateAndTime' : 'unbrokenTime'),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { MessageThread } from '@mizan/domain/api/messages';
 import Check from 'lucide-react-native/icons/check';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ActionButton } from '../../ui/ActionButton';
@@ -9,6 +9,7 @@ import { Chip } from '../../ui/Chip';
 import { WritingScreen } from '../../ui/forms/WritingBar';
 import { Loaded, NotLoaded } from '../../ui/Loaded';
 import { space } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { Sender } from '../senders/Sender';
 import { Bubble } from './Bubble';
 import { useMarkHandled, useMessages, useThread } from './queries';
@@ -25,23 +26,21 @@ export function ThreadScreen({ route }: ScreenProps<'MessageThread'>): ReactNode
 
 function Conversation({ thread }: { thread: MessageThread }): ReactNode {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const { data, error, loadMore } = useMessages(thread.id);
-  const title = isTyping ? (thread.customer?.name ?? thread.customerName) : strings.thread;
+  const isSenderPinned = !isTyping && !hasLargeText;
+  const title = isSenderPinned ? strings.thread : (thread.customer?.name ?? thread.customerName);
 
-  // The keyboard takes the sender's room, so the header then says who will read the reply.
+  // With the sender out of sight, the header says who will read the reply.
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <WritingScreen>
-      {!isTyping && (
-        <ScrollView
-          style={styles.senderRoom}
-          contentContainerStyle={styles.sender}
-          alwaysBounceVertical={false}
-        >
+      {isSenderPinned && (
+        <View style={styles.sender}>
           <Sender {...thread} />
-        </ScrollView>
+        </View>
       )}
       {!data && <NotLoaded error={error} />}
       {/* Inverted, so that it opens on the newest message and pages upward. */}
@@ -51,7 +50,13 @@ function Conversation({ thread }: { thread: MessageThread }): ReactNode {
         keyExtractor={(message) => message.id}
         renderItem={({ item }) => <Bubble message={item} />}
         ListHeaderComponent={data && <Handled thread={thread} />}
-        ListFooterComponent={loadMore && <NotLoaded error={error} />}
+        // In large text the sender scrolls away, or it would leave no room for the messages.
+        ListFooterComponent={
+          <>
+            {hasLargeText && <Sender {...thread} />}
+            {loadMore && <NotLoaded error={error} />}
+          </>
+        }
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -76,8 +81,6 @@ function Handled({ thread }: { thread: MessageThread }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // In large text the sender would otherwise leave no room for the messages.
-  senderRoom: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   sender: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   messages: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
   handled: { alignItems: 'center' },

@@ -13,6 +13,7 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { strings } from './strings';
 
 export function Shortcuts({ overview }: { overview: TeamOverview | undefined }): ReactNode {
@@ -56,13 +57,15 @@ interface Props {
 
 function Shortcut({ glyph, label, count = 0, onPress }: Props): ReactNode {
   const colors = useColors();
+  // Two to a row in large text, else four.
+  const flexBasis = useHasLargeText() ? '40%' : '20%';
   const badge = badgeText(count, useFormat());
   return (
     <Tappable
       aria-label={label}
       aria-valuetext={count > 0 ? badge : undefined}
       onPress={onPress}
-      style={styles.shortcut}
+      style={[styles.shortcut, { flexBasis }]}
     >
       <View>
         <IconBadge glyph={glyph} size={48} />
@@ -82,9 +85,14 @@ function Shortcut({ glyph, label, count = 0, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.lg },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.lg,
+  },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingTop: space.lg,
