@@ -17,13 +17,19 @@ async function enter({ page, type }: Tour, field: string, code: string): Promise
   await page.keyboard.press('Enter');
 }
 
+async function scanIntoQuantity({ page, see }: Tour): Promise<void> {
+  await page.getByLabel(/^كمية /).selectText();
+  await page.keyboard.type(`${demoBarcode(0)}\n`, { delay: 10 });
+  await see('42.55');
+}
+
 async function sell(visitor: Tour): Promise<void> {
   const { tap, type, see, back, capture } = visitor;
   await tap('جديد');
   await tap('فاتورة');
   await capture('till-empty');
   await enter(visitor, 'امسح الباركود', demoBarcode(0));
-  await enter(visitor, 'امسح الباركود', demoBarcode(0));
+  await scanIntoQuantity(visitor);
   await tap(/^أضف (?!صنفًا)/);
   await capture('till');
 

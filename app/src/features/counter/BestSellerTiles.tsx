@@ -8,9 +8,12 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
+import { useTextScale } from '../../ui/useTextScale';
 import type { ShortcutsProps } from '../documents/LinesEditor';
 import { useBestSellers } from './queries';
 import { strings } from './strings';
+
+const WIDEST_TILE = 180;
 
 /** Two rows, filled a column at a time, so that the very best need no scrolling. */
 export function BestSellerTiles({ branchId, lines, onAdd }: ShortcutsProps): ReactNode {
@@ -55,11 +58,16 @@ interface TileProps {
 function Tile({ product, qty, onPress }: TileProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
+  const maxWidth = WIDEST_TILE * useTextScale();
   return (
     <Tappable
       aria-label={strings.add(product.name)}
+      aria-valuetext={qty > 0 ? strings.inSale(format.quantity(qty)) : format.money(product.price)}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: qty > 0 ? colors.accentSoft : colors.surface }]}
+      style={[
+        styles.tile,
+        { maxWidth, backgroundColor: qty > 0 ? colors.accentSoft : colors.surface },
+      ]}
     >
       <Text variant="label" numberOfLines={1}>
         {product.name}
@@ -79,7 +87,6 @@ const styles = StyleSheet.create({
   columns: { gap: space.sm, paddingHorizontal: space.lg },
   tile: {
     minWidth: 112,
-    maxWidth: 180,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -13,9 +13,12 @@ import { Column, Pair, Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { useTextScale } from '../../ui/useTextScale';
 import { pricedLine, type FormLine } from './documentForm';
 import { QuantityStepper } from './QuantityStepper';
 import { strings } from './strings';
+
+const FIGURE_LETTER_WIDTH = 9;
 
 interface Props extends FormLine {
   index: number;
@@ -41,19 +44,22 @@ export const LineEditor = memo(function LineEditor({
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(opensPrice);
   const priced = pricedLine(line);
+  const amountText = format.money(lineAmount(priced));
+  // The stepper drops to a line of its own before it would cut the amount short.
+  const minWidth = amountText.length * FIGURE_LETTER_WIDTH * useTextScale();
   const remove = (): void => onRemove(index);
   // A problem opens the row, which then stays open while it is being mended.
   if (!isOpen && (priceProblem ?? discountProblem)) setIsOpen(true);
 
   return (
     <Column gap="xs" style={styles.line}>
-      <Row gap="sm">
+      <Row gap="sm" wraps style={styles.top}>
         <Tappable
           aria-label={strings.changePriceOf(line.name)}
-          aria-valuetext={format.money(lineAmount(priced))}
+          aria-valuetext={amountText}
           aria-expanded={isOpen}
           onPress={() => setIsOpen(!isOpen)}
-          style={styles.summary}
+          style={[styles.summary, { minWidth }]}
         >
           <Text variant="label" numberOfLines={2}>
             {line.name}
@@ -112,6 +118,7 @@ export const LineEditor = memo(function LineEditor({
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  top: { justifyContent: 'flex-end' },
   summary: { flex: 1 },
   details: { marginEnd: -space.sm },
 });

@@ -3,12 +3,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
+import { Problem } from '../../ui/forms/FieldFrame';
 import { Input } from '../../ui/forms/Input';
 import { useTypedNumber, type NumberBinding } from '../../ui/forms/useTypedNumber';
 import { useColors } from '../../ui/theme';
-import { fonts, LARGEST_TEXT_SCALE, radius, TAP_SIZE } from '../../ui/tokens';
+import { fonts, radius, TAP_SIZE } from '../../ui/tokens';
+import { useTextScale } from '../../ui/useTextScale';
 import { strings } from './strings';
 
 const DIGIT_WIDTH = 10;
@@ -31,39 +33,46 @@ export function QuantityStepper({
   onRemove,
 }: Props): ReactNode {
   const colors = useColors();
-  const { input } = useTypedNumber({ value, onChange }, QUANTITY_DECIMALS, Keyboard.dismiss);
+  const { input, problem } = useTypedNumber(
+    { value, onChange },
+    QUANTITY_DECIMALS,
+    Keyboard.dismiss,
+  );
   const qty = value || 0;
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const textScale = useTextScale();
   const digitCount = Math.min(input.value?.length ?? 0, MOST_DIGITS_SHOWN);
   const width = 2 * TAP_SIZE + Math.max(digitCount * DIGIT_WIDTH * textScale, TAP_SIZE);
 
   return (
-    <View style={[styles.stepper, { width, backgroundColor: colors.mutedSoft }]}>
-      <IconButton
-        label={strings.moreOf(name)}
-        glyph={Plus}
-        onPress={() => onChange(Math.min(qty + ONE_UNIT, max))}
-      />
-      <Input
-        {...input}
-        returnKeyType="done"
-        aria-label={strings.quantityOf(name)}
-        style={styles.input}
-      />
-      {qty > ONE_UNIT || !onRemove ? (
+    <View style={{ width }}>
+      <View style={[styles.stepper, { backgroundColor: colors.mutedSoft }]}>
         <IconButton
-          label={strings.lessOf(name)}
-          glyph={Minus}
-          onPress={() => onChange(Math.max(qty - ONE_UNIT, 0))}
+          label={strings.moreOf(name)}
+          glyph={Plus}
+          onPress={() => onChange(Math.min(qty + ONE_UNIT, max))}
         />
-      ) : (
-        <IconButton
-          label={strings.removeLine(name)}
-          glyph={Trash}
-          color="danger"
-          onPress={onRemove}
+        <Input
+          {...input}
+          returnKeyType="done"
+          aria-label={strings.quantityOf(name)}
+          style={styles.input}
         />
-      )}
+        {qty > ONE_UNIT || !onRemove ? (
+          <IconButton
+            label={strings.lessOf(name)}
+            glyph={Minus}
+            onPress={() => onChange(Math.max(qty - ONE_UNIT, 0))}
+          />
+        ) : (
+          <IconButton
+            label={strings.removeLine(name)}
+            glyph={Trash}
+            color="danger"
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      <Problem code={problem === 'notANumber' ? undefined : problem} />
     </View>
   );
 }
