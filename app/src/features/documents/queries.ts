@@ -30,7 +30,7 @@ export function useDeleteDraft(draft: DocumentSummary): () => Promise<unknown> {
 
 /** A saved document's lines with their products' names. Null while the replica lacks any of them. */
 export function useFormLines(lines: LineInput[]): Loading<FormLine[] | null> {
-  return useLocalRecord(['formLines', lines], async ({ database }) => {
+  const named = useLocalRecord(['formLines', lines], async ({ database }) => {
     const products = await findProducts(
       database,
       lines.map((line) => line.productId),
@@ -41,4 +41,6 @@ export function useFormLines(lines: LineInput[]): Loading<FormLine[] | null> {
     });
     return formLines.length === lines.length ? formLines : null;
   });
+  // A new sale opens at once, even while a sync holds the database.
+  return lines.length === 0 ? { data: [], error: null } : named;
 }
