@@ -3,7 +3,6 @@ export const strings = {
   scanOrType: 'امسح الباركود',
   withCamera: 'مسح بالكاميرا',
   aim: 'وجّه الكاميرا إلى الباركود.',
-  done: 'تم',
   scanned: (name: string, qty: string) => `${name}، الكمية ${qty}`,
   unknown: (code: string) => `لا صنف بالباركود ${code}`,
   archived: (name: string) => `الصنف «${name}» مؤرشف.`,

@@ -23,6 +23,7 @@ export function PrintedVatField(): ReactNode {
       name="printedVat"
       kind="money"
       label={strings.printedVat}
+      endsTyping
       hint={company.vatRegistered ? strings.printedVatHint(calculated) : strings.vatIsCost}
     />
   );

@@ -1,6 +1,8 @@
 import { drawerClosingInputSchema } from '@mizan/domain/api/drawerClosings';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../../data/phone';
 import { useDefaultBranchId } from '../../data/profile';
 import { showSaved } from '../../navigation/openRecord';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +27,7 @@ import { strings } from './strings';
 import { useCloseDrawer } from './useCloseDrawer';
 
 export function ClosingEditorScreen({ navigation }: ScreenProps<'DrawerClosingEditor'>): ReactNode {
+  const device = useDevice();
   const closeDrawer = useCloseDrawer();
   const editor = useEditor(drawerClosingInputSchema, {
     branchId: useDefaultBranchId(),
@@ -37,7 +40,9 @@ export function ClosingEditorScreen({ navigation }: ScreenProps<'DrawerClosingEd
 
   const close = editor.submit(async (input) => {
     const closing = await closeDrawer(input);
-    if (closing) showSaved(navigation, 'drawerClosing', closing.id);
+    if (!closing) return;
+    device.signalSuccess();
+    showSaved(navigation, 'drawerClosing', closing.id);
   });
 
   return (
@@ -57,6 +62,7 @@ export function ClosingEditorScreen({ navigation }: ScreenProps<'DrawerClosingEd
           name="counted"
           kind="money"
           label={strings.counted}
+          endsTyping
           hint={strings.countedHint}
         />
       </Card>
@@ -78,8 +84,8 @@ function RunningDifference({
 }): ReactNode {
   const format = useFormat();
   return (
-    <Row>
-      <Column fills>
+    <Row wraps style={styles.difference}>
+      <Column>
         <Text variant="caption" color="muted">
           {strings.expected}
         </Text>
@@ -89,3 +95,7 @@ function RunningDifference({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  difference: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -36,6 +36,7 @@ export function CategoryField(): ReactNode {
           problem={problem}
           autoFocus={value === OTHER}
           selectTextOnFocus
+          endsTyping
         />
       )}
     </>

@@ -70,6 +70,7 @@ export function ExpenseEditorScreen({
           name="amount"
           kind="money"
           label={common.amount}
+          endsTyping
           autoFocus={!initial.id}
         />
         <CategoryField />
@@ -94,7 +95,7 @@ export function ExpenseEditorScreen({
         )}
         <DayField control={control} name="date" label={common.date} />
         <BranchField control={control} name="branchId" />
-        <TextField control={control} name="note" label={common.note} />
+        <TextField control={control} name="note" label={common.note} endsTyping />
       </Card>
     </FormScreen>
   );

@@ -27,6 +27,7 @@ export function ChangeDue(): ReactNode {
         name="handedOver"
         kind="money"
         label={strings.handedOver}
+        endsTyping
         hint={change < 0 ? counterStrings.stillDue(format.money(-change)) : undefined}
       />
       {change > 0 && (

@@ -99,7 +99,7 @@ export function MoneyMoveEditorScreen({
           />
         )}
         <DayField control={control} name="date" label={common.date} />
-        <TextField control={control} name="note" kind="note" label={common.note} />
+        <TextField control={control} name="note" label={common.note} endsTyping />
       </Card>
     </FormScreen>
   );

@@ -70,6 +70,7 @@ function OpeningBalanceForm({
           name="amount"
           kind="money"
           label={common.amount}
+          endsTyping
           hint={strings.openingHint}
           whenEmpty={0}
         />

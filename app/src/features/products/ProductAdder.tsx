@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
+import { common } from '../../ui/strings';
 import { CameraButton } from '../barcodes/CameraButton';
 import { CameraSheet } from '../barcodes/CameraSheet';
 import { CodeInput } from '../barcodes/CodeInput';
@@ -72,7 +73,7 @@ export function ProductAdder({ branchId, group, priceOf, onScan, onPick }: Props
         <CameraSheet onScan={scan} onClose={close}>
           {failure}
           {added && <Banner tone="accent" glyph={CircleCheck} text={added} />}
-          <Button label={barcodeStrings.done} onPress={close} />
+          <Button label={common.done} onPress={close} />
         </CameraSheet>
       )}
     </Column>

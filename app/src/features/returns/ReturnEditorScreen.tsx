@@ -53,7 +53,7 @@ export function ReturnEditorScreen({ navigation, route }: ScreenProps<'ReturnEdi
     >
       <ReturnRows original={original} />
       <Card>
-        <TextField control={editor.control} name="reason" label={strings.returnReason} />
+        <TextField control={editor.control} name="reason" label={strings.returnReason} endsTyping />
       </Card>
       <RefundEditor original={original} />
     </FormScreen>

@@ -34,7 +34,7 @@ export function VoidEditorScreen({ navigation, route }: ScreenProps<'VoidEditor'
       <Headline title={recordTitle(original, format)} amount={original.total} />
       <Banner tone="warning" text={effects.filter(Boolean).join(' ')} />
       <Card>
-        <TextField control={editor.control} name="reason" label={strings.voidReason} autoFocus />
+        <TextField control={editor.control} name="reason" label={strings.voidReason} endsTyping />
       </Card>
     </FormScreen>
   );

@@ -51,7 +51,13 @@ function CreditForm({ creditId, unpaid }: { creditId: string; unpaid: Unpaid }):
     <FormScreen editor={editor} onSave={save}>
       <Card title={credit && recordTitle(credit, format)}>
         <Fact label={strings.unallocated} value={format.money(available)} />
-        <NumberField control={editor.control} name="amount" kind="money" label={common.amount} />
+        <NumberField
+          control={editor.control}
+          name="amount"
+          kind="money"
+          label={common.amount}
+          endsTyping
+        />
       </Card>
       <AllocationEditor unpaid={unpaid} side="debts" />
     </FormScreen>

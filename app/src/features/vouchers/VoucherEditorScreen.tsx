@@ -60,7 +60,13 @@ export function VoucherEditorScreen({
           kind={kind}
           onChange={() => form.setValue('linkedIds', [])}
         />
-        <NumberField control={control} name="amount" kind="money" label={common.amount} />
+        <NumberField
+          control={control}
+          name="amount"
+          kind="money"
+          label={common.amount}
+          endsTyping
+        />
         <ChoiceField
           control={control}
           name="method"
@@ -68,7 +74,7 @@ export function VoucherEditorScreen({
           options={optionsOf(paymentMethods, methodNames)}
         />
         <BranchField control={control} name="branchId" />
-        <TextField control={control} name="note" label={common.note} />
+        <TextField control={control} name="note" label={common.note} endsTyping />
       </Card>
       {unpaid && <AllocationEditor unpaid={unpaid} side={sideSettledBy(type, kind)} />}
     </FormScreen>

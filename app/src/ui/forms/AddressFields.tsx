@@ -38,7 +38,7 @@ export function AddressFields({
       <TextField {...part('street')} />
       <Pair>
         <TextField {...part('buildingNumber')} kind="digits" />
-        <TextField {...part('postcode')} kind="digits" />
+        <TextField {...part('postcode')} kind="digits" endsTyping />
       </Pair>
     </Card>
   );

@@ -3,7 +3,6 @@ import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../layout';
 import { OfflineBar } from '../OfflineBar';
@@ -12,6 +11,7 @@ import { useColors } from '../theme';
 import { space } from '../tokens';
 import { useAskBeforeLeaving } from '../useAskBeforeLeaving';
 import { ShownProblems, useScrollToFirstProblem } from './problemsInView';
+import { SaveFailure } from './SaveFailure';
 import type { Editor } from './useEditor';
 
 /** For what answers a field as it is typed in: its hint, its problem or the change due. */
@@ -71,7 +71,7 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
             },
           ]}
         >
-          {failure && <Banner tone="danger" text={failure} />}
+          <SaveFailure text={failure} />
           {summary}
           <Button
             look={props.isDestructive ? 'danger' : 'primary'}

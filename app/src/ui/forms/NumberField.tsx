@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useFormat } from '../format';
 import type { FieldProps } from './FieldFrame';
-import { focusNextField, LabelledInput, type LabelledInputProps } from './TextField';
+import { LabelledInput, leaveField, type LabelledInputProps } from './TextField';
 import { useTypedNumber, type NumberBinding } from './useTypedNumber';
 
 interface Look extends Pick<
   LabelledInputProps,
-  'label' | 'hint' | 'problem' | 'autoFocus' | 'ref' | 'end'
+  'label' | 'hint' | 'problem' | 'autoFocus' | 'ref' | 'end' | 'endsTyping'
 > {
   kind: 'money' | 'quantity' | 'rate';
   whenEmpty?: number;
@@ -28,7 +28,9 @@ export function NumberInput({
     quantity: { decimals: QUANTITY_DECIMALS, suffix: undefined },
     rate: { decimals: RATE_DECIMALS, suffix: '٪' },
   }[kind];
-  const typed = useTypedNumber({ value, onChange, whenEmpty }, decimals, focusNextField);
+  const typed = useTypedNumber({ value, onChange, whenEmpty }, decimals, () =>
+    leaveField(look.endsTyping),
+  );
 
   return (
     <LabelledInput {...look} {...typed.input} suffix={suffix} problem={typed.problem ?? problem} />

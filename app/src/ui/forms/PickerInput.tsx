@@ -1,12 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Icon, type Glyph } from '../Icon';
 import { common } from '../strings';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { space } from '../tokens';
 import { FieldBox, FieldFrame } from './FieldFrame';
 
 export interface PickerProps {
@@ -52,12 +53,14 @@ export function PickerInput({
           {!canClear && <Icon glyph={glyph} />}
         </Tappable>
         {canClear && (
-          <IconButton
-            label={`${common.clear} ${label}`}
-            glyph={X}
-            color="muted"
-            onPress={onClear}
-          />
+          <View style={styles.clear}>
+            <IconButton
+              label={`${common.clear} ${label}`}
+              glyph={X}
+              color="muted"
+              onPress={onClear}
+            />
+          </View>
         )}
       </FieldBox>
     </FieldFrame>
@@ -65,5 +68,13 @@ export function PickerInput({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  clear: { marginEnd: -space.md },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Text } from '../Text';
 import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
@@ -12,17 +13,14 @@ export interface LabelledInputProps extends InputProps {
   suffix?: string;
   /** A button inside the field. */
   end?: ReactNode;
+  /** Where what follows is tapped, not typed: the return key closes the keyboard. */
+  endsTyping?: boolean;
 }
 
-export function focusNextField(): void {
-  KeyboardController.setFocusTo('next');
+export function leaveField(endsTyping: boolean | undefined): void {
+  if (endsTyping) Keyboard.dismiss();
+  else KeyboardController.setFocusTo('next');
 }
-
-const movesToNextField: InputProps = {
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: focusNextField,
-};
 
 export function LabelledInput({
   label,
@@ -30,15 +28,22 @@ export function LabelledInput({
   problem,
   suffix,
   end,
+  endsTyping,
   ...input
 }: LabelledInputProps): ReactNode {
   const [hasFocus, setHasFocus] = useState(false);
+  const returnKey: InputProps = {
+    returnKeyType: endsTyping ? 'done' : 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => leaveField(endsTyping),
+  };
+
   return (
     <FieldFrame label={label} hint={hint} problem={problem}>
       <FieldBox hasProblem={problem !== undefined} hasFocus={hasFocus}>
         <Input
           aria-label={label}
-          {...(!input.multiline && movesToNextField)}
+          {...(!input.multiline && returnKey)}
           {...input}
           onFocus={(event) => {
             setHasFocus(true);
