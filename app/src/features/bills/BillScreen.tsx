@@ -28,7 +28,11 @@ function BillDetail({ bill }: { bill: Bill }): ReactNode {
 
   return (
     <Screen>
-      <Headline title={recordTitle(bill, format)} amount={bill.total} chip={statusChip(bill)} />
+      <Headline
+        title={bill.status === 'draft' ? strings.notReceived : recordTitle(bill, format)}
+        amount={bill.total}
+        chip={statusChip(bill)}
+      />
       {bill.status === 'draft' && <DraftActions draft={bill} />}
       <SettleButton document={bill} />
       <DocumentBody document={bill} />

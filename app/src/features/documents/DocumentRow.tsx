@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/lists/ListRow';
 import { common } from '../../ui/strings';
-import { isPurchase, statusChip } from './naming';
-import { strings } from './strings';
+import { statusChip } from './naming';
+import { cashNames } from './strings';
 
 export function DocumentRow({
   document,
@@ -17,7 +17,7 @@ export function DocumentRow({
   const { party, number, date, total } = document;
   return (
     <ListRow
-      title={party?.name ?? (isPurchase(document) ? strings.cashPurchase : strings.cashSale)}
+      title={party?.name ?? cashNames[document.kind]}
       details={[format.day(date), number !== null && common.numbered(format.digits(number))]}
       amount={total}
       chip={statusChip(document)}

@@ -53,8 +53,16 @@ export const statusChips: Record<DocumentStatus | 'held', ChipLook> = {
 };
 
 export const returnChips: Record<'open' | 'settled', ChipLook> = {
-  open: { label: 'رصيد قائم', tone: 'info' },
+  open: { label: 'رصيد غير موزّع', tone: 'info' },
   settled: { label: 'تمت تسويته', tone: 'accent' },
+};
+
+/** What stands for the name of a party where there is none. */
+export const cashNames: Record<DocumentKind, string> = {
+  invoice: strings.cashSale,
+  creditNote: 'مرتجع بيع نقدي',
+  bill: strings.cashPurchase,
+  supplierReturn: 'مرتجع شراء نقدي',
 };
 
 export const settleLabels: Record<DocumentKind, string> = {

@@ -14,6 +14,7 @@ import { SalePaper } from '../paper/SalePaper';
 import { ReturnActions } from '../returns/ReturnActions';
 import { DraftActions } from './DraftActions';
 import { OrderLink } from './OrderLink';
+import { strings } from './strings';
 
 export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   const format = useFormat();
@@ -21,7 +22,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Screen>
       <Headline
-        title={recordTitle(invoice, format)}
+        title={invoice.status === 'draft' ? strings.notIssued : recordTitle(invoice, format)}
         amount={invoice.total}
         chip={statusChip(invoice)}
       />

@@ -2,6 +2,7 @@ export const strings = {
   invoices: 'الفواتير',
   invoice: 'الفاتورة',
   provisional: 'فاتورة مؤقتة',
+  notIssued: 'فاتورة لم تصدر بعد',
   newInvoice: 'فاتورة جديدة',
   editInvoice: 'تعديل الفاتورة',
   search: 'ابحث بالرقم أو اسم العميل',

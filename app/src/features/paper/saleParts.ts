@@ -37,7 +37,7 @@ export function saleRemarks(sale: PrintedSale): Content {
   const methods = new Set(sale.payments.map(({ method }) => methodNames[method]));
   const exemptions = new Set(sale.lines.flatMap((line) => exemptionOf(line)?.text ?? []));
   return [
-    fact(common.method, [...methods].join('، ')),
+    fact(sale.original ? words.refundMethod : common.method, [...methods].join('، ')),
     fact(strings.prices, showsVat(sale) && sale.pricesIncludeVat && strings.withVat),
     fact(strings.whyNoVat, [...exemptions].join('، ')),
     fact(common.note, !sale.original && sale.note),
