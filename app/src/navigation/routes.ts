@@ -71,7 +71,12 @@ export type Routes = {
   Voucher: { id: string };
   VoucherEditor: { initial?: Partial<VoucherInput> };
   CreditAllocation: { partyId: string; creditId: string };
-  Reversal: { of: 'voucher' | 'expense' | 'moneyMove'; recordId: string };
+  Reversal: {
+    of: 'voucher' | 'expense' | 'moneyMove';
+    recordId: string;
+    title: string;
+    amount: number;
+  };
 
   Expenses: { period?: Period; search?: string };
   Expense: { id: string };

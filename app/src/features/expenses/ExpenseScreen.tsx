@@ -41,7 +41,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactNode {
       {expense.postedLate && <Banner tone="info" text={documentStrings.postedLate} />}
       <ExpenseFacts expense={expense} />
       {photoUrl && <ServerPhoto url={photoUrl} />}
-      {!reversedOn && <ReverseButton of="expense" recordId={id} />}
+      {!reversedOn && <ReverseButton of="expense" recordId={id} title={category} amount={amount} />}
     </Screen>
   );
 }

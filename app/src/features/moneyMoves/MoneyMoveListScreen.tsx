@@ -1,3 +1,4 @@
+import type { MoneyMove } from '@mizan/domain/api/moneyMoves';
 import { accountNames, moveNames } from '@mizan/domain/bookWords';
 import type { Period } from '@mizan/domain/days';
 import { useAtomValue } from 'jotai';
@@ -6,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { branchFilterAtom } from '../../data/atoms';
+import { useBranchName, useOwnBranches } from '../../data/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { useFormat } from '../../ui/format';
@@ -19,10 +21,9 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useMoneyBalances, useMoneyMoves } from './queries';
-import { strings } from './strings';
+import { reversedChip, strings } from './strings';
 
 export function MoneyMoveListScreen({ navigation }: ScreenProps<'MoneyMoves'>): ReactNode {
-  const format = useFormat();
   const branchId = useAtomValue(branchFilterAtom);
   const [period, setPeriod] = useState<Period>();
   const moves = useMoneyMoves({ branchId, ...period });
@@ -45,15 +46,23 @@ export function MoneyMoveListScreen({ navigation }: ScreenProps<'MoneyMoves'>): 
       header={<Balances branchId={branchId} />}
       isFiltered={period !== undefined}
       empty={{ glyph: Landmark, title: strings.empty, hint: strings.emptyHint, nextStep: add }}
-      renderItem={({ id, kind, amount, date, note, reversedOn }) => (
-        <ListRow
-          title={moveNames[kind]}
-          details={[format.day(date), note]}
-          amount={amount}
-          chip={reversedOn ? { label: strings.reversed, tone: 'danger' } : undefined}
-          onPress={() => navigation.navigate('MoneyMove', { id })}
-        />
-      )}
+      renderItem={(move) => <MoveRow move={move} />}
+    />
+  );
+}
+
+function MoveRow({ move }: { move: MoneyMove }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const format = useFormat();
+  const branchName = useBranchName();
+  const hasBranches = useOwnBranches().length > 1;
+  return (
+    <ListRow
+      title={moveNames[move.kind]}
+      details={[format.day(move.date), hasBranches && branchName(move.branchId), move.note]}
+      amount={move.amount}
+      chip={move.reversedOn ? reversedChip : undefined}
+      onPress={() => navigate('MoneyMove', { id: move.id })}
     />
   );
 }

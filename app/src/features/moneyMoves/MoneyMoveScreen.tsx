@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { common } from '../../ui/strings';
 import { ReverseButton, ReversedBanner } from '../reversals/Reversal';
 import { useMoneyMove } from './queries';
-import { strings } from './strings';
+import { reversedChip, strings } from './strings';
 
 export function MoneyMoveScreen({ route }: ScreenProps<'MoneyMove'>): ReactNode {
   return (
@@ -26,9 +26,10 @@ function Detail({ move }: { move: MoneyMove }): ReactNode {
   const format = useFormat();
   const branchName = useBranchName();
   const { amount, fee } = move;
+  const title = moveNames[move.kind];
   return (
     <>
-      <Headline title={moveNames[move.kind]} amount={amount} />
+      <Headline title={title} amount={amount} chip={move.reversedOn ? reversedChip : undefined} />
       <ReversedBanner record={move} />
       <Card>
         <Fact label={strings.from} value={accountNames[move.fromAccount]} />
@@ -39,7 +40,9 @@ function Detail({ move }: { move: MoneyMove }): ReactNode {
         <Fact label={common.branch} value={branchName(move.branchId)} />
         <Fact label={common.note} value={move.note} />
       </Card>
-      {!move.reversedOn && <ReverseButton of="moneyMove" recordId={move.id} />}
+      {!move.reversedOn && (
+        <ReverseButton of="moneyMove" recordId={move.id} title={title} amount={amount} />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { MoneyMoveKind } from '@mizan/domain/api/moneyMoves';
+import type { ChipLook } from '../../ui/Chip';
 
 export const strings = {
   moneyMoves: 'الصندوق والبنك',
@@ -15,8 +16,9 @@ export const strings = {
   balanceOf: (account: string, amount: string) => `رصيد ${account} في الفرع: ${amount}`,
   empty: 'لا حركات بعد',
   emptyHint: 'ابدأ برصيد الصندوق والبنك، ثم سجّل الإيداعات وتسويات البطاقات.',
-  reversed: 'معكوسة',
 };
+
+export const reversedChip: ChipLook = { label: 'معكوسة', tone: 'danger' };
 
 export const moveHints: Record<MoneyMoveKind, string> = {
   deposit: 'نقد من الصندوق أودعته في حساب المنشأة.',
@@ -26,6 +28,6 @@ export const moveHints: Record<MoneyMoveKind, string> = {
   vatRefund: 'ما ردّته إليك جهة الضرائب من ضريبة القيمة المضافة.',
   capital: 'مال أضافه المالك إلى المنشأة. لا يُحسب ربحًا.',
   drawings: 'مال أخذه المالك لنفسه. لا يُحسب مصروفًا.',
-  opening: 'ما كان في الصندوق أو البنك قبل ميزان.',
-  openingVat: 'ما كان عليك من ضريبة قبل ميزان ولم تسدده. سجّله هنا، ثم سجّل سداده.',
+  opening: 'ما كان في الصندوق أو البنك قبل استخدام ميزان.',
+  openingVat: 'ما كان عليك من ضريبة قبل استخدام ميزان ولم تسدده. سجّله هنا، ثم سجّل سداده.',
 };

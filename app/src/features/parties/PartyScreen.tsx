@@ -35,8 +35,9 @@ function PartyDetail({ party }: { party: LocalParty }): ReactNode {
     navigation.setOptions({ title: wordsOfKind[kind].one });
   }, [navigation, kind]);
 
+  // Archiving starts the screen again from its top, where it says what happened.
   return (
-    <Screen>
+    <Screen key={String(archived)}>
       <Headline title={party.name} amount={Math.abs(party.balance)} chip={balanceChip(party)} />
       {entry && <QueuedActions entry={entry} onEdit={edit} />}
       {archived && <Banner tone="muted" glyph={Archive} text={strings.archived} />}

@@ -6,11 +6,12 @@ import { Card } from '../../ui/Card';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
 import { useEditor } from '../../ui/forms/useEditor';
+import { Headline } from '../../ui/Headline';
 import { useReverse } from './queries';
 import { strings, wordsOf } from './strings';
 
 export function ReversalScreen({ navigation, route }: ScreenProps<'Reversal'>): ReactNode {
-  const { of: kind, recordId } = route.params;
+  const { of: kind, recordId, title, amount } = route.params;
   const reverse = useReverse(kind, recordId);
   const editor = useEditor(reversalInputSchema, { reason: '' });
 
@@ -21,15 +22,10 @@ export function ReversalScreen({ navigation, route }: ScreenProps<'Reversal'>): 
 
   return (
     <FormScreen editor={editor} onSave={save} saveLabel={wordsOf[kind].reverse} isDestructive>
+      <Headline title={title} amount={amount} />
       <Banner tone="warning" text={wordsOf[kind].effect} />
       <Card>
-        <TextField
-          control={editor.control}
-          name="reason"
-          kind="note"
-          label={strings.reason}
-          autoFocus
-        />
+        <TextField control={editor.control} name="reason" label={strings.reason} endsTyping />
       </Card>
     </FormScreen>
   );

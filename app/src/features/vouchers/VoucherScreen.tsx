@@ -23,7 +23,7 @@ import { ReverseButton, ReversedBanner } from '../reversals/Reversal';
 import { reversedChip } from '../reversals/strings';
 import { AllocateButton } from './AllocateButton';
 import { useVoucher } from './queries';
-import { strings } from './strings';
+import { strings, wordsOfType } from './strings';
 
 export function VoucherScreen({ route }: ScreenProps<'Voucher'>): ReactNode {
   const { id } = route.params;
@@ -37,11 +37,11 @@ function PostedVoucher({ id }: { id: string }): ReactNode {
 }
 
 function VoucherDetail({ voucher }: { voucher: Voucher }): ReactNode {
-  const format = useFormat();
+  const title = recordTitle({ kind: voucher.type, number: voucher.number }, useFormat());
   return (
     <Screen>
       <Headline
-        title={recordTitle({ kind: voucher.type, number: voucher.number }, format)}
+        title={title}
         amount={voucher.amount}
         chip={voucher.reversedOn ? reversedChip : undefined}
       />
@@ -52,7 +52,9 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactNode {
       <PartyLink id={voucher.partyId} name={voucher.partyName} />
       <VoucherFacts voucher={voucher} />
       <Settlements title={strings.allocations} settlements={voucher.allocations} />
-      {!voucher.reversedOn && <ReverseButton of="voucher" recordId={voucher.id} />}
+      {!voucher.reversedOn && (
+        <ReverseButton of="voucher" recordId={voucher.id} title={title} amount={voucher.amount} />
+      )}
     </Screen>
   );
 }
@@ -62,7 +64,11 @@ function QueuedVoucher({ entry }: { entry: EntryOf<'voucher'> }): ReactNode {
   const { body } = entry;
   return (
     <Screen>
-      <Headline title={strings.provisional} amount={body.amount} chip={stateChips[entry.state]} />
+      <Headline
+        title={wordsOfType[body.type].provisional}
+        amount={body.amount}
+        chip={stateChips[entry.state]}
+      />
       <QueuedActions
         entry={entry}
         onEdit={() => navigation.navigate('VoucherEditor', { initial: body })}

@@ -38,7 +38,11 @@ export function useSaveVoucher(): (form: VoucherForm) => Promise<void> {
   };
 }
 
-export function useAllocateCredit(): (input: CreditAllocation) => Promise<unknown> {
+export function useAllocateCredit(): (input: CreditAllocation) => Promise<void> {
+  const device = useDevice();
   const send = useSend();
-  return (input) => send('POST', '/allocations', input);
+  return async (input) => {
+    await send('POST', '/allocations', input);
+    device.signalSuccess();
+  };
 }

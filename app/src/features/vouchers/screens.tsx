@@ -1,5 +1,4 @@
 import { Stack } from '../../navigation/routes';
-import { recordKindNames } from '../../ui/strings';
 import { CreditAllocationScreen } from './CreditAllocationScreen';
 import { strings, wordsOfType } from './strings';
 import { VoucherEditorScreen } from './VoucherEditorScreen';
@@ -17,7 +16,10 @@ export const voucherScreens = (
     <Stack.Screen
       name="VoucherEditor"
       component={VoucherEditorScreen}
-      options={({ route }) => ({ title: recordKindNames[route.params.initial?.type ?? 'receipt'] })}
+      options={({ route }) => {
+        const { id, type = 'receipt' } = route.params.initial ?? {};
+        return { title: id ? strings.edit : wordsOfType[type].add };
+      }}
     />
     <Stack.Screen
       name="CreditAllocation"

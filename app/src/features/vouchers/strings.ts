@@ -1,6 +1,6 @@
 export const strings = {
   voucher: 'السند',
-  provisional: 'سند مؤقت',
+  edit: 'تعديل السند',
   search: 'ابحث بالرقم أو الاسم',
   empty: 'لا سندات بعد',
   oldestFirst: 'الأقدم أولًا',
@@ -12,7 +12,7 @@ export const strings = {
 };
 
 export const linkWords = {
-  debts: { title: 'ربط بالفواتير', hint: 'ما لا يُربط بفاتورة يبقى رصيدًا يُوزَّع لاحقًا.' },
+  debts: { title: 'التوزيع على الفواتير', hint: 'ما يزيد على الفواتير يبقى رصيدًا يُوزَّع لاحقًا.' },
   credits: { title: 'الرصيد المردود', hint: 'يُخصم المبلغ من الرصيد غير الموزّع.' },
 };
 
@@ -20,11 +20,13 @@ export const wordsOfType = {
   receipt: {
     all: 'سندات القبض',
     add: 'سند قبض جديد',
+    provisional: 'سند قبض مؤقت',
     emptyHint: 'سجّل ما تقبضه من عملائك لتبقى أرصدتهم صحيحة.',
   },
   payment: {
     all: 'سندات الصرف',
     add: 'سند صرف جديد',
+    provisional: 'سند صرف مؤقت',
     emptyHint: 'سجّل ما تدفعه لمورديك لتبقى أرصدتهم صحيحة.',
   },
 };
