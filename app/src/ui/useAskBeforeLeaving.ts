@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useConfirm } from '../data/useConfirm';
 import { common } from './strings';
+import type { Action } from './useAction';
 
 const question = {
   title: common.discardTitle,
@@ -10,12 +11,18 @@ const question = {
 };
 
 /** Holds the header's arrow, the swipe and Android's back button until the user agrees. */
-export function useAskBeforeLeaving(hasEdits: boolean, isSaving?: () => boolean): void {
+export function useAskBeforeLeaving(hasEdits: boolean, saving?: Action): void {
   const confirm = useConfirm();
   const navigation = useNavigation();
 
-  usePreventRemove(hasEdits, async ({ data }) => {
-    // Leaving as part of saving discards nothing.
-    if (isSaving?.() || (await confirm(question))) navigation.dispatch(data.action);
+  usePreventRemove(hasEdits || Boolean(saving?.isBusy), async ({ data: { action } }) => {
+    // A save leaves the form itself, and would close the wrong screen if the user had left first.
+    const mayLeave = saving?.isRunning() ? !isBackButton(action) : await confirm(question);
+    if (mayLeave) navigation.dispatch(action);
   });
+}
+
+/** The header's arrow and the swipe send a pop. Android's own button is sent by no screen. */
+function isBackButton({ type, source }: NavigationAction): boolean {
+  return type === 'POP' || (type === 'GO_BACK' && source === undefined);
 }

@@ -29,7 +29,7 @@ export function DraftButtons({ draft, postLabel, post, onEdit }: Props): ReactNo
 
   async function deleteAndLeave(): Promise<void> {
     await deleteDraft();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

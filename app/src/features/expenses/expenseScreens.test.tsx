@@ -1,4 +1,4 @@
-import { findTappable, see, seeNo, tap, type } from '@mizan/tests/gestures';
+import { findTappable, goBack, see, seeNo, tap, type } from '@mizan/tests/gestures';
 import { JPEG, spend } from '@mizan/tests/money';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
@@ -26,6 +26,28 @@ async function storedPhotos(shop) {
   const { items } = await shop.get('/expenses');
   return Promise.all(items.map(({ photoUrl }) => shop.get(photoUrl)));
 }
+
+test('going back while an expense is being saved keeps the way home', async () => {
+  await startExpense();
+
+  await tap('حفظ');
+  goBack();
+  await see('عكس المصروف');
+  goBack();
+
+  expect(await findTappable('المزيد')).toBeVisible();
+});
+
+test('the call to check the fields goes once they are mended', async () => {
+  await startExpense();
+  await type('المبلغ', '0');
+  await tap('حفظ');
+  await see('راجع الحقول المشار إليها.');
+
+  await type('المبلغ', '40');
+
+  await seeNo('راجع الحقول المشار إليها.');
+});
 
 test('a photo queued with its expense outlasts a restart, an edit and a lost answer', async () => {
   const { shop, phone } = await startExpense({ photos: camera });

@@ -36,7 +36,7 @@ export function ReviewFile({ review, onMatch, onPick, onConfirm, onCancel }: Pro
   const hasBranches = useOwnBranches().length > 1;
   const matching = useAction();
   const importing = useAction();
-  useAskBeforeLeaving(review.columns !== undefined, importing.isRunning);
+  useAskBeforeLeaving(review.columns !== undefined && !importing.isBusy);
   if (importing.isBusy) return <ImportUnderWay />;
 
   return (

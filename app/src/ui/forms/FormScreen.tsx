@@ -92,7 +92,7 @@ export function DiscardGuard<Values extends FieldValues>({
   editor: Editor<Values>;
 }): ReactNode {
   const { isDirty } = useFormState({ control: editor.control });
-  useAskBeforeLeaving(isDirty, editor.saving.isRunning);
+  useAskBeforeLeaving(isDirty, editor.saving);
   return null;
 }
 
