@@ -82,17 +82,17 @@ function StatementSummary({ party, scope }: { party: Party; scope: StatementScop
               label={strings.opening}
               value={scope.from && balanceText(kind, totals.opening, format)}
             />
-            <Fact label={strings.added} value={format.amount(totals.added)} />
-            <Fact label={strings.deducted} value={format.amount(totals.deducted)} />
+            <Fact label={strings.added} value={format.money(totals.added)} />
+            <Fact label={strings.deducted} value={format.money(totals.deducted)} />
             <Fact
               label={strings.otherBranches}
               value={totals.otherBranches !== 0 && balanceText(kind, totals.otherBranches, format)}
             />
           </Card>
-          <StatementPaper party={party} scope={scope} />
         </>
       )}
       <VoucherButton party={party} />
+      {totals && <StatementPaper party={party} scope={scope} />}
     </Column>
   );
 }
