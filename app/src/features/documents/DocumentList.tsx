@@ -5,11 +5,9 @@ import type { LoadingList } from '../../data/reads';
 import { openRecord } from '../../navigation/openRecord';
 import { useAppNavigation } from '../../navigation/routes';
 import type { EmptyStateProps } from '../../ui/EmptyState';
-import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { Filter } from '../../ui/lists/Filter';
 import { List } from '../../ui/lists/List';
-import { ListControls } from '../../ui/lists/ListControls';
-import { PeriodFilter } from '../../ui/lists/PeriodFilter';
+import { RecordControls } from '../../ui/lists/RecordControls';
 import type { Option } from '../../ui/options';
 import { common } from '../../ui/strings';
 import type { QueuedItem } from '../outbox/queries';
@@ -29,29 +27,24 @@ interface Props {
 
 export function DocumentList({ from, filters, searchLabel, statuses, empty }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const { search, status, branchId } = filters.query;
 
   return (
     <List
       from={from}
       controls={
-        <ListControls
-          search={{ label: searchLabel, value: filters.typed, onChange: filters.setTyped }}
-        >
+        <RecordControls filters={filters} searchLabel={searchLabel}>
           {statuses && (
             <Filter
               title={common.status}
               allLabel={strings.anyStatus}
               options={statusOptions(statuses)}
-              value={status}
+              value={filters.query.status}
               onChange={filters.setStatus}
             />
           )}
-          <PeriodFilter value={filters.period} onChange={filters.setPeriod} />
-          <BranchFilter />
-        </ListControls>
+        </RecordControls>
       }
-      isFiltered={Boolean(search ?? status ?? filters.period ?? branchId)}
+      isFiltered={filters.isFiltered}
       empty={empty}
       renderItem={(item) =>
         'entry' in item ? (

@@ -1,26 +1,20 @@
 import type { DocumentQuery } from '@mizan/domain/api/documents';
-import type { Period } from '@mizan/domain/days';
-import { useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { branchFilterAtom } from '../../data/atoms';
 import type { DocumentFilters } from '../../navigation/routes';
-import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
+import { useRecordFilters, type RecordFilters } from '../../ui/lists/useRecordFilters';
 
-export interface DocumentFiltering {
+export interface DocumentFiltering extends RecordFilters {
   query: DocumentQuery;
-  typed: string;
-  period: Period | undefined;
-  setTyped(typed: string): void;
   setStatus(status: DocumentQuery['status']): void;
-  setPeriod(period: Period | undefined): void;
 }
 
 export function useDocumentFilters(initial: DocumentFilters): DocumentFiltering {
-  const branchId = useAtomValue(branchFilterAtom);
-  const [typed, setTyped] = useState('');
+  const filters = useRecordFilters(initial);
   const [status, setStatus] = useState(initial.status);
-  const [period, setPeriod] = useState(initial.period);
-  const search = useDebouncedSearch(typed);
-  const query = { search, status, branchId, partyId: initial.partyId, ...period };
-  return { query, typed, period, setTyped, setStatus, setPeriod };
+  return {
+    ...filters,
+    query: { ...filters.query, status, partyId: initial.partyId },
+    isFiltered: filters.isFiltered || status !== undefined,
+    setStatus,
+  };
 }

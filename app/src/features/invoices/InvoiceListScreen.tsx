@@ -20,7 +20,7 @@ function InvoiceList({ initial }: { initial: DocumentFilters }): ReactNode {
   const filters = useDocumentFilters(initial);
   const nextStep = {
     label: strings.newInvoice,
-    onPress: () => navigation.navigate('InvoiceEditor', {}),
+    onPress: () => navigation.navigate('InvoiceEditor', { initial: { partyId: initial.partyId } }),
   };
 
   return (

@@ -1,18 +1,14 @@
 import type { VoucherSummary } from '@mizan/domain/api/vouchers';
-import { useAtomValue } from 'jotai';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { branchFilterAtom } from '../../data/atoms';
+import type { ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
-import { BranchFilter } from '../../ui/lists/BranchFilter';
 import { List } from '../../ui/lists/List';
-import { ListControls } from '../../ui/lists/ListControls';
 import { ListRow } from '../../ui/lists/ListRow';
-import { PeriodFilter } from '../../ui/lists/PeriodFilter';
-import { useDebouncedSearch } from '../../ui/lists/useDebouncedSearch';
+import { RecordControls } from '../../ui/lists/RecordControls';
+import { useRecordFilters } from '../../ui/lists/useRecordFilters';
 import { common, methodNames } from '../../ui/strings';
 import { useHeaderButton } from '../../ui/useHeaderButton';
 import { useQueuedFirst } from '../outbox/queries';
@@ -23,11 +19,8 @@ import { strings, wordsOfType } from './strings';
 
 export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>): ReactNode {
   const { type, partyId } = route.params;
-  const branchId = useAtomValue(branchFilterAtom);
-  const [typed, setTyped] = useState('');
-  const [period, setPeriod] = useState(route.params.period);
-  const search = useDebouncedSearch(typed);
-  const query = { type, partyId, branchId, search, ...period };
+  const filters = useRecordFilters(route.params);
+  const query = { ...filters.query, type, partyId };
   const vouchers = useQueuedFirst(['voucher'], query, useVouchers(query));
   const add = {
     label: wordsOfType[type].add,
@@ -39,13 +32,8 @@ export function VoucherListScreen({ navigation, route }: ScreenProps<'Vouchers'>
   return (
     <List
       from={vouchers}
-      controls={
-        <ListControls search={{ label: strings.search, value: typed, onChange: setTyped }}>
-          <PeriodFilter value={period} onChange={setPeriod} />
-          <BranchFilter />
-        </ListControls>
-      }
-      isFiltered={Boolean(search ?? period ?? branchId)}
+      controls={<RecordControls filters={filters} searchLabel={strings.search} />}
+      isFiltered={filters.isFiltered}
       empty={{
         glyph: type === 'receipt' ? ArrowDownToLine : ArrowUpFromLine,
         title: strings.empty,
@@ -65,7 +53,7 @@ function VoucherRow({ voucher }: { voucher: VoucherSummary }): ReactNode {
   return (
     <ListRow
       title={voucher.partyName}
-      details={[common.numbered(format.digits(voucher.number)), format.day(voucher.date)]}
+      details={[format.day(voucher.date), common.numbered(format.digits(voucher.number))]}
       amount={voucher.amount}
       chip={
         voucher.reversedOn ? reversedChip : { label: methodNames[voucher.method], tone: 'muted' }
