@@ -27,6 +27,7 @@ async function sell(visitor: Tour): Promise<void> {
   const { tap, type, see, back, capture } = visitor;
   await tap('جديد');
   await tap('فاتورة');
+  await see('بن خولاني فاخر');
   await capture('till-empty');
   await enter(visitor, 'امسح الباركود', demoBarcode(0));
   await scanIntoQuantity(visitor);

@@ -8,6 +8,7 @@ export async function tour({ page, signIn, tap, type, see, back, capture }: Tour
   await tap('فاتورة');
   await type('امسح الباركود', '6281000000014');
   await page.keyboard.press('Enter');
+  await see(/^لا صنف بالباركود/);
   await tap('إصدار الفاتورة');
   await capture('till-problems');
 

@@ -20,6 +20,7 @@ export async function tour({ page, signIn, tap, see, back, capture }: Tour): Pro
   await capture('customer-picker');
   await tap(/مقهى الأصيل/);
   await tap('أضف صنفًا');
+  await see(/COF-KHW/);
   await capture('product-picker');
   await tap(/^بن خولاني/);
   await capture('invoice-editor');

@@ -18,7 +18,7 @@ import { pricedLine, type FormLine } from './documentForm';
 import { QuantityStepper } from './QuantityStepper';
 import { strings } from './strings';
 
-const FIGURE_LETTER_WIDTH = 9;
+const FIGURE_LETTER_WIDTH = 10;
 
 interface Props extends FormLine {
   index: number;
