@@ -83,7 +83,7 @@ test('a queued payment is listed with payments and not with receipts', async () 
   await tap('جديد', 'سند صرف', 'المورد', supplier.name);
   await type('المبلغ', '50');
   await tap('حفظ');
-  await see('سند قبض مؤقت');
+  await see('سند صرف مؤقت');
 
   goBack();
   await tap('المزيد', 'سندات الصرف');
