@@ -3,7 +3,7 @@ import { startInvoice } from '@mizan/tests/flows';
 import { findTappable, see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function tillWithTea(qty) {
   const shop = await openShop();
@@ -64,12 +64,16 @@ test('a line of any quantity is removed in two taps', async () => {
 
 test('adding a line does not render the other rows again', async () => {
   await tillWithTea('3');
+  await tap('أضف صنفًا');
+  const dates = await findTappable('تمر');
   // Each render of a row gives its field a new handler.
   const teaHandler = () => screen.getByLabelText('كمية شاي').props.onChangeText;
   const before = teaHandler();
 
-  await tap('أضف صنفًا', 'تمر', 'زيادة تمر');
-  await see('115.00 ر.س');
+  // With no wait in between, in which a sync could render every row.
+  fireEvent.press(dates);
+  fireEvent.press(screen.getByLabelText('زيادة تمر'));
 
+  expect(screen.getByText('115.00 ر.س')).toBeVisible();
   expect(teaHandler()).toBe(before);
 });
