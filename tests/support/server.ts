@@ -35,6 +35,8 @@ export async function startServer({ checksBooks = true, ...parts } = {}) {
     services.streams.closeWhere(() => true);
     listener.closeAllConnections();
     await new Promise((resolve) => listener.close(resolve));
+    // V8 cannot see its memory, so it must be closed, once the requests cut off above have ended.
+    setTimeout(() => services.db.$client.close(), 1000).unref();
     if (checksBooks) expect(checkBooks(services.db)).toEqual([]);
   });
 
