@@ -1,6 +1,8 @@
 import { buffer } from 'node:stream/consumers';
+import { requireUnsandboxed } from '@mizan/tests/unsandboxed';
 import { unzipSync } from 'fflate';
-import { writeZip } from './zip';
+
+const { writeZip } = requireUnsandboxed('./server/src/http/zip');
 
 const zipOf = (files) => buffer(writeZip(files, new Date('2027-03-10T09:00:00Z')));
 
