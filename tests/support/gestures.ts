@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 const TAPPABLE = /^(button|tab|link|radio|checkbox)$/;
 
@@ -12,8 +12,29 @@ export function seeNo(text) {
 }
 
 /** Finds a button, row or option by its label or by any one text in it. */
-export async function findTappable(name) {
-  return (await screen.findAllByRole(TAPPABLE, { name, disabled: false })).at(-1);
+export function findTappable(name) {
+  return waitFor(() => getTappable(name), { onTimeout: addShownTexts });
+}
+
+// The role query's own `name` would go on to read every button of the screens underneath.
+function getTappable(name) {
+  const tappable = screen
+    .queryAllByRole(TAPPABLE, { disabled: false, includeHiddenElements: true })
+    .findLast((element) => shows(element, name));
+  if (!tappable) throw new Error(`Nothing to tap is named ${name}`);
+  return tappable;
+}
+
+/** Never true of a hidden element. */
+function shows(element, name) {
+  const { queryAllByLabelText, queryAllByText } = within(element);
+  return queryAllByText(name).length > 0 || queryAllByLabelText(name).length > 0;
+}
+
+function addShownTexts(error) {
+  const texts = screen.queryAllByText(/./).flatMap(({ props }) => props.children);
+  error.message += `. Shown:\n${texts.filter((text) => typeof text === 'string').join('\n')}`;
+  return error;
 }
 
 export async function tap(...names) {

@@ -9,8 +9,8 @@ jest.mock(
 );
 // Only the icons use it, and preparing their shapes for native code is a third of each render.
 jest.mock('react-native-svg', () => {
-  const shapes = ['Svg', 'Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
-  return Object.fromEntries(shapes.map((shape) => [shape, shape]));
+  const shapes = ['Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+  return { Svg: () => null, ...Object.fromEntries(shapes.map((shape) => [shape, shape])) };
 });
 
 // React reads this clock around each component, and the preset's mock of it keeps every call.
