@@ -12,8 +12,13 @@ export function seeNo(text) {
 }
 
 /** Finds a button, row or option by its label or by any one text in it. */
-export function findTappable(name) {
-  return waitFor(() => getTappable(name), { onTimeout: addShownTexts });
+export async function findTappable(name) {
+  try {
+    return await waitFor(() => getTappable(name));
+  } catch {
+    // This fails too, and its error prints the screen.
+    return screen.getByRole(TAPPABLE, { name, disabled: false });
+  }
 }
 
 // The role query's own `name` would go on to read every button of the screens underneath.
@@ -29,12 +34,6 @@ function getTappable(name) {
 function shows(element, name) {
   const { queryAllByLabelText, queryAllByText } = within(element);
   return queryAllByText(name).length > 0 || queryAllByLabelText(name).length > 0;
-}
-
-function addShownTexts(error) {
-  const texts = screen.queryAllByText(/./).flatMap(({ props }) => props.children);
-  error.message += `. Shown:\n${texts.filter((text) => typeof text === 'string').join('\n')}`;
-  return error;
 }
 
 export async function tap(...names) {

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { requireUnsandboxed } from '@mizan/tests/unsandboxed';
 import { unzipSync } from 'fflate';
 
+// Inside Jest's sandbox, the zip of 65,540 files takes seconds longer.
 const { writeZip } = requireUnsandboxed('./server/src/http/zip');
 
 const zipOf = (files) => buffer(writeZip(files, new Date('2027-03-10T09:00:00Z')));
