@@ -10,6 +10,9 @@ import { listCompanyBranches } from '../branches/queries';
 
 const { productId, branchId, period, invoiced } = productTotals;
 
+// Any share under one gives the same answer. A larger one reads fewer totals, and lets more products by.
+const SHARE_OF_SMALL_TOTALS = 0.9;
+
 /**
  * A query for every product whose sales in the period reach `bar`, and a few that fall short.
  * A product has a total for each month in each branch. Its small totals cannot add up to the bar,
@@ -25,7 +28,9 @@ export function productsThatMayReach(
   const inBranches = and(isByMonth, inArray(branchId, branchIds));
   const months = monthsTouched(context, query, inBranches);
   const totalsEach = Math.max(months.length * branchIds.length, 1);
-  const small = Math.floor((0.9 * bar) / totalsEach);
+  // Never below zero: a month with no row has a total of zero, which must count as small.
+  const small = Math.max(Math.floor((SHARE_OF_SMALL_TOTALS * bar) / totalsEach), 0);
+  const mostItCanHaveSold = sql`${small * totalsEach} + ${sum(sql`${invoiced} - ${small}`)}`;
 
   return (
     context.db
@@ -34,7 +39,7 @@ export function productsThatMayReach(
       .where(and(inBranches, inArray(period, months), gte(invoiced, small)))
       // The plus keeps SQLite from reading the whole table, which is already in this order.
       .groupBy(sql`+${productId}`)
-      .having(gte(sum(sql`${invoiced} - ${small}`), bar - small * totalsEach))
+      .having(gte(mostItCanHaveSold, bar))
   );
 }
 

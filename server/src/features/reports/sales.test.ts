@@ -61,6 +61,16 @@ test("a product's row is net of its returns", async () => {
   ]);
 });
 
+test('a product that only came back in the period has its row', async () => {
+  const shop = await openShop();
+  for (const name of ['فرع العليا', 'فرع الملز']) await shop.addBranch(name);
+  await returnFrom(shop, await shop.sell({ unitPrice: riyals(5), soldAt: '2027-02-10T09:00:00Z' }));
+
+  const { items } = await shop.get('/reports/sales-by-product', { from: '2027-03-01' });
+
+  expect(items).toMatchObject([{ qty: units(-1), sales: riyals(-5) }]);
+});
+
 test('a draft is in no report', async () => {
   const shop = await openShop();
   await shop.sell({ status: 'draft' });

@@ -12,14 +12,19 @@ import { lastRankOf, pageRanked, rankProducts } from './ranking';
 export function getSalesByProduct(context: Context, query: PagedReportQuery): SalesByProduct {
   const totals = totalsBySource(context, ['sales', 'costOfGoods'], query);
   const sales = creditOf(totals, 'sales');
-  // Any guess gives the same page. A good one gives it in one reading.
-  const last = lastRankOf(query);
-  const guess = last ? last.amount / 2 : sales / pageSizeOf(query) / 12;
+  const leaders = readLeaders(context, query, guessBar(sales, query));
   return {
-    ...pageRanked(readLeaders(context, query, Math.floor(guess)), (row) => row.sales, query),
+    ...pageRanked(leaders, (row) => row.sales, query),
     sales,
     cost: debitOf(totals, 'costOfGoods', 'invoice') + debitOf(totals, 'costOfGoods', 'creditNote'),
   };
+}
+
+/** What the page's last product sold. Any guess gives the same page, and a good one in one reading. */
+function guessBar(allSales: number, query: PagedReportQuery): number {
+  const lastSeen = lastRankOf(query);
+  const evenShare = allSales / pageSizeOf(query);
+  return Math.floor(lastSeen ? lastSeen.amount / 2 : evenShare / 12);
 }
 
 /** Sums only the products that may reach a bar, and lowers it until a whole page does reach it. */
