@@ -29,7 +29,7 @@ function balancesByHledger(context: Context): string[][] {
     'hledger',
     ['--file=-', '--strict', 'balance', '--no-total', '--output-format=csv'],
     // hledger reads the Arabic branch names only under a UTF-8 locale.
-    { input: exportJournal(context).bytes, env: { ...process.env, LC_ALL: 'C.UTF-8' } },
+    { input: exportJournal(context).toBuffer(), env: { ...process.env, LC_ALL: 'C.UTF-8' } },
   );
   return parse<string[]>(printed.toString(), { skipEmptyLines: true }).data.slice(1);
 }

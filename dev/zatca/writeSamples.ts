@@ -71,7 +71,10 @@ async function writeSamples(folder: string, count: number): Promise<void> {
       if (state !== 'accepted') {
         throw new Error(`A sample is ${state}: ${JSON.stringify(messages)}`);
       }
-      writeFileSync(path.join(folder, xmlFileNameOf(document)), getXml(context, document.id).bytes);
+      writeFileSync(
+        path.join(folder, xmlFileNameOf(document)),
+        getXml(context, document.id).toBuffer(),
+      );
     });
     last = document;
   }

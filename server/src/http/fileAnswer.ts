@@ -1,10 +1,15 @@
 /** What a GET route answers with when its answer is a file and not JSON. */
 export class FileAnswer {
   readonly mediaType: string;
-  readonly bytes: Buffer;
+  /** A long file's parts are made as they are read, so that it is never whole in memory. */
+  readonly parts: Iterable<Buffer>;
 
-  constructor(mediaType: string, bytes: Buffer) {
+  constructor(mediaType: string, parts: Iterable<Buffer>) {
     this.mediaType = mediaType;
-    this.bytes = bytes;
+    this.parts = parts;
+  }
+
+  toBuffer(): Buffer {
+    return Buffer.concat([...this.parts]);
   }
 }

@@ -1,5 +1,6 @@
 import { Refusal, type FieldProblems, type RefusalCode } from '@mizan/domain/refusals';
 import { FileAnswer } from './fileAnswer';
+import { spool, type SpooledFile } from './spool';
 
 /** A GET that is answered on another thread, so that no sale waits for it. */
 export interface LongRead {
@@ -12,23 +13,14 @@ export interface LongRead {
 
 /** An answer or a refusal as plain data, since no class survives the way between threads. */
 export type Outcome =
-  | { json: object }
-  | { mediaType: string; bytes: Uint8Array }
-  | { refusal: RefusalCode; fields?: FieldProblems };
+  { json: object } | { file: SpooledFile } | { refusal: RefusalCode; fields?: FieldProblems };
 
-export function toOutcome(read: () => object): Outcome {
+export function toOutcome(read: () => object, spoolFolder: string): Outcome {
   try {
     const answer = read();
-    return answer instanceof FileAnswer ? { ...answer } : { json: answer };
+    return answer instanceof FileAnswer ? { file: spool(answer, spoolFolder) } : { json: answer };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { refusal: error.code, fields: error.fields };
   }
-}
-
-export function fromOutcome(outcome: Outcome): object {
-  if ('refusal' in outcome) throw new Refusal(outcome.refusal, outcome.fields);
-  if ('json' in outcome) return outcome.json;
-  const { buffer, byteOffset, length } = outcome.bytes;
-  return new FileAnswer(outcome.mediaType, Buffer.from(buffer, byteOffset, length));
 }

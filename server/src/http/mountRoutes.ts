@@ -1,13 +1,17 @@
-import type { Express, Request } from 'express';
+import { Refusal } from '@mizan/domain/refusals';
+import type { Express, Request, Response } from 'express';
+import type { Logger } from 'pino';
 import { recordAudit } from '../changes/audit';
 import { commit, type Context } from '../context';
 import type { Services } from '../services';
 import { contextOf, requireSession } from './authenticate';
 import { FileAnswer } from './fileAnswer';
 import { answerOnce } from './idempotency';
+import type { Outcome } from './longReads';
 import { readJson } from './readJson';
 import { keepRefusal } from './refusedAttempts';
 import type { Route } from './route';
+import { sendSpooled } from './spool';
 
 export function mountRoutes(app: Express, services: Services, routes: Route[]): void {
   for (const route of routes) {
@@ -15,27 +19,38 @@ export function mountRoutes(app: Express, services: Services, routes: Route[]): 
       const session = await requireSession(services, request);
       if (route.method !== 'get') await readJson(request, response);
       const context = contextOf(services, session);
-      const answer =
-        route.method === 'get'
-          ? await read(services, context, route, request)
-          : write(services, context, route, request);
-      if (answer instanceof FileAnswer) {
-        response.attachment().type(answer.mediaType).send(answer.bytes);
-      } else response.status(route.status).json(answer);
+      if (route.method === 'get') await answerRead(services, context, route, request, response);
+      else response.status(route.status).json(write(services, context, route, request));
     });
   }
 }
 
-async function read(
-  { readOffThread }: Services,
+async function answerRead(
+  { readOffThread, log }: Services,
   context: Context,
   route: Route,
   request: Request,
-): Promise<object> {
+  response: Response,
+): Promise<void> {
   const query = { ...request.query };
   const id = idOf(request);
-  if (!route.isLong || !readOffThread) return route.run(context, query, id);
-  return readOffThread({ path: route.path, userId: context.actor.id, now: context.now, query, id });
+  if (route.isLong && readOffThread) {
+    const read = { path: route.path, userId: context.actor.id, now: context.now, query, id };
+    return sendOutcome(await readOffThread(read), response, log);
+  }
+
+  const answer = route.run(context, query, id);
+  if (answer instanceof FileAnswer) {
+    response.attachment().type(answer.mediaType).send(answer.toBuffer());
+  } else response.json(answer);
+}
+
+async function sendOutcome(outcome: Outcome, response: Response, log: Logger): Promise<void> {
+  if ('refusal' in outcome) throw new Refusal(outcome.refusal, outcome.fields);
+  if ('json' in outcome) return void response.json(outcome.json);
+  await sendSpooled(outcome.file, response).catch((error: unknown) =>
+    log.warn({ err: error }, 'an export was cut short'),
+  );
 }
 
 function write(services: Services, context: Context, route: Route, request: Request): object {

@@ -22,7 +22,7 @@ export function getXml(context: Context, id: string): FileAnswer {
   findEInvoice(context, id);
   const [file] = readFiles(context, eq(eInvoices.documentId, id)).items;
   if (!file || !eInvoiceOf(context, id)?.qr) throw new Refusal('xmlNotReady');
-  return new FileAnswer('application/xml', file.bytes);
+  return new FileAnswer('application/xml', [file.bytes]);
 }
 
 /** A zip of every stamped document. What is not accepted is in a folder named for its state. */

@@ -49,6 +49,10 @@ const linesOfDay = prepared((db) =>
 /** The whole journal in hledger's format. */
 export function exportJournal(context: Context): FileAnswer {
   requirePermission(context, canSeeWholeBooks);
+  return new FileAnswer('text/plain; charset=utf-8', journalParts(context));
+}
+
+function* journalParts(context: Context): Iterable<Buffer> {
   const days = context.db
     .selectDistinct({ date: journalEntries.date })
     .from(journalEntries)
@@ -60,11 +64,8 @@ export function exportJournal(context: Context): FileAnswer {
     `commodity ${amountText(context, 0)}\n`,
     ...Object.values(hledgerAccounts).map((name) => `account ${name}\n`),
   ];
-  const chunks = [
-    Buffer.from(declarations.join('')),
-    ...days.map(({ date }) => Buffer.from(entriesOfDay(context, date))),
-  ];
-  return new FileAnswer('text/plain; charset=utf-8', Buffer.concat(chunks));
+  yield Buffer.from(declarations.join(''));
+  for (const { date } of days) yield Buffer.from(entriesOfDay(context, date));
 }
 
 function entriesOfDay(context: Context, date: Day): string {

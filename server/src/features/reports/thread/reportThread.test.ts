@@ -1,8 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { closeSync, fstatSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { riyals, units } from '@mizan/tests/amounts';
 import { cleanUpAfterTest } from '@mizan/tests/cleanUp';
+import { download, downloadText } from '@mizan/tests/download';
 import { startServer } from '@mizan/tests/server';
 import { openShop } from '@mizan/tests/shop';
 import { requireUnsandboxed } from '@mizan/tests/unsandboxed';
@@ -32,13 +33,24 @@ test('a long report is read on the thread, and has the sale just made', async ()
   expect(readOffThread).toHaveBeenCalledTimes(1);
 });
 
-test('a file made on the thread arrives as a file', async () => {
+test.each([
+  ['journal', {}, 'revenues:sales  -60.00 SAR'],
+  ['ledger.csv', { account: 'sales' }, ',-60.00\r\n'],
+])('the file %s, made on the thread, arrives whole', async (name, query, line) => {
+  const { shop } = await sellTea();
+
+  expect(await downloadText(shop, `/reports/${name}`, query)).toContain(line);
+});
+
+test('a file waits on the disk, under no name that could be left behind', async () => {
   const { shop, readOffThread } = await sellTea();
   const read = { path: '/reports/journal', userId: shop.user.id, now: shop.server.now() };
+  const journal = await download(shop, read.path);
 
-  const file = await readOffThread({ ...read, query: {}, id: '' });
+  const { file } = await readOffThread({ ...read, query: {}, id: '' });
+  cleanUpAfterTest(() => closeSync(file.descriptor));
 
-  expect(file.bytes.toString()).toContain('revenues:sales  -60.00 SAR');
+  expect(fstatSync(file.descriptor)).toMatchObject({ size: journal.length, nlink: 0 });
 });
 
 test('the thread refuses staff', async () => {
