@@ -54,6 +54,15 @@ export async function startServer({ checksBooks = true, ...parts } = {}) {
       /\d{6}/.exec(mails.findLast((mail) => mail.to === email.toLowerCase()).text)[0],
     withToken: (token) => clientFor(url, token),
 
+    /** Answers with a function that takes the books back to this moment, as a restore does. */
+    backUp() {
+      const backup = services.db.$client.serialize();
+      return () => {
+        server.db = services.db = openDatabase(backup);
+        server.db.$client.exec(`update companies set replica_epoch = 'restored'`);
+      };
+    },
+
     async signIn(email) {
       await server.anonymous.post('/auth/request-code', { email });
       const answer = await server.anonymous.post('/auth/verify-code', {

@@ -41,7 +41,7 @@ export interface Outbox {
   /** Marks the oldest entry that waits on nothing as sent, and answers with it. */
   takeNext(): Promise<OutboxEntry | undefined>;
   markPosted(entry: OutboxEntry): Promise<void>;
-  markRefused(key: string, refusal: RefusalCode): Promise<void>;
+  markRefused(entry: OutboxEntry, refusal: RefusalCode): Promise<void>;
   /** Puts an entry that the server has just refused back in line, with another body. */
   requeue(key: string, body: QueuedRecord['body']): Promise<void>;
   discard(recordId: string): Promise<void>;
@@ -139,7 +139,9 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
       await database.run(`update outbox set state = 'posted' where key = ?`, [entry.key]);
     },
 
-    async markRefused(key, refusal) {
+    async markRefused({ key, body }, refusal) {
+      // A restored server can refuse what it once posted.
+      postedIds.delete(body.id);
       await database.run(`update outbox set state = 'refused', refusal = ? where key = ?`, [
         refusal,
         key,

@@ -106,6 +106,6 @@ async function takeRefusal(
     await outbox.requeue(entry.key, { ...entry.body, status: 'draft', sendToOwner: true });
     return;
   }
-  await outbox.markRefused(entry.key, refusal.code);
+  await outbox.markRefused(entry, refusal.code);
   watcher?.tell(refusal);
 }

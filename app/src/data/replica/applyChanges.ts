@@ -7,6 +7,13 @@ import { readRecords, type LocalDatabase } from '../localDatabase';
 
 const RECORD_TABLES = ['products', 'parties', 'open_items'];
 
+// A sync resends before it pulls, so an entry can reach a restored server ahead of what it needs.
+const REQUEUE_SENT_TOO_SOON = `
+  update outbox set state = 'waiting', refusal = null
+  where refusal = 'notFound' and exists (
+    select 1 from json_each(outbox.depends_on) cross join outbox as needed on needed.record_id = value
+    where needed.state = 'posted')`;
+
 export async function readCursor(database: LocalDatabase): Promise<string | undefined> {
   const [state] = await database.all<{ cursor: string | null }>('select cursor from replica_state');
   return state?.cursor ?? undefined;
@@ -86,6 +93,7 @@ async function forgetRecords(driver: SqlDriver): Promise<void> {
   for (const table of [...RECORD_TABLES, 'cached_queries']) {
     await driver.execAsync(`delete from ${table}`);
   }
+  await driver.execAsync(REQUEUE_SENT_TOO_SOON);
   // A restored server may have lost these, and one that has them ignores the repeat.
   await driver.execAsync(`update outbox set state = 'sent' where state = 'posted'`);
 }
