@@ -22,7 +22,7 @@ test('a backup of a running server is restored once that server has stopped', as
   const { stdout } = await server.npmRun('restore', backup, '--last', 'receipt=7');
   await server.start();
 
-  expect(stdout).toMatch(/The books agree.* invoice 3\n.* receipt 8\n/s);
+  expect(stdout).toMatch(/The books agree.* invoice 3\n.* receipt 8\n.*--last/s);
   expect((await server.withToken(shop.token).get('/invoices')).items).toMatchObject([
     { id: kept.id },
   ]);

@@ -50,13 +50,13 @@ export function readToldNumber(db: Database, told: string): Counter {
   return { companyId: owner.companyId, series, last: Number(last) };
 }
 
-/** Undefined when the database is gone or damaged, which is often why it is being replaced. */
-export function readCounters(database: string): Counter[] | undefined {
+/** None when the database is gone or damaged, which is often why it is being replaced. */
+export function readCounters(database: string): Counter[] {
   const query = 'select company_id as companyId, series, last from counters';
   try {
     return readDatabase(database, (client) => client.prepare<[], Counter>(query).all());
   } catch {
-    return undefined;
+    return [];
   }
 }
 

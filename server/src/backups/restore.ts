@@ -34,8 +34,6 @@ export interface RestoreOrder {
 export interface Restored {
   problems: string[];
   nextNumbers: NextNumber[];
-  /** Whether the replaced database could say which numbers it had handed out. */
-  knowsLastNumbers: boolean;
   /** The folder that now holds the replaced database, if there was one. */
   replacedIn: string | undefined;
 }
@@ -82,16 +80,12 @@ function prepareBooks(copy: string, order: RestoreOrder): Omit<Restored, 'replac
   try {
     const replaced = readCounters(databaseIn(dataDir));
     const told = lastNumbers.map((each) => readToldNumber(db, each));
-    for (const counter of [...(replaced ?? []), ...told]) skipTo(db, counter, now);
+    for (const counter of [...replaced, ...told]) skipTo(db, counter, now);
 
     // Phones hold records and cursors that these books never had, so they must start over.
     db.update(companies).set({ replicaEpoch: newId() }).run();
     retireAllEInvoicingUnits(db);
-    return {
-      problems: findProblems(db),
-      nextNumbers: listNextNumbers(db),
-      knowsLastNumbers: replaced !== undefined,
-    };
+    return { problems: findProblems(db), nextNumbers: listNextNumbers(db) };
   } finally {
     db.$client.close();
   }

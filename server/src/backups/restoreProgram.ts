@@ -38,14 +38,13 @@ function printBackups(folder: string): void {
   console.log(files.length > 0 ? [...files, USAGE].join('\n') : `${folder} has no backups.`);
 }
 
-function report({ problems, nextNumbers, knowsLastNumbers, replacedIn }: Restored): void {
+function report({ problems, nextNumbers, replacedIn }: Restored): void {
   console.log(problems.length > 0 ? 'Restored, with problems:' : 'Restored. The books agree.');
   for (const problem of problems) console.log(`  ${problem}`);
   if (replacedIn) console.log(`The replaced database is in ${replacedIn}`);
 
   console.log('The next numbers are:');
   for (const { owner, series, next } of nextNumbers) console.log(`  ${owner} ${series} ${next}`);
-  if (!knowsLastNumbers) {
-    console.log('If later ones were handed out, restore again with --last before starting.');
-  }
+  // Always, since the replaced database may be an empty one or an earlier try at restoring.
+  console.log('If later ones were handed out, restore again with --last before starting.');
 }
