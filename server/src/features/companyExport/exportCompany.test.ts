@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { openJoinedShop } from '@mizan/tests/eInvoicing';
 import { makeFolder, partsOnDisk } from '@mizan/tests/folders';
@@ -153,12 +154,14 @@ test('a company has one export at a time', async () => {
   expect(second.body.error.code).toBe('exportUnderWay');
 });
 
-test("the export's own process makes the zip from the server's folder", async () => {
+async function openShopOnDisk() {
   const dataDir = makeFolder();
   const exportOffThread = (ownerId) => exportInOwnProcess(dataDir, ownerId);
-  const shop = await openShop({
-    server: await startServer({ ...partsOnDisk(dataDir), exportOffThread }),
-  });
+  return openShop({ server: await startServer({ ...partsOnDisk(dataDir), exportOffThread }) });
+}
+
+test("the export's own process makes the zip from the server's folder", async () => {
+  const shop = await openShopOnDisk();
   const { id } = (await uploadPhoto(shop, JPEG)).body;
 
   const files = await exportOf(shop);
@@ -166,10 +169,26 @@ test("the export's own process makes the zip from the server's folder", async ()
   expect(Buffer.from(files[`photos/${id}.jpeg`])).toEqual(JPEG);
 });
 
-test("a failure of the export's process is an error, not a short zip", async () => {
-  const zip = exportInOwnProcess(makeFolder(), 'nobody');
+test('a download that was cut short can be started again', async () => {
+  const shop = await openShopOnDisk();
+  await uploadPhoto(shop, Buffer.concat([JPEG, randomBytes(8_000_000)]));
+  const noticed = new Promise((resolve) => (shop.server.services.log.warn = resolve));
+  const headers = { Authorization: `Bearer ${shop.token}` };
 
-  await expect(buffer(zip)).rejects.toThrow('The export failed');
+  await (await fetch(`${shop.server.url}/company/export`, { headers })).body.cancel();
+  await noticed;
+
+  expect(Object.keys(await exportOf(shop))).toContain('README.txt');
+});
+
+test("a failure of the export's process is logged as an error, and is no short zip", async () => {
+  const shop = await openShopOnDisk();
+  const { log, db } = shop.server.services;
+  const logged = new Promise((resolve) => (log.error = resolve));
+  db.$client.exec('drop table messages');
+
+  await expect(shop.request('get', '/company/export').responseType('blob')).rejects.toThrow();
+  expect((await logged).err.message).toContain('no such table: messages');
 });
 
 test('only the owner exports', async () => {

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { canExportCompany } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { Router } from 'express';
+import type { Logger } from 'pino';
 import { recordAudit } from '../../changes/audit';
 import { requirePermission } from '../../db/scope';
 import { contextOf, requireSession } from '../../http/authenticate';
@@ -27,7 +28,12 @@ export function companyExportRouter(services: Services): Router {
     const zip =
       services.exportOffThread?.(context.actor.id) ?? exportCompany(context, services.files);
     await pipeline(zip, response)
-      .catch((error: unknown) => services.log.warn({ err: error }, 'an export was cut short'))
+      .catch((error: Error) => logUnfinished(services.log, error))
       .finally(() => beingExported.delete(id));
   });
+}
+
+function logUnfinished(log: Logger, error: NodeJS.ErrnoException): void {
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') log.warn('an export was cut short');
+  else log.error({ err: error }, 'the export failed');
 }
