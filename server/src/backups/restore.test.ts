@@ -1,9 +1,11 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { openJoinedShop } from '@mizan/tests/eInvoicing';
 import { makeFolder, partsOnDisk } from '@mizan/tests/folders';
 import { JPEG, spend, uploadPhoto } from '@mizan/tests/money';
 import { startServer } from '@mizan/tests/server';
 import { openShop } from '@mizan/tests/shop';
+import Sqlite from 'better-sqlite3';
 import { checkBooks } from '../books/checkBooks';
 import { databaseIn, filesIn } from '../dataDir';
 import { backUp } from './backUp';
@@ -162,6 +164,17 @@ describe('a restore changes nothing', () => {
     shop.server.db.$client.exec('update counters set last = last - 1');
 
     await expect(restoreUnder(shop)).rejects.toThrow('every number handed out is on a record');
+  });
+
+  test('when a page that the books do not read is damaged', async () => {
+    const shop = await openShopPastBackup();
+    const bytes = gunzipSync(readFileSync(backup));
+    const { pgoffset, pgsize } = new Sqlite(bytes)
+      .prepare("select * from dbstat where name = 'audit_log_company'")
+      .get();
+    writeFileSync(backup, gzipSync(bytes.fill(0, pgoffset, pgoffset + pgsize)));
+
+    await expect(restoreUnder(shop)).rejects.toThrow(/page \d+.*--despite-problems/s);
   });
 
   test('when a photo is missing, unless it is told to go on', async () => {

@@ -1,6 +1,9 @@
 import { riyals, units } from '@mizan/tests/amounts';
 import { openShop } from '@mizan/tests/shop';
 import { openStream } from '@mizan/tests/stream';
+import { createContext } from '../../context';
+import { addParty } from '../parties/saveParty';
+import { PAGE_SIZE } from './changeFeed';
 
 test('a pull brings only what changed since its cursor', async () => {
   const shop = await openShop();
@@ -69,4 +72,24 @@ test('an invoice paid before the first pull arrives once its receipt is reversed
   await shop.post(`/vouchers/${receipt.id}/reversal`, { reason: 'لم يصل التحويل' });
 
   expect((await shop.get('/changes', { cursor })).openItems).toMatchObject([{ id: invoice.id }]);
+});
+
+test('a pull of more than a page misses neither a record nor a paid invoice', async () => {
+  const shop = await openShop();
+  const invoice = await shop.sell();
+  const { cursor } = await shop.get('/changes');
+  await shop.collect({ invoice, amount: invoice.total });
+  const context = createContext(shop.server.services, shop.user.id);
+  const customer = { kind: 'customer', name: 'مقهى' };
+  const added = Array.from({ length: PAGE_SIZE }, () => addParty(context, customer).id);
+
+  const first = await shop.get('/changes', { cursor });
+  const second = await shop.get('/changes', { cursor: first.cursor });
+
+  const pulled = [...first.parties, ...second.parties].map(({ id }) => id);
+  expect(pulled).toEqual([invoice.partyId, ...added]);
+  expect([first, second]).toMatchObject([
+    { hasMore: true, removedIds: expect.arrayContaining([invoice.id]) },
+    { hasMore: false, removedIds: [] },
+  ]);
 });
