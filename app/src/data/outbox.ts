@@ -87,7 +87,8 @@ const DELETE_DRAFT = `
 export function createOutbox(database: LocalDatabase, user: User, now: () => Date): Outbox {
   const entries = (sql: string, params: string[]): Promise<OutboxEntry[]> =>
     readRecords(database, sql, params);
-  // An editor can stay open while its record is posted and leaves the queue.
+  // An editor can stay open while its record is posted and leaves the queue. The latest answer
+  // counts, since a restored server can refuse or hold what it once posted.
   const postedIds = new Set<string>();
 
   async function keyOfEditable(driver: SqlDriver, recordId: string): Promise<string | undefined> {
@@ -135,12 +136,12 @@ export function createOutbox(database: LocalDatabase, user: User, now: () => Dat
     },
 
     async markPosted(entry) {
-      if (!isDraft(entry)) postedIds.add(entry.body.id);
+      if (isDraft(entry)) postedIds.delete(entry.body.id);
+      else postedIds.add(entry.body.id);
       await database.run(`update outbox set state = 'posted' where key = ?`, [entry.key]);
     },
 
     async markRefused({ key, body }, refusal) {
-      // A restored server can refuse what it once posted.
       postedIds.delete(body.id);
       await database.run(`update outbox set state = 'refused', refusal = ? where key = ?`, [
         refusal,

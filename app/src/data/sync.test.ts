@@ -104,6 +104,26 @@ test('a sale that a restored server has lost and now refuses can be saved again'
   expect((await shop.get('/invoices')).items).toMatchObject([{ id: sale.body.id }]);
 });
 
+test('a sale that a restored server has lost and now holds can be issued from the same phone', async () => {
+  const { shop, tea, device, phone, sale, signInAs, answerPosts } = await queueSale();
+  await phone.store.get(workspaceAtom).outbox.discard(sale.body.id);
+  await signOut(phone);
+  const owner = await signInAs(shop);
+  await shop.adjustStock(tea, units(-9));
+  const restore = shop.server.backUp();
+  await shop.adjustStock(tea, units(9));
+  answerPosts((url, init) => fetch(url, init).finally(() => (device.fetch = noSignal)));
+  await owner.outbox.put(sale);
+  await owner.sync();
+  restore();
+  device.fetch = fetch;
+  await owner.sync();
+
+  await submit(owner, { ...sale, body: { ...sale.body, overrideStock: true } }, false);
+
+  expect(await shop.get(`/invoices/${sale.body.id}`)).toMatchObject({ number: 1 });
+});
+
 test('a queue that a lost disk cut off goes in its order again after the restore', async () => {
   const { shop, device, workspace, sale, postThen } = await queueSale();
   const restore = shop.server.backUp();
