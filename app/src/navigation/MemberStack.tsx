@@ -35,6 +35,7 @@ import { ticketScreens } from '../features/tickets/screens';
 import { userScreens } from '../features/users/screens';
 import { voucherScreens } from '../features/vouchers/screens';
 import { websiteConnectionScreens } from '../features/websiteConnections/screens';
+import { leaveOwnScreenOnly } from './leaveOwnScreenOnly';
 import { Stack } from './routes';
 import { stackOptions } from './stackOptions';
 import { tabsScreen } from './Tabs';
@@ -42,7 +43,11 @@ import { tabsScreen } from './Tabs';
 export function MemberStack(): ReactNode {
   useLiveUpdates();
   return (
-    <Stack.Navigator screenOptions={stackOptions} screenLayout={guardScreen}>
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      screenLayout={guardScreen}
+      UNSTABLE_router={leaveOwnScreenOnly}
+    >
       {tabsScreen}
       {auditScreens}
       {companyExportScreens}

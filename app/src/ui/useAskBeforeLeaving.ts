@@ -16,7 +16,7 @@ export function useAskBeforeLeaving(hasEdits: boolean, saving?: Action): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasEdits || Boolean(saving?.isBusy), async ({ data: { action } }) => {
-    // A save leaves the form itself, and would close the wrong screen if the user had left first.
+    // The user waits for a save, since one that fails needs its form. One that succeeds leaves it.
     const mayLeave = saving?.isRunning() ? !isBackButton(action) : await confirm(question);
     if (mayLeave) navigation.dispatch(action);
   });

@@ -1,7 +1,7 @@
 import { riyals, units } from '@mizan/tests/amounts';
 import { at, countShelf, holdASale, tradeForADay } from '@mizan/tests/counting';
 import { startInvoice } from '@mizan/tests/flows';
-import { goBack, see, tap, type } from '@mizan/tests/gestures';
+import { findTappable, goBack, see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { scan } from '@mizan/tests/scanning';
 import { openShop } from '@mizan/tests/shop';
@@ -27,6 +27,22 @@ test('a count survives a restart, and a sale made meanwhile does not distort it'
 
   expect(await see('عجز 1 علبة')).toBeVisible();
   expect(await see('مطابق')).toBeVisible();
+});
+
+test('going back while a count is being sent keeps the way home', async () => {
+  const shop = await openShop();
+  await shop.addProduct({ barcode: '111', stock: units(3) });
+  await openApp(shop);
+  await tap('المزيد', 'الجرد', 'جرد جديد');
+  await scan('111');
+
+  await tap(/^إرسال للمراجعة/);
+  goBack();
+  await tap('بانتظار المراجعة');
+  await see('اعتماد الجرد');
+  goBack();
+
+  expect(await findTappable('جرد جديد')).toBeVisible();
 });
 
 test('a manager reviews a count from its notification, and approves it', async () => {

@@ -29,7 +29,7 @@ export function DraftButtons({ draft, postLabel, post, onEdit }: Props): ReactNo
 
   async function deleteAndLeave(): Promise<void> {
     await deleteDraft();
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   return (

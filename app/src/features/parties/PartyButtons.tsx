@@ -48,7 +48,7 @@ export function DeleteButton({ party }: { party: Party }): ReactNode {
 
   async function remove(): Promise<void> {
     const { removed } = await deleteParty();
-    if (removed && navigation.isFocused()) navigation.goBack();
+    if (removed) navigation.goBack();
   }
 
   return <ActionButton look="danger" label={common.delete} question={question} action={remove} />;
