@@ -39,7 +39,7 @@ async function hearFromTheWebsite(serverUrl: string): Promise<void> {
 }
 
 async function visitInbox({ tap, see, back, capture }: Tour): Promise<void> {
-  await tap('الوارد');
+  await tap(/^الوارد/);
   await see(/الشركة العربية/);
   await capture('orders');
   await tap(/الشركة العربية/);
@@ -121,7 +121,7 @@ async function loseTheSignal({ page, tap, type, see, back, capture }: Tour): Pro
   await see('تعذّر التحميل');
   await capture('offline-unloaded');
   await back();
-  await tap('الوارد');
+  await tap(/^الوارد/);
   await tap(/in stock/);
   await type('اكتب ردك', 'نعم، متوفر.');
   await tap('إرسال');

@@ -4,7 +4,7 @@ import { demoEmails } from '../demo/team';
 
 export async function tour({ page, signIn, tap, type, see, back, capture }: Tour): Promise<void> {
   await signIn(demoEmails.owner);
-  await tap('الوارد');
+  await tap(/^الوارد/);
   await see('مخبز الريف');
   await capture('orders');
   await tap(/W-1038/);

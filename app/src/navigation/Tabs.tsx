@@ -20,7 +20,7 @@ import { useColors } from '../ui/theme';
 import { typography } from '../ui/tokens';
 import { CreateButton } from './CreateButton';
 import { Stack, type ScreenProps, type TabRoutes } from './routes';
-import { tabTitles } from './strings';
+import { strings, tabTitles } from './strings';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -69,7 +69,14 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
       >
         <Tab.Screen name="Home" component={DashboardScreen} />
         <Tab.Screen name="Sales" component={SalesTab} />
-        <Tab.Screen name="Inbox" component={InboxTab} options={{ tabBarBadge: inboxBadge }} />
+        <Tab.Screen
+          name="Inbox"
+          component={InboxTab}
+          options={{
+            tabBarBadge: inboxBadge,
+            tabBarAccessibilityLabel: inboxBadge ? strings.inboxWith(inboxBadge) : tabTitles.Inbox,
+          }}
+        />
         <Tab.Screen name="Team" component={TeamScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>

@@ -10,4 +10,5 @@ export const tabTitles: Record<keyof TabRoutes, string> = {
 
 export const strings = {
   create: 'جديد',
+  inboxWith: (count: string) => `${tabTitles.Inbox}، بانتظارك ${count}`,
 };

@@ -13,6 +13,15 @@ async function shopWithSite(connection = {}) {
 
 const giftBox = { items: [{ sku: 'GIFT-01', name: 'صندوق هدايا', qty: 1, price: 37 }] };
 
+test('a screen reader says how much is waiting in the inbox', async () => {
+  const { shop, site } = await shopWithSite();
+  await site.order();
+
+  await openApp(shop);
+
+  expect(await screen.findByLabelText('الوارد، بانتظارك 1')).toBeVisible();
+});
+
 test('converting fills in the customer, the shipping and the coupon', async () => {
   const { shop, site } = await shopWithSite({ pricesIncludeVat: false });
   const customer = await shop.addCustomer({ phone: '0500000123' });
