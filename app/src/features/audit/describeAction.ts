@@ -21,12 +21,12 @@ export function describeAction({
   const resource = resources[parts.join('/')];
   if (!resource) return {};
 
-  const usualVerb = step ? stepVerbs[step] : (methodVerbs[method] ?? resource.made);
+  const usualVerb = step ? stepVerbs[step] : (methodVerbs(resource)[method] ?? resource.made);
   const ownVerb = outcome === 'approved' ? resource.approved : undefined;
   const verb = ownVerb ?? outcomeVerbs[`${step ?? method} ${outcome}`] ?? usualVerb;
   return {
     title: verb && `${verb} ${kindNouns[kind] ?? resource.noun}`,
     refType: resource.refType,
-    isGone: method === 'DELETE' && outcome !== 'archived',
+    isGone: method === 'DELETE' && outcome !== 'archived' && !resource.isKept,
   };
 }

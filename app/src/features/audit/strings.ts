@@ -14,6 +14,10 @@ interface Resource {
   made: string;
   /** The verb for approving it, where its own screen has a different one. */
   approved?: string;
+  /** The verb for a DELETE, likewise. */
+  deleted?: string;
+  /** Its screen still shows it after a DELETE. */
+  isKept?: boolean;
   noun: string;
   refType?: RefType;
 }
@@ -29,7 +33,7 @@ export const resources: Record<string, Resource> = {
   'drawer-closings': { made: 'إقفال', noun: 'الصندوق', refType: 'drawerClosing' },
   'e-invoices': { made: 'إرسال', noun: 'فاتورة إلكترونية' },
   'e-invoicing': { made: 'إعداد', noun: 'الفوترة الإلكترونية' },
-  events: { made: 'إضافة', noun: 'موعد', refType: 'event' },
+  events: { made: 'إضافة', deleted: 'إلغاء', isKept: true, noun: 'موعد', refType: 'event' },
   expenses: { made: 'تسجيل', noun: 'مصروف', refType: 'expense' },
   'hr-actions': { made: 'إصدار', noun: 'إنذار أو ترقية', refType: 'hrAction' },
   'imports/customers': { made: 'استيراد', noun: 'عملاء من ملف' },
@@ -52,7 +56,12 @@ export const resources: Record<string, Resource> = {
   tickets: { made: 'فتح', noun: 'تذكرة', refType: 'ticket' },
   users: { made: 'دعوة', noun: 'مستخدم', refType: 'user' },
   vouchers: { made: 'تسجيل', noun: 'سند', refType: 'voucher' },
-  'website-connections': { made: 'إضافة', noun: 'ربط موقع', refType: 'websiteConnection' },
+  'website-connections': {
+    made: 'إضافة',
+    deleted: 'إلغاء',
+    noun: 'ربط موقع',
+    refType: 'websiteConnection',
+  },
 };
 
 /** Said in place of the resource's noun, where the record's kind is known. */
@@ -65,7 +74,9 @@ export const kindNouns: Record<string, string> = {
   promotion: 'ترقية',
 };
 
-export const methodVerbs: Record<string, string> = { PATCH: 'تعديل', DELETE: 'حذف' };
+export function methodVerbs({ deleted = 'حذف' }: Resource): Record<string, string> {
+  return { PATCH: 'تعديل', DELETE: deleted };
+}
 
 /** By the last part of a route's path. */
 export const stepVerbs: Record<string, string> = {
