@@ -54,6 +54,8 @@ function InvoiceEditor({
   const saving = useSaveInvoice(initial.soldAt, initial.orderId);
   const [startingValues] = useState(() => toDocumentForm({ branchId, ...initial }, lines, company));
   const editor = useEditor(documentFormSchema, startingValues);
+  // An order or a draft is opened for its lines, which the tiles would push off a small screen.
+  const Shortcuts = lines.length === 0 ? BestSellerTiles : undefined;
 
   const issue = editor.submit(async (form) => {
     const change = changeOf(form, totalsOf(form).total);
@@ -85,7 +87,7 @@ function InvoiceEditor({
     >
       <CustomerAndBranch />
       {company.eInvoicing && <SaleProblemBanner />}
-      <LinesEditor priceOf={(product) => product.price} Shortcuts={BestSellerTiles} />
+      <LinesEditor priceOf={(product) => product.price} Shortcuts={Shortcuts} />
       <PaymentEditor whenCash={<ChangeDue />} />
       <DocumentOptions />
       <Button look="plain" label={documentStrings.keepDraft} onPress={keepDraft} />
