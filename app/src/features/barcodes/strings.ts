@@ -7,7 +7,7 @@ export const strings = {
   unknown: (code: string) => `لا صنف بالباركود ${code}`,
   archived: (name: string) => `الصنف «${name}» مؤرشف.`,
   addProduct: 'صنف جديد بهذا الباركود',
-  cameraDenied: 'لا إذن باستخدام الكاميرا',
-  cameraDeniedHint: 'اسمح لميزان باستخدامها من إعدادات الجهاز، أو اكتب الباركود بنفسك.',
+  cameraDenied: 'إذن الكاميرا غير مفعّل',
+  cameraDeniedHint: 'فعّله من إعدادات الجهاز، أو اكتب الباركود بنفسك.',
   openSettings: 'فتح الإعدادات',
 };

@@ -13,9 +13,10 @@ export function BillListScreen({ navigation, route }: ScreenProps<'Bills'>): Rea
   const initial = { partyId: route.params.partyId };
   const nextStep = {
     label: strings.newBill,
+    glyph: Plus,
     onPress: () => navigation.navigate('BillEditor', { initial }),
   };
-  useHeaderButton({ ...nextStep, glyph: Plus });
+  useHeaderButton(nextStep);
 
   return (
     <DocumentList

@@ -1,6 +1,7 @@
 import { branchInputSchema } from '@mizan/domain/api/branches';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { TextField } from '../../ui/forms/TextField';
@@ -21,6 +22,7 @@ export function BranchEditorScreen({ navigation, route }: ScreenProps<'BranchEdi
 
   return (
     <FormScreen editor={editor} onSave={save}>
+      {branch?.archived && <Banner tone="info" text={strings.archivedHint} />}
       <Card>
         <TextField
           control={editor.control}

@@ -4,6 +4,7 @@ export const strings = {
   editBranch: 'تعديل الفرع',
   name: 'اسم الفرع',
   archived: 'مؤرشف',
+  archivedHint: 'هذا الفرع مؤرشف، فلا يُسجَّل فيه جديد حتى تستعيده.',
   archive: 'أرشفة الفرع',
   archiveTitle: 'أرشفة الفرع؟',
   archiveMessage:

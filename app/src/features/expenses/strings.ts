@@ -16,7 +16,7 @@ export const strings = {
   photo: 'صورة الإيصال',
   takePhoto: 'تصوير',
   pickFile: 'اختيار ملف',
-  cameraDenied: 'لا إذن باستخدام الكاميرا، فاختر صورة أو ملف PDF من جهازك.',
+  cameraDenied: 'إذن الكاميرا غير مفعّل، فاختر صورة أو ملف PDF من جهازك.',
   removePhoto: 'إزالة الإيصال',
   pdf: 'إيصال بصيغة PDF',
   fileName: 'إيصال',

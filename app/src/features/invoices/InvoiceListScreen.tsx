@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useAppNavigation, type DocumentFilters, type ScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ function InvoiceList({ initial }: { initial: DocumentFilters }): ReactNode {
   const filters = useDocumentFilters(initial);
   const nextStep = {
     label: strings.newInvoice,
+    glyph: Plus,
     onPress: () => navigation.navigate('InvoiceEditor', { initial: { partyId: initial.partyId } }),
   };
 

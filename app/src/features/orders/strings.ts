@@ -17,7 +17,7 @@ export const strings = {
   showInvoice: 'عرض الفاتورة',
   showDraft: 'عرض المسودة',
   showQueued: 'عرض الفاتورة المؤقتة',
-  lines: 'الأصناف',
+  lines: 'البنود',
   discount: 'الخصم',
   unknownProduct: 'صنف غير معروف',
   matchFirst: 'اربط كل صنف غير معروف بأحد أصنافك، ثم حوّل الطلب.',
