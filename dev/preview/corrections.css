@@ -13,6 +13,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone's header cuts a long title short of its buttons. */
+h1[aria-level='1'] {
+  max-width: calc(100vw - 120px);
+}
+
 input:focus,
 textarea:focus {
   outline: none;

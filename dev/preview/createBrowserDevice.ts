@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Device } from '../../app/src/device/Device';
+import { createFakeNotifications } from '../device/createFakeNotifications';
 import { createFakeScanner } from '../device/createFakeScanner';
 import { createFakeSecurity } from '../device/createFakeSecurity';
 import { createStandInDevice } from '../device/createStandInDevice';
@@ -8,7 +9,8 @@ import { browserFiles } from './browserFiles';
 import { browserPrinter } from './browserPrinter';
 import { BrowserViewfinder } from './BrowserViewfinder';
 
-export function createBrowserDevice(serverUrl: string): Device {
+/** With `isDenied`, a phone that allows no camera or notifications and has no biometrics. */
+export function createBrowserDevice(serverUrl: string, isDenied: boolean): Device {
   return {
     ...createStandInDevice({
       serverUrl,
@@ -19,16 +21,18 @@ export function createBrowserDevice(serverUrl: string): Device {
     }),
     files: browserFiles,
     photos: {
-      isCameraDenied: async () => false,
+      isCameraDenied: async () => isDenied,
       take: async () => (await browserFiles.pick(['image/*']))?.read() ?? null,
       shrink: async (image) => image,
     },
     security: {
       ...createFakeSecurity(),
+      hasBiometrics: async () => !isDenied,
       authenticate: async () => window.confirm('هل طابقت البصمة؟'),
     },
     printer: browserPrinter,
-    scanner: createFakeScanner(BrowserViewfinder),
+    scanner: { ...createFakeScanner(BrowserViewfinder), isAllowed: async () => !isDenied },
+    notifications: { ...createFakeNotifications(), isAllowed: async () => !isDenied },
     copyText: (text) => navigator.clipboard.writeText(text),
     openUrl: async (url) => void window.open(url),
     secureStorage: {

@@ -1,6 +1,12 @@
 import type { Tour } from '../browser/tour';
 
 const lists = {
+  customers: 'العملاء',
+  suppliers: 'الموردون',
+  bills: 'فواتير المشتريات',
+  receipts: 'سندات القبض',
+  payments: 'سندات الصرف',
+  expenses: 'المصروفات',
   products: 'الأصناف والمخزون',
   'low-stock': 'المخزون المنخفض',
   counts: 'الجرد',
@@ -19,7 +25,7 @@ const reports = {
   'balance-sheet': 'قائمة المركز المالي',
 };
 
-/** Stock and reports before a company has recorded anything, and then with no signal. */
+/** Lists and reports before a company has recorded anything, and then with no signal. */
 export async function tour({ page, signIn, tap, type, see, back, capture }: Tour): Promise<void> {
   async function glanceAt(screens: Record<string, string>): Promise<void> {
     for (const [name, link] of Object.entries(screens)) {
