@@ -72,6 +72,6 @@ async function lockTheBooks({ tap, see, back, capture }: Tour): Promise<void> {
   await see('إلغاء موعد');
   await capture('audit-log');
   await tap(/^إلغاء موعد/);
-  await see('عرض في التقويم');
+  await see('ملغى');
   await capture('cancelled-event');
 }

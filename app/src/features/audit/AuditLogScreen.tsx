@@ -27,10 +27,11 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   const format = useFormat();
   const { name, number, amount, refId } = entry;
   const { title = strings.otherChange, refType, isGone } = describeAction(entry);
+  const amountText = refType === 'product' ? strings.atPrice : strings.forAmount;
   const facts = [
     number !== undefined && common.numbered(format.digits(number)),
     name,
-    amount !== undefined && strings.forAmount(format.money(amount)),
+    amount !== undefined && amountText(format.money(amount)),
     strings.by(entry.userName),
   ];
 

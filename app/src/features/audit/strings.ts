@@ -6,6 +6,7 @@ export const strings = {
   emptyHint: 'يُسجَّل هنا كل تغيير في المنشأة، ومن أجراه ومتى.',
   otherChange: 'تغيير في البيانات',
   forAmount: (amount: string) => `بمبلغ ${amount}`,
+  atPrice: (price: string) => `بسعر ${price}`,
   by: (name: string) => `بواسطة ${name}`,
 };
 

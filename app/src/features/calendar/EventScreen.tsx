@@ -91,11 +91,13 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactNode {
           value={!event.deleted && reminderText(event.reminderMin, format)}
         />
         <Fact label={strings.createdBy} value={nameOf(event.createdBy)} />
-        <Button
-          look="secondary"
-          label={strings.showInCalendar}
-          onPress={() => navigation.push('Calendar', { day })}
-        />
+        {!event.deleted && (
+          <Button
+            look="secondary"
+            label={strings.showInCalendar}
+            onPress={() => navigation.push('Calendar', { day })}
+          />
+        )}
       </TitleCard>
       <RowGroup title={strings.attendees}>
         {event.attendeeIds.map((id) => (

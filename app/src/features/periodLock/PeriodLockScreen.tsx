@@ -47,11 +47,13 @@ export function PeriodLockScreen(): ReactNode {
       <Card>
         <Text color="muted">{strings.explanation}</Text>
         <DayInput label={strings.lastLockedDay} value={day} onChange={setDay} />
-        <ActionButton
-          label={strings.lock}
-          question={lockQuestion}
-          action={() => lockThrough(day)}
-        />
+        {day !== lockedThrough && (
+          <ActionButton
+            label={strings.lock}
+            question={lockQuestion}
+            action={() => lockThrough(day)}
+          />
+        )}
       </Card>
       {lockedThrough && (
         <ActionButton
