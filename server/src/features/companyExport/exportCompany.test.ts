@@ -154,6 +154,26 @@ test('a company has one export at a time', async () => {
   expect(second.body.error.code).toBe('exportUnderWay');
 });
 
+test('a third company is asked to wait while two are being exported', async () => {
+  const server = await startServer();
+  const shops = [
+    await openShop({ server }),
+    await openShop({ server }),
+    await openShop({ server }),
+  ];
+  for (const shop of shops) await uploadPhoto(shop, JPEG);
+  const statuses = [];
+  server.services.files.read = async () => {
+    const { status } = await shops.pop().request('get', '/company/export');
+    statuses.unshift(status);
+    return JPEG;
+  };
+
+  await exportOf(shops.pop());
+
+  expect(statuses).toEqual([200, 429]);
+});
+
 async function openShopOnDisk() {
   const dataDir = makeFolder();
   const exportOffThread = (ownerId) => exportInOwnProcess(dataDir, ownerId);
