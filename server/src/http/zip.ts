@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { constants, crc32, deflateRawSync } from 'node:zlib';
+import { constants, crc32, deflateRawSync, inflateRawSync } from 'node:zlib';
 
 // fflate writes no ZIP64, so it stops at 65,535 files or 4 GB, and a company can have more.
 // archiver does, but writes the whole directory in one go while sales wait, and is slower.
@@ -29,6 +29,8 @@ const MAX_32 = 0xffffffff;
 // Each part is deflated alone and left open, so that the parts join into one stream.
 const PACKING = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
 const LAST_BLOCK = deflateRawSync('');
+// The directory waits in deflated batches, since a company's export has a file for each e-invoice.
+const HEADERS_A_BATCH = 1000;
 
 /** Sales are served between the pieces. */
 export async function* writeZip(files: AsyncIterable<ZipFile>, at: Date): AsyncGenerator<Buffer> {
@@ -40,7 +42,8 @@ export async function* writeZip(files: AsyncIterable<ZipFile>, at: Date): AsyncG
 
 /** Yields as often as the files do, and keeps nothing of them but the directory. */
 async function* piecesOf(files: AsyncIterable<ZipFile>, at: Date): AsyncGenerator<Buffer> {
-  const entries: Entry[] = [];
+  const batches: Buffer[] = [];
+  const headers: Buffer[] = [];
   let written = 0;
   function counted(bytes: Buffer): Buffer {
     written += bytes.length;
@@ -60,12 +63,17 @@ async function* piecesOf(files: AsyncIterable<ZipFile>, at: Date): AsyncGenerato
     }
     entry.packedSize += LAST_BLOCK.length;
     yield counted(Buffer.concat([LAST_BLOCK, u32(0x08074b50), ...sizesOf(entry)]));
-    entries.push(entry);
+    headers.push(directoryHeader(entry, at));
+    if (headers.length === HEADERS_A_BATCH) {
+      batches.push(deflateRawSync(Buffer.concat(headers.splice(0)), { level: PACKING.level }));
+    }
   }
 
   const directoryStart = written;
-  for (const entry of entries) yield counted(directoryHeader(entry, at));
-  yield endOfDirectory(entries.length, directoryStart, written - directoryStart);
+  for (const batch of batches) yield counted(inflateRawSync(batch));
+  yield counted(Buffer.concat(headers));
+  const count = batches.length * HEADERS_A_BATCH + headers.length;
+  yield endOfDirectory(count, directoryStart, written - directoryStart);
 }
 
 function localHeader(entry: Entry, at: Date): Buffer {
