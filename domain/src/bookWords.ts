@@ -91,6 +91,8 @@ export const bookWords = {
   opening: 'رصيد أول الفترة',
   closing: 'رصيد آخر الفترة',
   balance: 'الرصيد',
+  moneyIn: 'وارد',
+  moneyOut: 'صادر',
   debit: 'مدين',
   credit: 'دائن',
   vat: 'الضريبة',

@@ -1,5 +1,6 @@
 import type { Figure } from '@mizan/domain/api/dashboard';
 import type { PartyKind } from '@mizan/domain/api/parties';
+import { bookWords } from '@mizan/domain/bookWords';
 import type { Step } from '@mizan/domain/periods';
 
 export const strings = {
@@ -60,7 +61,8 @@ export const strings = {
   allMoney: 'النقد والبطاقات والبنك',
   grewBy: (amount: string) => `زاد ${amount}`,
   fellBy: (amount: string) => `نقص ${amount}`,
-  inAndOut: (moneyIn: string, moneyOut: string) => `وارد ${moneyIn}، صادر ${moneyOut}`,
+  inAndOut: (moneyIn: string, moneyOut: string) =>
+    `${bookWords.moneyIn} ${moneyIn}، ${bookWords.moneyOut} ${moneyOut}`,
 
   returnsOf: (category: string) => `مرتجعات ${category}`,
   unpaidVat: (amount: string) => `غير المسدد حتى نهاية هذه الفترة: ${amount}`,

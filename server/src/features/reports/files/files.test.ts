@@ -52,6 +52,12 @@ test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '=1,"2"\n3'])(
   },
 );
 
+test("the cash flow's CSV names money in and out as its screen does", async () => {
+  const [headings] = await readCsv(await openShop(), 'cash-flow');
+
+  expect(headings).toEqual(['الحساب', 'البند', 'وارد', 'صادر', 'الرصيد']);
+});
+
 test('a CSV has every row, whatever page is asked for', async () => {
   const shop = await openShop();
   for (const price of [10, 20, 30]) await shop.sell({ unitPrice: riyals(price) });

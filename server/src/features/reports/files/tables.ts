@@ -85,7 +85,7 @@ export function agingTable({ items, totals }: Aging): Table {
 
 export function cashFlowTable(report: CashFlow): Table {
   return [
-    ['الحساب', 'البند', 'داخل', 'خارج', words.balance],
+    ['الحساب', 'البند', words.moneyIn, words.moneyOut, words.balance],
     ...report.accounts.flatMap(({ account, opening, rows, closing }) => {
       const name = accountNames[account];
       return [
