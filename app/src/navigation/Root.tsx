@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '../data/phone';
 import { workspaceAtom } from '../data/workspace';
 import { AppLock } from '../features/lock/AppLock';
+import { OfflineAnnouncement } from '../ui/OfflineBar';
 import { ColorsContext, themeAtom, useIsDark } from '../ui/theme';
 import { darkColors, lightColors, type Colors } from '../ui/tokens';
 import { MemberStack } from './MemberStack';
@@ -49,6 +50,7 @@ export function Root(): ReactNode {
           {workspace ? (
             <QueryClientProvider client={workspace.queryClient}>
               <MemberStack />
+              <OfflineAnnouncement />
             </QueryClientProvider>
           ) : (
             <WelcomeStack />

@@ -9,6 +9,7 @@ import { common } from './strings';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { space } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 export function OfflineBar(): ReactNode {
   const colors = useColors();
@@ -21,6 +22,13 @@ export function OfflineBar(): ReactNode {
       </Text>
     </Row>
   );
+}
+
+/** Says the bar's words to a screen reader once, since every mounted screen has a bar of its own. */
+export function OfflineAnnouncement(): ReactNode {
+  const isOffline = useAtomValue(isOfflineAtom);
+  useAnnouncement(isOffline ? common.offline : undefined);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { findTappable, goBack, see, tap, type } from '@mizan/tests/gestures';
 import { openApp } from '@mizan/tests/phone';
 import { openShop } from '@mizan/tests/shop';
 import { waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const OFFLINE = /لا يوجد اتصال/;
 
@@ -32,6 +33,15 @@ test('a list that was seen shows under the offline bar after a restart', async (
 
   expect(await see(invoice.party.name)).toBeVisible();
   expect(await see(OFFLINE)).toBeVisible();
+});
+
+test('a screen reader is told once that the phone is offline, however many screens are open', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await sellThreeOffline();
+  await see(OFFLINE);
+
+  expect(announce.mock.calls.filter(([words]) => OFFLINE.test(words))).toHaveLength(1);
 });
 
 test('an offline sale survives a restart and gets its number on sync', async () => {
