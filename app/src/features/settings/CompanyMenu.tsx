@@ -16,6 +16,11 @@ import { useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { strings as branchStrings } from '../branches/strings';
+import { strings as companyStrings } from '../company/strings';
+import { strings as eInvoicingStrings } from '../eInvoicing/strings';
+import { strings as userStrings } from '../users/strings';
+import { strings as websiteStrings } from '../websiteConnections/strings';
 import { strings } from './strings';
 
 export function CompanyMenu(): ReactNode {
@@ -26,27 +31,31 @@ export function CompanyMenu(): ReactNode {
       {canChangeCompany(user) && (
         <ListRow
           glyph={Building}
-          title={strings.companySettings}
+          title={companyStrings.settings}
           onPress={() => navigate('CompanySettings')}
         />
       )}
       {canManageBranches(user) && (
-        <ListRow glyph={Store} title={strings.branches} onPress={() => navigate('Branches')} />
+        <ListRow
+          glyph={Store}
+          title={branchStrings.branches}
+          onPress={() => navigate('Branches')}
+        />
       )}
       {canManageUsers(user) && (
-        <ListRow glyph={UserCog} title={strings.users} onPress={() => navigate('Users')} />
+        <ListRow glyph={UserCog} title={userStrings.users} onPress={() => navigate('Users')} />
       )}
       {canManageEInvoicing(user) && isSaudi(company) && company.vatRegistered && (
         <ListRow
           glyph={ShieldCheck}
-          title={strings.eInvoicing}
+          title={eInvoicingStrings.title}
           onPress={() => navigate('EInvoicing', {})}
         />
       )}
       {canManageConnections(user) && (
         <ListRow
           glyph={Globe}
-          title={strings.website}
+          title={websiteStrings.connections}
           onPress={() => navigate('WebsiteConnections')}
         />
       )}

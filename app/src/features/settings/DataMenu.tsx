@@ -7,6 +7,9 @@ import { useProfile } from '../../data/profile';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { strings as auditStrings } from '../audit/strings';
+import { strings as exportStrings } from '../companyExport/strings';
+import { strings as importStrings } from '../imports/strings';
 import { strings } from './strings';
 
 export function DataMenu(): ReactNode {
@@ -17,19 +20,23 @@ export function DataMenu(): ReactNode {
       {canImport(user) && (
         <ListRow
           glyph={FileSpreadsheet}
-          title={strings.imports}
+          title={importStrings.title}
           onPress={() => navigate('Import')}
         />
       )}
       {canExportCompany(user) && (
         <ListRow
           glyph={Download}
-          title={strings.companyExport}
+          title={exportStrings.title}
           onPress={() => navigate('CompanyExport')}
         />
       )}
       {canSeeAuditLog(user) && (
-        <ListRow glyph={ScrollText} title={strings.auditLog} onPress={() => navigate('AuditLog')} />
+        <ListRow
+          glyph={ScrollText}
+          title={auditStrings.title}
+          onPress={() => navigate('AuditLog')}
+        />
       )}
     </RowGroup>
   );

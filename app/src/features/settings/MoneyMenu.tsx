@@ -11,8 +11,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { strings as closingStrings } from '../drawerClosings/strings';
+import { strings as expenseStrings } from '../expenses/strings';
 import { strings as moveStrings } from '../moneyMoves/strings';
 import { strings as reportStrings } from '../reports/strings';
+import { wordsOfType } from '../vouchers/strings';
 import { strings } from './strings';
 
 export function MoneyMenu(): ReactNode {
@@ -22,15 +24,19 @@ export function MoneyMenu(): ReactNode {
     <RowGroup title={strings.money}>
       <ListRow
         glyph={ArrowDownToLine}
-        title={strings.receipts}
+        title={wordsOfType.receipt.all}
         onPress={() => navigate('Vouchers', { type: 'receipt' })}
       />
       <ListRow
         glyph={ArrowUpFromLine}
-        title={strings.payments}
+        title={wordsOfType.payment.all}
         onPress={() => navigate('Vouchers', { type: 'payment' })}
       />
-      <ListRow glyph={Wallet} title={strings.expenses} onPress={() => navigate('Expenses', {})} />
+      <ListRow
+        glyph={Wallet}
+        title={expenseStrings.expenses}
+        onPress={() => navigate('Expenses', {})}
+      />
       <ListRow
         glyph={Calculator}
         title={closingStrings.closing}

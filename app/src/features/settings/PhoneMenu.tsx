@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { strings as lockStrings } from '../lock/strings';
+import { strings as outboxStrings } from '../outbox/strings';
 import { strings } from './strings';
 
 export function PhoneMenu(): ReactNode {
@@ -14,10 +16,10 @@ export function PhoneMenu(): ReactNode {
       <ListRow glyph={SunMoon} title={strings.appearance} onPress={() => navigate('Appearance')} />
       <ListRow
         glyph={LockKeyhole}
-        title={strings.appLock}
+        title={lockStrings.title}
         onPress={() => navigate('LockSetting')}
       />
-      <ListRow glyph={CloudUpload} title={strings.outbox} onPress={() => navigate('Outbox')} />
+      <ListRow glyph={CloudUpload} title={outboxStrings.title} onPress={() => navigate('Outbox')} />
     </RowGroup>
   );
 }

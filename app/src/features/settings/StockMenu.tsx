@@ -7,6 +7,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useOpenBranches } from '../branches/queries';
+import { strings as productStrings } from '../products/strings';
+import { strings as stockStrings } from '../stock/strings';
 import { strings as countStrings } from '../stockCounts/strings';
 import { strings } from './strings';
 
@@ -15,8 +17,16 @@ export function StockMenu(): ReactNode {
   const canTransfer = useOpenBranches().length > 1;
   return (
     <RowGroup title={strings.stock}>
-      <ListRow glyph={Package} title={strings.products} onPress={() => navigate('Products')} />
-      <ListRow glyph={PackageMinus} title={strings.lowStock} onPress={() => navigate('LowStock')} />
+      <ListRow
+        glyph={Package}
+        title={productStrings.products}
+        onPress={() => navigate('Products')}
+      />
+      <ListRow
+        glyph={PackageMinus}
+        title={stockStrings.lowStock}
+        onPress={() => navigate('LowStock')}
+      />
       <ListRow
         glyph={ClipboardList}
         title={countStrings.counts}
@@ -25,7 +35,7 @@ export function StockMenu(): ReactNode {
       {canTransfer && (
         <ListRow
           glyph={ArrowLeftRight}
-          title={strings.transfers}
+          title={stockStrings.transfers}
           onPress={() => navigate('StockTransfers')}
         />
       )}

@@ -7,6 +7,9 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { strings as billStrings } from '../bills/strings';
+import { wordsOfKind } from '../parties/strings';
+import { purchaseWords, saleWords } from '../returns/strings';
 import { strings } from './strings';
 
 export function TradeMenu(): ReactNode {
@@ -15,23 +18,23 @@ export function TradeMenu(): ReactNode {
     <RowGroup title={strings.trade}>
       <ListRow
         glyph={Users}
-        title={strings.customers}
+        title={wordsOfKind.customer.all}
         onPress={() => navigate('Parties', { kind: 'customer' })}
       />
-      <ListRow
-        glyph={Redo2}
-        title={strings.creditNotes}
-        onPress={() => navigate('CreditNotes', {})}
-      />
+      <ListRow glyph={Redo2} title={saleWords.all} onPress={() => navigate('CreditNotes', {})} />
       <ListRow
         glyph={Truck}
-        title={strings.suppliers}
+        title={wordsOfKind.supplier.all}
         onPress={() => navigate('Parties', { kind: 'supplier' })}
       />
-      <ListRow glyph={ShoppingCart} title={strings.bills} onPress={() => navigate('Bills', {})} />
+      <ListRow
+        glyph={ShoppingCart}
+        title={billStrings.bills}
+        onPress={() => navigate('Bills', {})}
+      />
       <ListRow
         glyph={Undo2}
-        title={strings.supplierReturns}
+        title={purchaseWords.all}
         onPress={() => navigate('SupplierReturns', {})}
       />
     </RowGroup>

@@ -2,38 +2,13 @@ import type { Preferences } from '../../data/atoms';
 
 export const strings = {
   trade: 'البيع والشراء',
-  customers: 'العملاء',
-  creditNotes: 'مرتجعات المبيعات',
-  suppliers: 'الموردون',
-  bills: 'فواتير المشتريات',
-  supplierReturns: 'مرتجعات المشتريات',
-
   stock: 'المخزون',
-  products: 'الأصناف والمخزون',
-  lowStock: 'المخزون المنخفض',
-  transfers: 'تحويلات المخزون',
-
   money: 'المالية',
-  receipts: 'سندات القبض',
-  payments: 'سندات الصرف',
-  expenses: 'المصروفات',
-
   company: 'إعدادات المنشأة',
-  companySettings: 'بيانات المنشأة والضريبة',
-  branches: 'الفروع',
-  users: 'المستخدمون',
-  eInvoicing: 'الفوترة الإلكترونية',
-  website: 'ربط الموقع',
-
   data: 'البيانات',
-  imports: 'الاستيراد والتصدير',
-  companyExport: 'تصدير البيانات',
-  auditLog: 'سجل العمليات',
-
   thisPhone: 'هذا الجهاز',
+
   appearance: 'المظهر والأرقام',
-  appLock: 'قفل التطبيق',
-  outbox: 'قائمة الإرسال',
   language: 'اللغة',
   arabic: 'العربية',
   theme: 'المظهر',
