@@ -34,6 +34,8 @@ export const limits = {
   /** For each website connection. Only signed ones count, so a stranger cannot use them up. */
   deliveriesPerMinute: 6000,
   streamsPerUser: 50,
+  /** At once, on the whole server. Each is a process, with memory of its own. */
+  companyExports: 2,
   bodyBytes: 1024 * 1024,
   bodyDepth: 32,
   photoBytes: 10 * 1024 * 1024,

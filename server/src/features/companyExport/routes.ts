@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { limits } from '@mizan/domain/limits';
 import { canExportCompany } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { Router } from 'express';
@@ -11,8 +12,6 @@ import { exportCompany } from './exportCompany';
 
 // The write-ahead log grows for as long as an export's snapshot is open.
 const STALL_MS = 60_000;
-// Each is a process, with memory of its own.
-const MOST_AT_ONCE = 2;
 
 export function companyExportRouter(services: Services): Router {
   const beingExported = new Set<string>();
@@ -22,7 +21,7 @@ export function companyExportRouter(services: Services): Router {
     const { id } = context.company;
     requirePermission(context, canExportCompany);
     if (beingExported.has(id)) throw new Refusal('exportUnderWay');
-    if (beingExported.size >= MOST_AT_ONCE) throw new Refusal('tooManyRequests');
+    if (beingExported.size >= limits.companyExports) throw new Refusal('tooManyRequests');
     recordAudit(context, 'GET /company/export', id, {});
 
     beingExported.add(id);
