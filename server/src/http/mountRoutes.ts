@@ -55,17 +55,17 @@ async function sendOutcome(outcome: Outcome, response: Response, log: Logger): P
 
 function write(services: Services, context: Context, route: Route, request: Request): object {
   return keepRefusal(context, request, () =>
-    commit(services, context, () => runOnce(context, route, request)),
+    commit(services, context, () =>
+      answerOnce(context, request, () => runAndAudit(context, route, request)),
+    ),
   );
 }
 
-function runOnce(context: Context, route: Route, request: Request): object {
-  return answerOnce(context, request, () => {
-    const input: object = request.body ?? {};
-    const answer = route.run(context, input, idOf(request));
-    recordAudit(context, `${request.method} ${route.path}`, idOf(request), input, answer);
-    return answer;
-  });
+function runAndAudit(context: Context, route: Route, request: Request): object {
+  const input: object = request.body ?? {};
+  const answer = route.run(context, input, idOf(request));
+  recordAudit(context, `${request.method} ${route.path}`, idOf(request), input, answer);
+  return answer;
 }
 
 function idOf(request: Request): string {

@@ -61,8 +61,8 @@ function InvoiceEditor({
     const change = changeOf(form, totalsOf(form).total);
     if (change < 0) throw new UserError(counterStrings.stillDue(format.money(-change)));
     if (!(await saving.issue(form))) return;
-    const isAtCounter = !initial.id && !initial.orderId;
-    if (!isAtCounter) return showSaved(navigation, 'invoice', form.id);
+    const isNewSale = !initial.id && !initial.orderId;
+    if (!isNewSale) return showSaved(navigation, 'invoice', form.id);
 
     const justSold = { branchId: form.branchId, change };
     navigation.replace('Invoice', { id: form.id, justSold });

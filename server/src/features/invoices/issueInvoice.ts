@@ -11,6 +11,7 @@ import { insertDocument, numberDocument } from '../documents/storeDocument';
 import { queueEInvoice } from '../eInvoicing/queueEInvoice';
 import { amendCountsAfter } from '../stockCounts/amendCounts';
 
+/** The two `amend` steps are for an offline sale that syncs after a later count or drawer closing. */
 export function issueInvoice(context: Context, draft: NewDocument, overrideStock?: boolean): void {
   requireFittingPayments(draft);
   amendCountsAfter(context, draft);
