@@ -35,7 +35,7 @@ const addTo = (amounts: Amount[]) =>
 const addToSales = addTo(['invoiced', 'sales', 'soldQty', 'soldCost']);
 const addToMoves = addTo(['movedQty', 'movedValue']);
 
-function placeOf({ branchId, date }: PostedRecord, productId: string): Record<string, string> {
+function rowKeysOf({ branchId, date }: PostedRecord, productId: string): Record<string, string> {
   return { productId, branchId, day: date, month: monthOf(date) };
 }
 
@@ -50,7 +50,7 @@ interface SoldLine {
 export function addToProductSales({ db }: Context, record: PostedRecord, lines: SoldLine[]): void {
   for (const { productId, qty, net, cost } of lines) {
     const sold = { invoiced: Math.max(net, 0), sales: net, soldQty: qty, soldCost: cost };
-    addToSales(db).run(Object.assign(sold, placeOf(record, productId)));
+    addToSales(db).run(Object.assign(sold, rowKeysOf(record, productId)));
   }
 }
 
@@ -59,7 +59,7 @@ export function addToProductMoves(
   record: PostedRecord,
   { productId, qty, value }: { productId: string; qty: number; value: number },
 ): void {
-  addToMoves(db).run({ movedQty: qty, movedValue: value, ...placeOf(record, productId) });
+  addToMoves(db).run({ movedQty: qty, movedValue: value, ...rowKeysOf(record, productId) });
 }
 
 export interface ProductFilter extends Partial<Period> {

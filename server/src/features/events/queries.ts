@@ -21,12 +21,12 @@ import { holds, requireVisible } from '../../db/visibility';
 const END_OF_TIME = '9999';
 
 // A query with either of these is run with `paramsOf`.
-const isVisible = or(isFor(param('branchIds')), isAttendedBy(param('userId')));
+const isVisible = or(isShownInBranches(param('branchIds')), isAttendedBy(param('userId')));
 const isShown = and(
   eq(events.companyId, param('companyId')),
   eq(events.deleted, false),
   isVisible,
-  isFor(param('chosenBranchId')),
+  isShownInBranches(param('chosenBranchId')),
   gte(events.start, param('earliestStart')),
   lt(events.start, param('until')),
   gt(events.end, param('since')),
@@ -90,7 +90,7 @@ export function getCalendarMonth(context: Context, { monthOf }: CalendarQuery): 
 }
 
 /** Takes the branches' ids as one text, or null for every branch. */
-function isFor(branchIds: Placeholder): Condition {
+function isShownInBranches(branchIds: Placeholder): Condition {
   return or(
     isNull(branchIds),
     isNull(events.branchId),

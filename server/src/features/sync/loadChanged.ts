@@ -13,14 +13,14 @@ import type { Change } from './changeFeed';
 
 type Changed = Pick<Changes, 'products' | 'parties' | 'openItems' | 'removedIds'>;
 
-function isRecord(table: typeof products | typeof parties | typeof openItems): Condition {
+function hasIdInCompany(table: typeof products | typeof parties | typeof openItems): Condition {
   return and(eq(table.id, param('id')), eq(table.companyId, param('companyId')));
 }
 
 // One at a time: given a list of ids, SQLite reads all the company's rows instead.
-const productById = prepared((db) => db.select().from(products).where(isRecord(products)));
-const partyById = prepared((db) => db.select().from(parties).where(isRecord(parties)));
-const itemById = prepared((db) => db.select().from(openItems).where(isRecord(openItems)));
+const productById = prepared((db) => db.select().from(products).where(hasIdInCompany(products)));
+const partyById = prepared((db) => db.select().from(parties).where(hasIdInCompany(parties)));
+const itemById = prepared((db) => db.select().from(openItems).where(hasIdInCompany(openItems)));
 
 /** The changed records as they now stand, and the ids of those that are deleted or settled. */
 export function loadChanged(context: Context, changes: Change[]): Changed {
