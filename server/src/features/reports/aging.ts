@@ -54,12 +54,15 @@ export function getAging(context: Context, query: AgingQuery): Aging {
 export function getPartyAging(context: Context, query: PartyAgingQuery, id: string): PartyAging {
   const { asOf = context.today, branchId } = query;
   const { name, phone } = findParty(context, id);
-  const items = itemsOpenOn(context, asOf, branchId, eq(partyId, id)).map((item) => ({
+  const unsettled = itemsOpenOn(context, asOf, branchId, eq(partyId, id));
+  // Padded, so that one day's items rank in the order that they were posted.
+  const rows = unsettled.map((item) => ({ item, id: String(item.seq).padStart(16, '0') }));
+  const page = pageRanked(rows, ({ item }) => daysBetween(item.date, asOf), query);
+  const items = page.items.map(({ item }) => ({
     ...toOpenItem(requireInScope(context, itemBySeq(context.db).get(item))),
     remaining: item.remaining,
   }));
-  const page = pageRanked(items, (item) => daysBetween(item.date, asOf), query);
-  return { id, name, phone, asOf, ...page, ...ageItems(items, asOf) };
+  return { id, name, phone, asOf, ...page, items, ...ageItems(unsettled, asOf) };
 }
 
 /** What is open now, with every later allocation undone. Settled history is never read. */
