@@ -2,8 +2,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 // About as long as a sale takes, since a sale can wait for one batch.
 const BATCH_MS = 3;
-// Long enough for a waiting request to take its several turns of the event loop.
-const PAUSE_MS = 2;
+// Several short ones, since a single sale outlasts a pause and the next would wait for a batch.
+const PAUSES = 3;
 
 /**
  * Hands `work` the rows a few milliseconds' worth at a time, and lets other requests in between.
@@ -25,6 +25,6 @@ export async function inBatches<Row>(
 
   while (!next.done) {
     work(batch());
-    await pause(PAUSE_MS);
+    for (let taken = 0; taken < PAUSES; taken++) await pause(1);
   }
 }
