@@ -22,14 +22,15 @@ export function preparedInsert<Table extends SQLiteTable>(
 ): (db: Database, row: Table['$inferInsert']) => number {
   const columns = Object.entries(getTableColumns(table));
   const params = Object.fromEntries(columns.map(([key]) => [key, param(key)]));
-  const defaults = Object.fromEntries(
-    columns.map(([key, column]) => [key, column.default ?? null]),
-  );
-  const insert = prepared((db) => db.insert<SQLiteTable>(table).values(params));
+  // Drizzle writes the SQL. Its own filling in of so many values costs as much as the insert.
+  const insert = prepared((db) => ({
+    prepare: () => db.$client.prepare(db.insert<SQLiteTable>(table).values(params).toSQL().sql),
+  }));
 
   return (db, row: Record<string, unknown>) => {
-    const values: Record<string, unknown> = { ...defaults };
-    for (const key in defaults) values[key] = row[key] ?? defaults[key];
+    const values = columns.map(([key, column]) =>
+      column.mapToDriverValue(row[key] ?? column.default ?? null),
+    );
     return Number(insert(db).run(values).lastInsertRowid);
   };
 }
