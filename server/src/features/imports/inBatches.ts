@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-// About as long as a sale takes, since a sale can wait for one batch.
-const BATCH_MS = 3;
+// With its commit, less than a sale takes, since a sale can wait for one batch.
+const BATCH_MS = 2;
 // Several short ones, since a single sale outlasts a pause and the next would wait for a batch.
 const PAUSES = 3;
 
