@@ -1,7 +1,7 @@
 import type { Account, EntrySource } from './accounts';
 import type { AgingBucket } from './aging';
 import type { MoneyMoveKind } from './api/moneyMoves';
-import type { BalanceSheetAccount } from './api/reports';
+import type { BalanceSheetAccount, Posting } from './api/reports';
 import type { TaxCategory } from './totals';
 
 // The Arabic that a report's screen and its CSV have in common.
@@ -35,6 +35,13 @@ export const sourceNames: Record<EntrySource, string> = {
   moneyMove: 'حركة أموال',
   drawerClosing: 'إقفال الصندوق',
 };
+
+export function postingName({
+  source,
+  isReversal,
+}: Pick<Posting, 'source' | 'isReversal'>): string {
+  return isReversal ? `عكس ${sourceNames[source]}` : sourceNames[source];
+}
 
 /** All the records of one source, as a line in a report. */
 export const sourceGroupNames: Record<EntrySource, string> = {

@@ -437,6 +437,7 @@ CREATE TABLE `journal_entries` (
 	`source` text NOT NULL,
 	`ref_id` text NOT NULL,
 	`number` integer,
+	`is_reversal` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`company_id`) REFERENCES `companies`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
 );

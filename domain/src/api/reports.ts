@@ -210,6 +210,8 @@ export interface Posting {
   source: EntrySource;
   refId: string;
   number: number | null;
+  /** It undoes the record's first entry. */
+  isReversal: boolean;
   /** The party, expense category, product or kind of move that the record is about. */
   subject: string | null;
   partyId: string | null;

@@ -19,6 +19,7 @@ export interface PostedRecord {
   branchId: string;
   date: Day;
   number?: number | null;
+  isReversal?: boolean;
 }
 
 export function debit(account: Account, amount: number): EntryLine {
@@ -40,7 +41,7 @@ export function postEntry(
   allLines: EntryLine[],
 ): void {
   const { db, company } = context;
-  const { id: refId, branchId, date, number } = record;
+  const { id: refId, branchId, date, number, isReversal } = record;
   requireOpenDay(context, date);
   const lines = allLines.filter((line) => line.amount !== 0);
   if (lines.length === 0) return;
@@ -56,9 +57,21 @@ export function postEntry(
     source,
     refId,
     number,
+    isReversal,
   });
   for (const { account, amount } of lines) {
     insertLine(db, { entrySeq, account, amount });
     addToAccountTotal(context, { account, amount, branchId, date, source });
   }
+}
+
+/** Undoes the entry that posted `lines`, with an opposite one. */
+export function postReversal(
+  context: Context,
+  source: EntrySource,
+  record: PostedRecord,
+  lines: EntryLine[],
+): void {
+  const opposite = lines.map((line) => ({ ...line, amount: negate(line.amount) }));
+  postEntry(context, source, { ...record, isReversal: true }, opposite);
 }

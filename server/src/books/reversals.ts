@@ -4,12 +4,7 @@ import { negate } from '@mizan/domain/money';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import { allocate, allocationsOf, recordAllocation, type StandingAllocation } from './allocations';
-import type { EntryLine } from './journal';
 import { addOpenItem, findOpenItem } from './openItems';
-
-export function oppositeOf(lines: EntryLine[]): EntryLine[] {
-  return lines.map((line) => ({ ...line, amount: negate(line.amount) }));
-}
 
 /** Cancels an item with an opposite one. Answers with what it had settled, now open again. */
 export function reverseOpenItem(context: Context, item: OpenItem, date: Day): StandingAllocation[] {

@@ -3,7 +3,7 @@ import type { PartyKind } from '@mizan/domain/api/parties';
 import type { DocumentKind } from '@mizan/domain/documentStatus';
 import type { TaxCategory } from '@mizan/domain/totals';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { sequence } from './columns';
+import { flag, sequence } from './columns';
 import { branchId, companyId } from './companies';
 
 export const journalEntries = sqliteTable(
@@ -16,6 +16,7 @@ export const journalEntries = sqliteTable(
     source: text().$type<EntrySource>().notNull(),
     refId: text().notNull(),
     number: integer(),
+    isReversal: flag(),
   },
   (table) => [
     // With the branch and source here, a ledger passes over other entries without reading them.

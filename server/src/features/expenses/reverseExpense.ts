@@ -5,8 +5,7 @@ import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import { dateRecord } from '../../books/dating';
 import { addToExpenseMonth } from '../../books/expenseMonths';
-import { postEntry } from '../../books/journal';
-import { oppositeOf } from '../../books/reversals';
+import { postReversal } from '../../books/journal';
 import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
 import { expenses } from '../../db/schema/expenses';
@@ -26,7 +25,7 @@ export function reverseExpense(context: Context, { reason }: ReversalInput, id: 
     .set({ reversedOn: date, reversalReason: reason })
     .where(eq(expenses.id, id))
     .run();
-  postEntry(context, 'expense', { ...expense, date }, oppositeOf(entryLinesOf(expense)));
+  postReversal(context, 'expense', { ...expense, date }, entryLinesOf(expense));
   addToExpenseMonth(context, expense, date, -1);
 
   notify(context, expenseReversed(context, expense, reason));

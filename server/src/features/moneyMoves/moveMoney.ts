@@ -5,8 +5,7 @@ import { canMoveMoney } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import { dateOn, requireOpenDay } from '../../books/dating';
-import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
-import { oppositeOf } from '../../books/reversals';
+import { credit, debit, postEntry, postReversal, type EntryLine } from '../../books/journal';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { preparedInsert } from '../../db/prepared';
@@ -54,8 +53,7 @@ export function reverseMove(context: Context, { reason }: ReversalInput, id: str
 
   const reversal = { reversedOn: context.today, reversalReason: reason };
   context.db.update(moneyMoves).set(reversal).where(eq(moneyMoves.id, id)).run();
-  const lines = oppositeOf(entryLinesOf(move));
-  postEntry(context, 'moneyMove', { ...move, date: context.today }, lines);
+  postReversal(context, 'moneyMove', { ...move, date: context.today }, entryLinesOf(move));
   return { ...move, ...reversal };
 }
 

@@ -6,9 +6,9 @@ import { canSetOpeningBalances } from '@mizan/domain/permissions';
 import { eq } from 'drizzle-orm';
 import { recordAllocation, type StandingAllocation } from '../../books/allocations';
 import { dateOn, openDayFrom } from '../../books/dating';
-import { credit, debit, postEntry, type EntryLine } from '../../books/journal';
+import { credit, debit, postEntry, postReversal, type EntryLine } from '../../books/journal';
 import { addOpenItem, findOpenItem } from '../../books/openItems';
-import { oppositeOf, reverseOpenItem } from '../../books/reversals';
+import { reverseOpenItem } from '../../books/reversals';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { parties, type PartyRow } from '../../db/schema/parties';
@@ -73,8 +73,7 @@ function post(
 /** On its own day, not today, or the days between would show both the old figure and the new. */
 function cancel(context: Context, party: PartyRow, old: OpenItem): StandingAllocation[] {
   const date = openDayFrom(context, old.date);
-  const lines = oppositeOf(entryLinesOf(party.kind, old.amount));
-  postEntry(context, 'openingBalance', { ...old, date }, lines);
+  postReversal(context, 'openingBalance', { ...old, date }, entryLinesOf(party.kind, old.amount));
   return reverseOpenItem(context, old, date);
 }
 

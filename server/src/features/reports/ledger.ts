@@ -49,7 +49,7 @@ export function listPostings(
   query: TotalFilter & ListQuery,
   direction: 'asc' | 'desc',
 ): Page<Posting> {
-  const { seq, date, branchId, source, refId, number } = journalEntries;
+  const { seq, date, branchId, source, refId, number, isReversal } = journalEntries;
   const paging = pageBy(journalEntries, 'date', direction, query);
   const unread = direction === 'asc' ? { from: paging.lastKey } : { to: paging.lastKey };
   // The kept totals say which days and sources to read, so the journal needs no index by account.
@@ -67,6 +67,7 @@ export function listPostings(
       source,
       refId,
       number,
+      isReversal,
       subject: sql<
         string | null
       >`coalesce(${parties.name}, ${expenses.category}, ${products.name})`,

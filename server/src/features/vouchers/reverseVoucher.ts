@@ -4,9 +4,9 @@ import { canReverse } from '@mizan/domain/permissions';
 import { Refusal } from '@mizan/domain/refusals';
 import { eq } from 'drizzle-orm';
 import { dateRecord } from '../../books/dating';
-import { postEntry } from '../../books/journal';
+import { postReversal } from '../../books/journal';
 import { findOpenItem } from '../../books/openItems';
-import { oppositeOf, reverseOpenItem } from '../../books/reversals';
+import { reverseOpenItem } from '../../books/reversals';
 import { notify } from '../../changes/notify';
 import type { Context } from '../../context';
 import { vouchers } from '../../db/schema/vouchers';
@@ -29,7 +29,7 @@ export function reverseVoucher(context: Context, { reason }: ReversalInput, id: 
     .run();
 
   const lines = entryLinesOf(voucher, getParty(context, voucher.partyId).kind);
-  postEntry(context, voucher.type, { ...voucher, date }, oppositeOf(lines));
+  postReversal(context, voucher.type, { ...voucher, date }, lines);
   reverseOpenItem(context, findOpenItem(context, id), date);
 
   notify(context, voucherReversed(context, voucher, reason));

@@ -1,5 +1,5 @@
 import type { Posting } from '@mizan/domain/api/reports';
-import { sourceNames } from '@mizan/domain/bookWords';
+import { postingName } from '@mizan/domain/bookWords';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { ChipLook } from '../../../ui/Chip';
@@ -29,7 +29,7 @@ export function PostingRow({ posting, chip, detail }: Props): ReactNode {
   return (
     <ListRow
       chip={chip}
-      title={withNumber(sourceNames[source], number, format)}
+      title={withNumber(postingName(posting), number, format)}
       details={[format.day(date), detail, subject]}
       amount={amount}
       onPress={opener()}

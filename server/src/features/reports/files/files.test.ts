@@ -81,6 +81,16 @@ test("a ledger's CSV runs from its opening balance to its closing one", async ()
   ]);
 });
 
+test('a ledger names a reversal as one', async () => {
+  const shop = await openShop();
+  const move = await moveMoney(shop, 'capital', riyals(500));
+  await shop.post(`/money-moves/${move.id}/reversal`, { reason: 'سُجّلت خطأ' });
+
+  const rows = await readCsv(shop, 'ledger', { account: 'bank' });
+
+  expect(rows.slice(2, -1).map((row) => row[1])).toEqual(['حركة أموال', 'عكس حركة أموال']);
+});
+
 test.each([
   'sales-by-period',
   'sales-by-product',

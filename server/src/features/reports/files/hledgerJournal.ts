@@ -33,6 +33,7 @@ const linesOfDay = prepared((db) =>
       entrySeq: journalEntries.seq,
       source: journalEntries.source,
       number: journalEntries.number,
+      isReversal: journalEntries.isReversal,
       branch: branches.name,
       account: journalLines.account,
       amount: journalLines.amount,
@@ -71,10 +72,10 @@ function* journalParts(context: Context): Iterable<Buffer> {
 function entriesOfDay(context: Context, date: Day): string {
   const lines = linesOfDay(context.db).all({ companyId: context.company.id, date });
   return lines
-    .map(({ entrySeq, source, number, branch, account, amount }, index) => {
+    .map(({ entrySeq, source, number, isReversal, branch, account, amount }, index) => {
       const posting = `    ${hledgerAccounts[account]}  ${amountText(context, amount)}\n`;
       if (entrySeq === lines[index - 1]?.entrySeq) return posting;
-      const title = number ? `${source} ${number}` : source;
+      const title = [source, number, isReversal && 'reversed'].filter(Boolean).join(' ');
       return `\n${date} ${title}  ; branch: ${asTagValue(branch)}\n${posting}`;
     })
     .join('');

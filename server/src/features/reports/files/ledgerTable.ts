@@ -1,5 +1,5 @@
 import type { LedgerQuery } from '@mizan/domain/api/reports';
-import { bookWords as words, sourceNames } from '@mizan/domain/bookWords';
+import { bookWords as words, postingName } from '@mizan/domain/bookWords';
 import type { Context } from '../../../context';
 import { listCompanyBranches } from '../../branches/queries';
 import { getMovement, listPostings } from '../ledger';
@@ -22,9 +22,9 @@ export function* ledgerTable(context: Context, query: LedgerQuery): Iterable<Tab
   do {
     const part = { ...query, cursor, limit: ROWS_PER_PART };
     const page = listPostings(context, [query.account], part, 'asc');
-    yield page.items.map(({ date, source, number, subject, branchId, amount }) => {
+    yield page.items.map(({ date, number, subject, branchId, amount, ...posting }) => {
       balance += amount;
-      const record = [date, sourceNames[source], String(number ?? ''), subject ?? ''];
+      const record = [date, postingName(posting), String(number ?? ''), subject ?? ''];
       return [...record, branchNames.get(branchId) ?? '', ...debitAndCredit(amount), balance];
     });
     cursor = page.nextCursor ?? undefined;
